@@ -1,0 +1,30 @@
+export interface Range {
+  min: number;
+  max: number;
+}
+
+/** Bounds that forms and the server both hold input to. */
+export const LIMITS = {
+  strokes: { min: 1, max: 15 },
+  putts: { min: 0, max: 15 },
+  penalties: { min: 0, max: 15 },
+  sand: { min: 0, max: 15 },
+  par: { min: 3, max: 7 },
+  strokeIndex: { min: 1, max: 18 },
+  holeMetres: { min: 10, max: 1100 },
+  rating: { min: 20, max: 90 },
+  slope: { min: 55, max: 155 },
+  handicapIndex: { min: -20, max: 54 },
+  courseHandicap: { min: -60, max: 120 },
+  players: { min: 1, max: 8 },
+  editsPerRequest: { min: 0, max: 500 },
+  roundsPerRequest: { min: 1, max: 50 },
+  nameLength: { min: 1, max: 60 },
+  courseNameLength: { min: 1, max: 200 },
+  noteLength: { min: 0, max: 2000 },
+  passwordLength: { min: 8, max: 128 },
+} as const satisfies Record<string, Range>;
+
+export function isWithin(value: number, { min, max }: Range): boolean {
+  return value >= min && value <= max;
+}

@@ -1,0 +1,27 @@
+import type { User } from './golfer';
+
+/** Everything that Pro pays for. The server's checks and the upgrade page both read this table. */
+export const PAID_FEATURES = {
+  games: { title: 'Every side game', detail: 'Wolf, Vegas, Animals and Hot Potato, several at once, with presses' },
+  greenMaps: { title: 'Green maps', detail: 'Slopes and breaks, on courses that have them' },
+  shots: { title: 'Shot tracking', detail: 'Your real distance with every club' },
+  deepStats: { title: 'Strokes gained', detail: 'Your strengths and weaknesses, ranked' },
+  benchmarks: { title: 'Benchmarks', detail: 'Your stats beside any handicap' },
+  scorecardPhoto: { title: 'Scorecard photo', detail: 'Photograph a paper card to post it' },
+  watchPlay: { title: 'Play from the watch', detail: 'Score and mark shots with the phone left behind' },
+} as const;
+
+export type PaidFeature = keyof typeof PAID_FEATURES;
+
+export type ProStanding = Pick<User, 'isPro' | 'proExpiresAt'>;
+
+export function hasPro({ isPro, proExpiresAt }: ProStanding, now: number): boolean {
+  return isPro && proExpiresAt !== null && Date.parse(proExpiresAt) > now;
+}
+
+const LATE_ARRIVAL_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** A round begun while subscribed keeps its paid parts for a week after expiry, so that offline play can arrive. */
+export function proCoversRound(standing: ProStanding, startedAt: string, now: number): boolean {
+  return hasPro(standing, now) || (hasPro(standing, Date.parse(startedAt)) && hasPro(standing, now - LATE_ARRIVAL_MS));
+}

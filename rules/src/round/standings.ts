@@ -1,0 +1,31 @@
+import type { Totals } from './card';
+
+export type Basis = 'gross' | 'net';
+
+export interface Standing<Entry> {
+  entry: Entry;
+  /** Null for a player with nothing to rank, who is listed last. */
+  place: number | null;
+  isTied: boolean;
+}
+
+/** Ranks by score to par, which is fair when players are on different holes; without pars, by strokes a hole. */
+export function standingsOf<Entry extends { totals: Totals }>(
+  entries: readonly Entry[],
+  basis: Basis,
+): Standing<Entry>[] {
+  const hasPars = entries.every(({ totals }) => totals.gross === null || totals.toPar !== null);
+  const figureOf = (totals: Totals): number => {
+    const strokes = totals[basis];
+    if (strokes === null) return Infinity;
+    return (hasPars ? totals[basis === 'gross' ? 'toPar' : 'netToPar'] : null) ?? strokes / totals.holesPlayed;
+  };
+  const ranked = entries
+    .map((entry) => ({ entry, figure: figureOf(entry.totals) }))
+    .sort((a, b) => (a.figure === b.figure ? 0 : a.figure - b.figure));
+  return ranked.map(({ entry, figure }) => {
+    if (figure === Infinity) return { entry, place: null, isTied: false };
+    const level = ranked.filter((other) => other.figure === figure).length;
+    return { entry, place: ranked.findIndex((other) => other.figure === figure) + 1, isTied: level > 1 };
+  });
+}
