@@ -1,0 +1,116 @@
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"email_confirmed" boolean DEFAULT false NOT NULL,
+	"password_hash" text,
+	"display_name" text NOT NULL,
+	"home_course_id" uuid,
+	"gender" text,
+	"units" text DEFAULT 'yards' NOT NULL,
+	"handedness" text DEFAULT 'right' NOT NULL,
+	"is_pro" boolean DEFAULT false NOT NULL,
+	"pro_expires_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"scope" text NOT NULL,
+	"device_name" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "courses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"city" text,
+	"country" text,
+	"time_zone" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"holes" jsonb NOT NULL,
+	"scenery" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tees" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"course_id" uuid NOT NULL,
+	"figures" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "cards" (
+	"round_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"user_id" uuid,
+	"name" text NOT NULL,
+	"tee_id" uuid,
+	"tee" jsonb NOT NULL,
+	"handicap_index" smallint,
+	"course_handicap" double precision,
+	"is_scorer" boolean NOT NULL,
+	"accepted" boolean NOT NULL,
+	"status" text NOT NULL,
+	"completed_at" timestamp with time zone,
+	"total_only" smallint,
+	"note" text NOT NULL,
+	"official" jsonb,
+	"shots" jsonb NOT NULL,
+	CONSTRAINT "cards_round_id_id_pk" PRIMARY KEY("round_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_rounds" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hole_scores" (
+	"round_id" uuid NOT NULL,
+	"player_id" uuid NOT NULL,
+	"hole" smallint NOT NULL,
+	"strokes" smallint,
+	"picked_up" boolean NOT NULL,
+	"putts" smallint,
+	"fairway" text,
+	"penalties" smallint,
+	"sand" smallint,
+	"stamps" jsonb NOT NULL,
+	"held" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "hole_scores_round_id_player_id_hole_pk" PRIMARY KEY("round_id","player_id","hole")
+);
+--> statement-breakpoint
+CREATE TABLE "rounds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"course_id" uuid,
+	"course_name" text NOT NULL,
+	"date" date NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"finished_at" timestamp with time zone,
+	"source" text NOT NULL,
+	"holes" jsonb NOT NULL,
+	"ground_holes" jsonb NOT NULL,
+	"revision" integer NOT NULL,
+	"games" jsonb NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tees" ADD CONSTRAINT "tees_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hole_scores" ADD CONSTRAINT "hole_scores_round_id_player_id_cards_round_id_id_fk" FOREIGN KEY ("round_id","player_id") REFERENCES "public"."cards"("round_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rounds" ADD CONSTRAINT "rounds_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "tees_course_id_index" ON "tees" USING btree ("course_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cards_user_id_round_id_index" ON "cards" USING btree ("user_id","round_id");--> statement-breakpoint
+CREATE INDEX "rounds_owner_id_index" ON "rounds" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "rounds_course_id_index" ON "rounds" USING btree ("course_id");

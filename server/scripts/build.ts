@@ -1,0 +1,17 @@
+// Bundles the server with the workspaces it imports, which ship as TypeScript. Libraries stay in node_modules.
+import { rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+import manifest from '../package.json';
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  outbase: 'src',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@parlark/')),
+});

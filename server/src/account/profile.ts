@@ -1,0 +1,23 @@
+import type { User } from '@parlark/rules/golfer';
+import { hasPro } from '@parlark/rules/pro';
+import type { users } from './tables';
+
+/** A golfer's own view of their row. `isPro` turns false at expiry without waiting for any job. */
+export function profileOf(row: typeof users.$inferSelect): User {
+  const { id, email, emailConfirmed, displayName, homeCourseId, gender, units, handedness, proExpiresAt, createdAt } =
+    row;
+  const isPro = hasPro(row, Date.now());
+  return {
+    id,
+    email,
+    emailConfirmed,
+    displayName,
+    homeCourseId,
+    gender,
+    units,
+    handedness,
+    isPro,
+    proExpiresAt,
+    createdAt,
+  };
+}

@@ -1,0 +1,21 @@
+import { GENDERS, HANDS, UNITS } from '@parlark/rules/golfer';
+import { sql } from 'drizzle-orm';
+import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment } from '../database/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  emailConfirmed: boolean().notNull().default(false),
+  passwordHash: text(),
+  displayName: text().notNull(),
+  homeCourseId: uuid(),
+  gender: text({ enum: GENDERS }),
+  units: text({ enum: UNITS }).notNull().default('yards'),
+  handedness: text({ enum: HANDS }).notNull().default('right'),
+  isPro: boolean().notNull().default(false),
+  proExpiresAt: moment(),
+  createdAt: moment()
+    .notNull()
+    .default(sql`now()`),
+});

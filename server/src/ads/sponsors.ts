@@ -1,0 +1,7 @@
+import type { Environment } from '../settings';
+
+export type Sponsors = object;
+
+export function createSponsors(_environment: Environment): Sponsors {
+  return {};
+}

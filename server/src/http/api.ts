@@ -1,0 +1,69 @@
+import { DEFAULT_MAX_BODY_BYTES, type RouteSpec } from '@parlark/contract/route';
+import { routes, type RouteName } from '@parlark/contract/routes';
+import { Refusal } from '@parlark/rules/refusal';
+import express, { type Request, type RequestHandler, type Router } from 'express';
+import { createAuthenticator, type Caller } from '../auth/sessions';
+import type { Context } from '../context';
+import { requirePro } from '../subscriptions/requirePro';
+import { HttpError, parseOrRefuse } from './errors';
+import type { Handlers } from './handlers';
+
+type Method = 'get' | 'post' | 'put' | 'delete';
+
+function bodyReader({ body, upload, maxBodyBytes: limit = DEFAULT_MAX_BODY_BYTES }: RouteSpec): RequestHandler[] {
+  if (upload) return [express.raw({ type: () => true, limit })];
+  return body ? [express.json({ type: () => true, limit })] : [];
+}
+
+function parseParts(spec: RouteSpec, request: Request): object {
+  const body: unknown = request.body;
+  return {
+    params: spec.params && parseOrRefuse(spec.params, request.params),
+    query: spec.query && parseOrRefuse(spec.query, request.query),
+    body: spec.upload ? (body ?? new Uint8Array()) : spec.body && parseOrRefuse(spec.body, body ?? {}),
+  };
+}
+
+/** Serves the contract. Sign-in, token scope, Pro, rates, sizes and shapes are checked here for every route. */
+export function createApiRouter(context: Context, handlers: Handlers<typeof routes>): Router {
+  const authenticate = createAuthenticator(context);
+
+  async function admit(spec: RouteSpec, request: Request): Promise<Caller | undefined> {
+    if (spec.access === 'public') return undefined;
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const caller = token === undefined ? null : await authenticate(token);
+    if (!caller) throw new HttpError(401, 'signed_out', 'Sign in to continue.');
+    if (caller.scope === 'play' && spec.access !== 'play')
+      throw new Refusal('forbidden', 'A watch can only play rounds.');
+    if (spec.paid) requirePro(caller.user, spec.paid);
+    return caller;
+  }
+
+  const router = express.Router();
+  // Fixed paths go first, so that `/rounds/batch` is not taken for `/rounds/:id`.
+  const names = (Object.keys(routes) as RouteName[]).sort((a, b) => a.split(':').length - b.split(':').length);
+  for (const name of names) {
+    const spec: RouteSpec = routes[name];
+    const [method, path] = name.split(' ') as [string, string];
+    const handle = handlers[name] as (checked: object) => unknown;
+
+    // The caller is checked before the body is read, so that a stranger cannot make us buffer an upload.
+    const guard: RequestHandler = async (request, response, next) => {
+      response.locals.route = name;
+      response.setHeader('Cache-Control', 'no-store');
+      const caller = await admit(spec, request);
+      if (spec.rate) await context.limiter.consume(name, caller?.user.id ?? request.ip ?? '', spec.rate);
+      response.locals.caller = caller;
+      next();
+    };
+
+    router[method.toLowerCase() as Method](path, guard, ...bodyReader(spec), async (request, response) => {
+      const caller = response.locals.caller as Caller | undefined;
+      const reply = await handle({ ...parseParts(spec, request), request, caller });
+      // Devices correct their own clocks by this.
+      response.setHeader('Server-Time', Date.now());
+      response.json(reply);
+    });
+  }
+  return router;
+}

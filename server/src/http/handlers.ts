@@ -1,0 +1,13 @@
+import type { ParsedOf, ReplyOf, RouteSpec } from '@parlark/contract/route';
+import type { Request } from 'express';
+import type { Caller } from '../auth/sessions';
+
+/** A request that has passed its route's checks: sign-in, Pro, rate and shape. */
+export type Checked<Spec> = ParsedOf<Spec> & { request: Request } & (Spec extends { access: 'public' }
+    ? unknown
+    : { caller: Caller });
+
+/** One function for each route of a contract table, returning that route's reply. */
+export type Handlers<Table extends Record<string, RouteSpec>> = {
+  [Name in keyof Table]: (checked: Checked<Table[Name]>) => Promise<ReplyOf<Table[Name]>> | ReplyOf<Table[Name]>;
+};

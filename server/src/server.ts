@@ -1,0 +1,65 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Context } from './context';
+import { openDatabase } from './database/connect';
+import { openEventBus } from './events/bus';
+import { createBackgrounds } from './features';
+import { createApp, type AppOptions } from './http/app';
+import { runJobs } from './jobs/queue';
+import { createRateLimiter } from './limits/rateLimiter';
+import { createLog } from './log';
+import { OperatorError } from './operatorError';
+import type { ServerServices } from './services';
+import type { Settings } from './settings';
+
+export interface RunningServer {
+  port: number;
+  context: Context;
+  /** Lets requests and jobs under way finish, then lets go of everything. */
+  close(): Promise<void>;
+}
+
+const SHUTDOWN_GRACE_MS = 5000;
+
+export async function startServer(
+  settings: Settings,
+  services: ServerServices,
+  options: AppOptions = {},
+): Promise<RunningServer> {
+  const log = createLog(settings.LOG_LEVEL);
+  const { db, pool } = await openDatabase(settings.DATABASE_URL, log);
+  const events = await openEventBus(settings.DATABASE_URL, log);
+  const context: Context = { db, pool, settings, services, log, events, limiter: createRateLimiter(pool) };
+
+  const server = createServer(createApp(context, options));
+  const backgrounds = createBackgrounds(context);
+  const jobs = await runJobs(context, backgrounds);
+  const stops = backgrounds.flatMap((background) => background.start?.(server) ?? []);
+
+  await once(server.listen(settings.PORT, settings.LISTEN_ON), 'listening').catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot listen on port ${settings.PORT} (${error.code}). Set PORT to a free one.`);
+  });
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    context,
+    async close() {
+      const closed = once(server.close(), 'close');
+      const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+      await Promise.all([closed, jobs.stop(), ...stops.map((stop) => stop())]);
+      clearTimeout(deadline);
+      await events.close();
+      await pool.end();
+    },
+  };
+}
+
+export function closeOnSignal(server: RunningServer): void {
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      closing ??= server.close().then(() => process.exit(0));
+    });
+  }
+}

@@ -1,0 +1,19 @@
+import type { systemRoutes } from '@parlark/contract/system';
+import type { Context } from '../context';
+import { HttpError } from '../http/errors';
+import type { Handlers } from '../http/handlers';
+import { buildOpenApi } from './openapi';
+
+export function systemHandlers({ pool, log }: Context): Handlers<typeof systemRoutes> {
+  let document: ReturnType<typeof buildOpenApi> | undefined;
+  return {
+    async 'GET /health'() {
+      await pool.query('select 1').catch((error: unknown) => {
+        log.warn({ error }, 'health check failed');
+        throw new HttpError(503, 'unavailable', 'The database cannot be reached.');
+      });
+      return { ok: true };
+    },
+    'GET /openapi.json': () => (document ??= buildOpenApi()),
+  };
+}
