@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Leaves the parts of Paper that we do not use out of the bundle.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

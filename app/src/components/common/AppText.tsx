@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import type { Tone } from '../../theme/colors';
+import { useColors } from '../../theme/theme';
+import { FONTS, TYPE, type TypeStyle, type Weight } from '../../theme/type';
+
+interface Props extends TextProps {
+  type?: TypeStyle;
+  tone?: Tone;
+  weight?: Weight;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({ type = 'body', tone = 'onSurface', weight, align, style, ...rest }: Props): ReactNode {
+  const own = { color: useColors()[tone], textAlign: align };
+  return (
+    <Text
+      maxFontSizeMultiplier={1.6}
+      {...rest}
+      style={[TYPE[type], own, weight && { fontFamily: FONTS[weight] }, style]}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+const FOCUSABLE = ':is(button, input, textarea, a[href], [tabindex="0"]):not(:disabled)';
+
+function keepTabInside(dialog: HTMLElement, event: KeyboardEvent): void {
+  const stops = [...dialog.querySelectorAll<HTMLElement>(FOCUSABLE)];
+  if (event.shiftKey) stops.reverse();
+  const position = stops.indexOf(document.activeElement as HTMLElement);
+  if (position !== -1 && position < stops.length - 1) return;
+  event.preventDefault();
+  stops[0]?.focus();
+}
+
+/** Moves the keyboard's focus into an overlay, keeps it there, closes on Escape, and gives the focus back. */
+export function useModalKeys(dialogRef: RefObject<View | null>, onClose: () => void): void {
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    const dialog = dialogRef.current as unknown as HTMLElement;
+    const opener = document.activeElement as HTMLElement | null;
+    if (!dialog.contains(opener)) dialog.focus();
+
+    function onKeyDown(event: KeyboardEvent): void {
+      if ([...document.querySelectorAll('[aria-modal]')].at(-1) !== dialog) return;
+      if (event.key === 'Escape') close();
+      if (event.key === 'Tab') keepTabInside(dialog, event);
+    }
+    document.addEventListener('keydown', onKeyDown, true);
+    return () => {
+      document.removeEventListener('keydown', onKeyDown, true);
+      opener?.focus();
+    };
+  }, [dialogRef]);
+}

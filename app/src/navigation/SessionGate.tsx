@@ -1,0 +1,59 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { NoticeBar, QuestionDialog } from '../components/common/FeedbackHost';
+import { Failure } from '../components/common/Loaded';
+import { AccountContext, useSession } from '../contexts/appContexts';
+import { useKeepInSync } from '../hooks/useKeepInSync';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useStoreUpdates } from '../hooks/useStoreUpdates';
+import { useWatchLink } from '../hooks/useWatchLink';
+import { createQueryClient } from '../services/api/queryClient';
+import { Navigator } from './Navigator';
+
+/** What runs for as long as a golfer is signed in, whichever screen is open. */
+function Upkeep(): null {
+  useKeepInSync();
+  useLiveUpdates();
+  useStoreUpdates();
+  useWatchLink();
+  return null;
+}
+
+/** Sheets are drawn by this host, so that they can reach the account and its queries. */
+function Screens(props: ComponentProps<typeof Navigator>): ReactNode {
+  return (
+    <>
+      <Portal.Host>
+        <Navigator {...props} />
+        <QuestionDialog />
+      </Portal.Host>
+      <NoticeBar />
+    </>
+  );
+}
+
+export function SessionGate(): ReactNode {
+  const session = useSession();
+  const state = useStore(session.state);
+  const [visitorQueries] = useState(createQueryClient);
+
+  if (state.status === 'opening') return null;
+  if (state.status === 'failed') return <Failure error={state.error} refetch={() => session.resume()} />;
+  if (!state.account) {
+    return (
+      <QueryClientProvider client={visitorQueries}>
+        <Screens audience="visitor" />
+      </QueryClientProvider>
+    );
+  }
+  return (
+    <AccountContext key={state.account.token} value={state.account}>
+      <QueryClientProvider client={state.account.queries.client}>
+        <Upkeep />
+        <Screens audience="golfer" />
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}

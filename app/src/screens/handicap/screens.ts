@@ -1,0 +1,35 @@
+import type { ScreenTable } from '../../navigation/screenTable';
+
+export interface HandicapParams {
+  Handicap: undefined;
+  PostScore: undefined;
+  OfficialLink: undefined;
+  ImportHistory: undefined;
+}
+
+export const handicapScreens: ScreenTable<HandicapParams> = {
+  Handicap: {
+    path: 'my/handicap',
+    title: 'Handicap',
+    footer: 'progress',
+    load: async () => (await import('./HandicapScreen')).HandicapScreen,
+  },
+  PostScore: {
+    path: 'post-score',
+    title: 'Post score',
+    footer: 'home',
+    load: async () => (await import('./PostScoreScreen')).PostScoreScreen,
+  },
+  OfficialLink: {
+    path: 'my/handicap/link',
+    title: 'Official handicap',
+    footer: 'progress',
+    load: async () => (await import('./OfficialLinkScreen')).OfficialLinkScreen,
+  },
+  ImportHistory: {
+    path: 'my/import',
+    title: 'Bring your history',
+    footer: 'me',
+    load: async () => (await import('./ImportHistoryScreen')).ImportHistoryScreen,
+  },
+};

@@ -1,0 +1,16 @@
+import type { ScreenTable } from '../../navigation/screenTable';
+
+export interface HomeParams {
+  Home: undefined;
+  Unsent: undefined;
+}
+
+export const homeScreens: ScreenTable<HomeParams> = {
+  Home: { path: '', title: 'Parlark', footer: 'home', load: async () => (await import('./HomeScreen')).HomeScreen },
+  Unsent: {
+    path: 'my/unsent',
+    title: 'Unsent changes',
+    footer: 'home',
+    load: async () => (await import('./UnsentScreen')).UnsentScreen,
+  },
+};

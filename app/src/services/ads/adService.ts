@@ -1,0 +1,5 @@
+import type { AdService } from './types';
+
+export function createAdService(): AdService {
+  return {};
+}

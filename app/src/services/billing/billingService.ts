@@ -1,0 +1,5 @@
+import type { BillingService } from './types';
+
+export function createBillingService(): BillingService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationService } from './types';
+
+export function createLocationService(): LocationService {
+  return {};
+}

@@ -1,0 +1,2 @@
+/** An installed phone app already holds all of its code. */
+export function keepAppOffline(): void {}

@@ -1,0 +1,5 @@
+import type { RealtimeService } from './types';
+
+export function createRealtimeService(_serverUrl: string): RealtimeService {
+  return {};
+}

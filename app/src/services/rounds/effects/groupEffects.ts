@@ -1,0 +1,3 @@
+import type { RoundEffects } from './types';
+
+export const groupEffects: RoundEffects = {};

@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { KeyValueStore } from './keyValueStore';
+import { createLocks } from './locks';
+
+export function createDeviceStore(): KeyValueStore {
+  return {
+    async getMany(keys) {
+      const found = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
+      return keys.map((key) => found.get(key) ?? undefined);
+    },
+    set: (key, value) => AsyncStorage.setItem(key, value),
+    remove: (keys) => (keys.length > 0 ? AsyncStorage.multiRemove(keys) : Promise.resolve()),
+    keys: async () => [...(await AsyncStorage.getAllKeys())],
+    exclusive: createLocks(),
+    onOutsideChange: () => () => undefined,
+  };
+}

@@ -1,0 +1,31 @@
+import type { AdService } from './ads/types';
+import type { Transport } from './api/transport';
+import type { BillingService } from './billing/types';
+import type { LocationService } from './location/types';
+import type { PushService } from './push/types';
+import type { RealtimeService } from './realtime/types';
+import type { KeyValueStore } from './storage/keyValueStore';
+import type { WatchService } from './watch/types';
+
+export interface TokenVault {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** The outside world. Each entry point hands in its own. */
+export interface AppServices {
+  serverUrl: string;
+  transport: Transport;
+  store: KeyValueStore;
+  vault: TokenVault;
+  newId: () => string;
+  /** Calls back when the app comes to the front or the connection returns. */
+  onWake: (listener: () => void) => () => void;
+  location: LocationService;
+  realtime: RealtimeService;
+  billing: BillingService;
+  push: PushService;
+  ads: AdService;
+  watch: WatchService;
+}

@@ -1,0 +1,5 @@
+import type { WatchService } from './types';
+
+export function createWatchService(): WatchService {
+  return {};
+}
