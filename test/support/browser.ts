@@ -1,0 +1,110 @@
+import { fileURLToPath } from 'node:url';
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { startTestServer } from './server';
+
+export { expect };
+
+export const webFolder = (entry) => fileURLToPath(new URL(`../../${entry}/dist`, import.meta.url));
+
+/** Leaves a browser as it would be after the golfer had signed in on it. */
+async function rememberSignIn(page, origin, { token, user }) {
+  await page.goto(`${origin}/health`);
+  await page.evaluate(
+    async ([token, user]) => {
+      const store = (database, table, entries) =>
+        new Promise((resolve) => {
+          const opening = indexedDB.open(database);
+          opening.onupgradeneeded = () => opening.result.createObjectStore(table);
+          opening.onsuccess = () => {
+            const writing = opening.result.transaction(table, 'readwrite');
+            for (const [key, value] of Object.entries(entries)) writing.objectStore(table).put(value, key);
+            writing.oncomplete = resolve;
+          };
+        });
+      await store('parlark-vault', 'secrets', { token });
+      await store('parlark', 'entries', {
+        'v1/session/current': JSON.stringify({ userId: user.id }),
+        [`v1/${user.id}/profile/me`]: JSON.stringify(user),
+      });
+    },
+    [token, user],
+  );
+}
+
+/** A refused or offline request is the browser's own remark; anything else on the console is a fault. */
+function collectFaults(page, faults) {
+  page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    const isNetwork = /Failed to load resource|WebSocket connection|net::ERR_/.test(message.text());
+    if (message.type() === 'error' && !isNetwork) faults.push(message.text());
+  });
+}
+
+export const test = base.extend({
+  /** Which web build is served: `app` for production's, `dev` for the one with stand-ins. */
+  entry: ['app', { option: true, scope: 'worker' }],
+
+  server: [
+    async ({ entry }, provide) => {
+      const server = await startTestServer({ webFolder: webFolder(entry) });
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  consoleFaults: [
+    async ({ page }, provide) => {
+      const faults = [];
+      collectFaults(page, faults);
+      await provide(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** Opens a path on `page`, signed in as the golfer. */
+  openAs: ({ page, server }, provide) =>
+    provide(async (golfer, path = '/') => {
+      await rememberSignIn(page, server.url, golfer);
+      await page.goto(path);
+    }),
+
+  /** Another phone, signed in as the golfer if there is one, and on another server process if given its origin. */
+  openPhone: async ({ browser, server, consoleFaults }, provide) => {
+    const contexts = [];
+    await provide(async (golfer, path = '/', origin = server.url) => {
+      const context = await browser.newContext({ baseURL: origin });
+      contexts.push(context);
+      const page = await context.newPage();
+      collectFaults(page, consoleFaults);
+      if (golfer) await rememberSignIn(page, origin, golfer);
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+/** Screens behind the current one stay in the page, hidden, so text is looked for among what shows. */
+export const shown = (page, text, options) => page.getByText(text, options).filter({ visible: true });
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
+
+export const mainAction = (page) => page.getByTestId('main-action');
+
+/** Waits until the app could reload with no signal, then takes the signal away. */
+export async function goOffline(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.context().setOffline(true);
+}
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(
+    violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join(' | ')}`),
+  ).toEqual([]);
+}
