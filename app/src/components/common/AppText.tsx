@@ -16,6 +16,7 @@ export function AppText({ type = 'body', tone = 'onSurface', weight, align, styl
   return (
     <Text
       maxFontSizeMultiplier={1.6}
+      aria-level={rest.role === 'heading' ? 1 : undefined}
       {...rest}
       style={[TYPE[type], own, weight && { fontFamily: FONTS[weight] }, style]}
     />

@@ -45,7 +45,7 @@ export function TabsHeader<Value>(props: TabsProps<Value>): ReactNode {
   const title = props.options.find(({ value }) => value === props.value)?.label;
   return (
     <View style={{ paddingTop: useSafeAreaInsets().top, backgroundColor: useColors().surface }}>
-      <View role="heading" aria-label={title} />
+      <View role="heading" aria-level={1} aria-label={title} />
       <Choice shape="tabs" {...props} />
     </View>
   );
