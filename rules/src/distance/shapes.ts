@@ -1,0 +1,76 @@
+// Lines and outlines on a plane.
+import type { XY } from './plane';
+
+export function gap(from: XY, to: XY): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+export function partWay(from: XY, to: XY, share: number): XY {
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+}
+
+export function legsOf(line: readonly XY[]): [XY, XY][] {
+  return line.slice(1).map((end, at) => [line[at] ?? end, end]);
+}
+
+/** An outline as a line that returns to its start. */
+export function closed(outline: readonly XY[]): XY[] {
+  return [...outline, ...outline.slice(0, 1)];
+}
+
+export function isInside({ x, y }: XY, outline: readonly XY[]): boolean {
+  const crossings = legsOf(closed(outline)).filter(
+    ([a, b]) => a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x),
+  );
+  return crossings.length % 2 === 1;
+}
+
+function gapToLeg(spot: XY, [a, b]: [XY, XY]): number {
+  const share = ((spot.x - a.x) * (b.x - a.x) + (spot.y - a.y) * (b.y - a.y)) / (gap(a, b) ** 2 || 1);
+  return gap(spot, partWay(a, b, Math.min(1, Math.max(0, share))));
+}
+
+/** Infinity for an empty line. */
+export function gapToLine(spot: XY, line: readonly XY[]): number {
+  const toStart = line[0] ? gap(spot, line[0]) : Infinity;
+  return legsOf(line).reduce((least, leg) => Math.min(least, gapToLeg(spot, leg)), toStart);
+}
+
+/** Zero inside the outline. */
+export function gapToArea(spot: XY, outline: readonly XY[]): number {
+  return isInside(spot, outline) ? 0 : gapToLine(spot, closed(outline));
+}
+
+/** The same line, with no two neighbouring points more than `step` apart. */
+export function dotted(line: readonly XY[], step: number): XY[] {
+  const between = legsOf(line).flatMap(([a, b]) => {
+    const count = Math.ceil(gap(a, b) / step);
+    return Array.from({ length: count }, (_, at) => partWay(a, b, at / count));
+  });
+  return [...between, ...line.slice(-1)];
+}
+
+export interface Box {
+  min: XY;
+  max: XY;
+}
+
+export function boxAround(spots: readonly XY[], margin = 0): Box {
+  const [min, max] = [
+    { x: Infinity, y: Infinity },
+    { x: -Infinity, y: -Infinity },
+  ];
+  for (const { x, y } of spots) {
+    [min.x, min.y] = [Math.min(min.x, x - margin), Math.min(min.y, y - margin)];
+    [max.x, max.y] = [Math.max(max.x, x + margin), Math.max(max.y, y + margin)];
+  }
+  return { min, max };
+}
+
+export function overlaps(a: Box, b: Box): boolean {
+  return a.min.x < b.max.x && b.min.x < a.max.x && a.min.y < b.max.y && b.min.y < a.max.y;
+}
+
+export function isInBox({ x, y }: XY, { min, max }: Box): boolean {
+  return x >= min.x && x <= max.x && y >= min.y && y <= max.y;
+}
