@@ -1,3 +1,4 @@
+import { LIMITS, isWithin } from './limits';
 import { toTenths } from './numbers';
 
 export function formatToPar(toPar: number): string {
@@ -9,6 +10,25 @@ export function formatToPar(toPar: number): string {
 export function formatHandicap(index: number): string {
   const tenths = toTenths(index);
   return `${tenths < 0 ? '+' : ''}${(Math.abs(tenths) / 10).toFixed(1)}`;
+}
+
+export const HANDICAP_PROBLEM = `Enter a handicap up to ${LIMITS.handicapIndex.max}, such as 12.4, or +1.5 for a plus.`;
+
+/** Reads a handicap as golfers write it. Blank is null; anything that is not a handicap is undefined. */
+export function parseHandicap(text: string): number | null | undefined {
+  if (text.trim() === '') return null;
+  const [, plus, figure] = /^\s*(\+?)\s*(\d{1,2}(?:[.,]\d?)?)\s*$/.exec(text) ?? [];
+  if (figure === undefined) return undefined;
+  const size = Number(figure.replace(',', '.'));
+  const index = plus ? 0 - size : size;
+  return isWithin(index, LIMITS.handicapIndex) ? index : undefined;
+}
+
+const SCORE_NAMES = ['Albatross', 'Eagle', 'Birdie', 'Par', 'Bogey', 'Double', 'Triple'];
+
+export function scoreName(strokes: number, par: number): string {
+  if (strokes === 1) return 'Ace';
+  return SCORE_NAMES[strokes - par + SCORE_NAMES.indexOf('Par')] ?? formatToPar(strokes - par);
 }
 
 export function countOf(count: number, singular: string, plural = `${singular}s`): string {

@@ -1,0 +1,50 @@
+import type { CardHole } from '@parlark/rules/round/card';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { useColors } from '../../theme/theme';
+import { TYPE } from '../../theme/type';
+
+const SIZE = 22;
+const RING_GAP = 2;
+
+/** A hole's score as a card marks it: a gold disc under par, a square over, and a ring for two or more either way. */
+export function ScoreMark({ strokes, pickedUp, par }: Pick<CardHole, 'strokes' | 'pickedUp' | 'par'>): ReactNode {
+  const colors = useColors();
+  if (strokes === null && !pickedUp) return null;
+  const toPar = strokes === null || par === null ? 0 : strokes - par;
+  const edge = toPar < 0 ? colors.gold : colors.outline;
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[
+        styles.mark,
+        { color: colors.onSurface, borderColor: toPar === 0 ? 'transparent' : edge },
+        toPar < 0 && { borderRadius: SIZE / 2, backgroundColor: colors.gold, color: colors.onGold },
+        Math.abs(toPar) > 1 && [styles.ring, { outlineColor: edge }],
+        (strokes ?? 0) > 9 && styles.twoDigits,
+      ]}
+    >
+      {strokes ?? 'X'}
+    </Text>
+  );
+}
+
+/** A dot for each handicap stroke on a hole, or a plus where a stroke is given back. */
+export function strokeDots(received: number | null): string {
+  return received !== null && received < 0 ? '+'.repeat(-received) : '•'.repeat(received ?? 0);
+}
+
+const styles = StyleSheet.create({
+  mark: {
+    ...TYPE.figureSmall,
+    fontSize: 15,
+    width: SIZE,
+    height: SIZE,
+    lineHeight: SIZE - 2,
+    borderWidth: 1,
+    borderRadius: 3,
+    textAlign: 'center',
+  },
+  ring: { outlineWidth: 1, outlineStyle: 'solid', outlineOffset: RING_GAP - 1 },
+  twoDigits: { fontSize: 13 },
+});
