@@ -3,6 +3,7 @@ import { LIMITS } from '@parlark/rules/limits';
 import { z } from 'zod';
 import { id, isoTime, text } from './common';
 import type { RouteTable } from './route';
+import { bag } from './shotShapes';
 
 export const user = z.object({
   id,
@@ -16,6 +17,8 @@ export const user = z.object({
   isPro: z.boolean(),
   proExpiresAt: isoTime.nullable(),
   createdAt: isoTime,
+  bag: bag.nullable(),
+  clubAdvice: z.boolean(),
 }) satisfies z.ZodType<User>;
 
 export const userReply = z.object({ user });
@@ -24,7 +27,17 @@ export const accountRoutes = {
   'GET /me': { summary: "The caller's profile", access: 'play', reply: userReply },
   'PUT /me': {
     summary: 'Change the fields given',
-    body: user.pick({ displayName: true, homeCourseId: true, gender: true, units: true, handedness: true }).partial(),
+    body: user
+      .pick({
+        displayName: true,
+        homeCourseId: true,
+        gender: true,
+        units: true,
+        handedness: true,
+        bag: true,
+        clubAdvice: true,
+      })
+      .partial(),
     reply: userReply,
   },
 } satisfies RouteTable;

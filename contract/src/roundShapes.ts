@@ -13,7 +13,7 @@ import { z } from 'zod';
 import { decimal, id, isoDate, isoTime, text, wholeNumber } from './common';
 import { groundHole, teeFigures } from './courses';
 import { game } from './gameShapes';
-import { shot } from './shotShapes';
+import { shot, stamp } from './shotShapes';
 
 export const cardRow = wholeNumber({ min: 1, max: CARD_ROWS });
 
@@ -54,7 +54,7 @@ export const holeScore = scoreValues.extend({
   hole: cardRow,
   gir: z.boolean().nullable(),
   stamps: z
-    .partialRecord(scoreValues.keyof(), z.tuple([z.number(), z.string(), z.number()]))
+    .partialRecord(scoreValues.keyof(), stamp)
     .describe('For each field, its latest edit: epoch milliseconds, device id, sequence number'),
 }) satisfies z.ZodType<HoleScore>;
 

@@ -1,3 +1,5 @@
+import type { BagClub } from './shots/clubs';
+
 export const GENDERS = ['male', 'female'] as const;
 export const UNITS = ['yards', 'metres'] as const;
 export const HANDS = ['right', 'left'] as const;
@@ -18,4 +20,8 @@ export interface User {
   isPro: boolean;
   proExpiresAt: string | null;
   createdAt: string;
+  /** Null until the golfer chooses their clubs. */
+  bag: BagClub[] | null;
+  /** Off for competitions, whose rules forbid a device to suggest a club. */
+  clubAdvice: boolean;
 }

@@ -8,6 +8,8 @@ CREATE TABLE "users" (
 	"gender" text,
 	"units" text DEFAULT 'yards' NOT NULL,
 	"handedness" text DEFAULT 'right' NOT NULL,
+	"bag" jsonb,
+	"club_advice" boolean DEFAULT true NOT NULL,
 	"is_pro" boolean DEFAULT false NOT NULL,
 	"pro_expires_at" timestamp with time zone,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,

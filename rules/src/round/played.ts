@@ -1,3 +1,5 @@
+import { playedShots } from '../shots/played';
+import type { Shot } from '../shots/types';
 import { findOwnCard } from './access';
 import { cardOf, type CardHole, type Totals } from './card';
 import type { Player, Round, RoundRecord } from './types';
@@ -6,12 +8,13 @@ import type { Player, Round, RoundRecord } from './types';
 export interface PlayedRound
   extends
     Pick<Round, 'id' | 'courseId' | 'courseName' | 'date' | 'startedAt' | 'source'>,
-    Pick<Player, 'teeId' | 'tee' | 'courseHandicap' | 'status' | 'accepted' | 'totalOnly' | 'official' | 'shots'> {
+    Pick<Player, 'teeId' | 'tee' | 'courseHandicap' | 'status' | 'accepted' | 'totalOnly' | 'official'> {
   playerId: string;
   /** Rows of the card in the order they were played. */
   playOrder: number[];
   holes: CardHole[];
   totals: Totals;
+  shots: Shot[];
 }
 
 /** A played round with the group's results: what a list shows without opening the whole record. */
@@ -23,7 +26,7 @@ export interface RoundDigest extends PlayedRound {
 
 export function playedRoundOf(record: Pick<RoundRecord, 'round' | 'scores'>, player: Player): PlayedRound {
   const { id, courseId, courseName, date, startedAt, source, holes: playOrder } = record.round;
-  const { id: playerId, teeId, tee, courseHandicap, status, accepted, totalOnly, official, shots } = player;
+  const { id: playerId, teeId, tee, courseHandicap, status, accepted, totalOnly, official } = player;
   const { holes, totals } = cardOf(record, player);
   const outing = { id, courseId, courseName, date, startedAt, source, playOrder };
   return {
@@ -36,7 +39,7 @@ export function playedRoundOf(record: Pick<RoundRecord, 'round' | 'scores'>, pla
     accepted,
     totalOnly,
     official,
-    shots,
+    shots: playedShots(player.shots),
     holes,
     totals,
   };

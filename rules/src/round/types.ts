@@ -1,6 +1,6 @@
 import type { TeeFigures } from '../course/types';
 import type { Game } from '../games/types';
-import type { Shot } from '../shots/types';
+import type { StampedShot } from '../shots/types';
 import type { Stamp } from './stamp';
 
 export const ROUND_SOURCES = ['live', 'manual', 'photo'] as const;
@@ -54,7 +54,7 @@ export interface Player {
   /** The last three are private: other players get them empty. */
   note: string;
   official: { state: (typeof OFFICIAL_STATES)[number]; reason: string | null } | null;
-  shots: Shot[];
+  shots: StampedShot[];
 }
 
 /** Null is blank, which is never zero. */

@@ -19,5 +19,7 @@ export function profileOf(row: typeof users.$inferSelect): User {
     isPro,
     proExpiresAt,
     createdAt,
+    bag: row.bag,
+    clubAdvice: row.clubAdvice,
   };
 }

@@ -1,6 +1,7 @@
 import { GENDERS, HANDS, UNITS } from '@parlark/rules/golfer';
+import type { BagClub } from '@parlark/rules/shots/clubs';
 import { sql } from 'drizzle-orm';
-import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../database/columns';
 
 export const users = pgTable('users', {
@@ -13,6 +14,8 @@ export const users = pgTable('users', {
   gender: text({ enum: GENDERS }),
   units: text({ enum: UNITS }).notNull().default('yards'),
   handedness: text({ enum: HANDS }).notNull().default('right'),
+  bag: jsonb().$type<BagClub[]>(),
+  clubAdvice: boolean().notNull().default(true),
   isPro: boolean().notNull().default(false),
   proExpiresAt: moment(),
   createdAt: moment()

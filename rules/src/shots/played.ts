@@ -1,0 +1,21 @@
+import { metresBetween, type Point } from '../distance/point';
+import type { Shot, StampedShot } from './types';
+
+/** A card's shots in playing order, without what only merging needs. */
+export function playedShots(shots: readonly StampedShot[]): Shot[] {
+  return shots.flatMap(({ stamps, held, ...shot }) => (shot.deleted ? [] : shot));
+}
+
+export function startOf({ startLat, startLng }: Shot): Point {
+  return { lat: startLat, lng: startLng };
+}
+
+export function endOf({ endLat, endLng }: Shot): Point | null {
+  return endLat === null || endLng === null ? null : { lat: endLat, lng: endLng };
+}
+
+/** Null for a putt, for a hole's last shot, and after a penalty, since a drop is not where the ball finished. */
+export function lengthOf(shot: Shot): number | null {
+  const end = endOf(shot);
+  return end && shot.lie !== 'green' && shot.penalties === 0 ? metresBetween(startOf(shot), end) : null;
+}
