@@ -57,6 +57,17 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "handicap_links" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"system" text NOT NULL,
+	"member_id" text NOT NULL,
+	"status" text NOT NULL,
+	"index" smallint,
+	"last_sync_at" timestamp with time zone,
+	"problem" text,
+	"approval_url" text
+);
+--> statement-breakpoint
 CREATE TABLE "cards" (
 	"round_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -115,6 +126,7 @@ CREATE TABLE "rounds" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tees" ADD CONSTRAINT "tees_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "green_maps" ADD CONSTRAINT "green_maps_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handicap_links" ADD CONSTRAINT "handicap_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hole_scores" ADD CONSTRAINT "hole_scores_round_id_player_id_cards_round_id_id_fk" FOREIGN KEY ("round_id","player_id") REFERENCES "public"."cards"("round_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

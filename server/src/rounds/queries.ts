@@ -1,4 +1,3 @@
-import { playedRoundOf, type PlayedRound } from '@parlark/rules/round/played';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { and, desc, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connect';
@@ -17,7 +16,7 @@ const cardScores = sql<RoundRecord['scores']>`(
   from ${holeScores} s where s.round_id = ${cards.roundId} and s.player_id = ${cards.id})`;
 
 /** One statement, so that a record's revision always matches its scores. */
-async function selectRecords(db: Database, whichCards: SQL | undefined): Promise<RoundRecord[]> {
+export async function selectRecords(db: Database, whichCards: SQL | undefined): Promise<RoundRecord[]> {
   const rows = await db
     .select({ round: roundColumns, games, player: playerColumns, scores: cardScores })
     .from(cards)
@@ -43,12 +42,6 @@ export function findRecords(db: Database, ids: string[]): Promise<RoundRecord[]>
 /** The cards by which a golfer is a member of a round. */
 export function heldBy(userId: string): SQL | undefined {
   return and(eq(cards.userId, userId), ne(cards.status, 'deleted'));
-}
-
-/** A golfer's own card in each of their rounds, finished or not, in no order. */
-export async function findPlayedRounds(db: Database, userId: string): Promise<PlayedRound[]> {
-  const records = await selectRecords(db, heldBy(userId));
-  return records.flatMap((record) => record.players.map((player) => playedRoundOf(record, player)));
 }
 
 export function listRevisions(db: Database, userId: string): Promise<{ id: string; revision: number }[]> {

@@ -1,5 +1,67 @@
+import { scoreToLower, usualTees } from '@parlark/rules/handicap/outlook';
+import type { HandicapRecord } from '@parlark/rules/handicap/replay';
+import { span } from '@parlark/rules/numbers';
+import { ratingFor } from '@parlark/rules/round/layout';
+import { CARD_ROWS } from '@parlark/rules/round/types';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useHandicapRecord } from '../../hooks/useHandicapRecord';
+import { useMe } from '../../hooks/useMe';
+import { useActiveLink } from '../../hooks/useOfficialLink';
+import { go } from '../../navigation/go';
+import { SPACE, useColors } from '../../theme/theme';
+import { AppText } from '../common/AppText';
+import { HeroPanel } from '../common/HeroPanel';
+import { Tap } from '../common/Tap';
+import { HeadlineFigure } from './HeadlineFigure';
+
+function Target({ record }: { record: HandicapRecord }): ReactNode {
+  const borderColor = useColors().headerRule;
+  const [usual] = usualTees(record, useMe().homeCourseId);
+  const lowers = typeof useActiveLink()?.index === 'number' ? 'lowers your estimate' : 'lowers it';
+  const rated = usual && ratingFor(usual.tee, span(1, CARD_ROWS));
+  const target = rated && scoreToLower(record, rated);
+  if (!usual || !target) return null;
+  return (
+    <View style={[styles.target, { borderColor }]}>
+      <AppText type="detail" tone="onHeader">
+        {target === 'any' ? (
+          `Your next round ${lowers}, whatever you score`
+        ) : (
+          <>
+            {String(target).startsWith('8') ? 'An ' : 'A '}
+            <AppText type="detail" tone="onHeader" weight="bold">
+              {target} or better
+            </AppText>
+            {` at ${usual.courseName} ${lowers}`}
+          </>
+        )}
+      </AppText>
+    </View>
+  );
+}
 
 export function HandicapHero(): ReactNode {
-  return null;
+  const { data: record, error } = useHandicapRecord();
+  return (
+    <Tap onPress={() => go.to('Handicap')}>
+      <HeroPanel>
+        {record ? (
+          <>
+            <HeadlineFigure record={record} />
+            <Target record={record} />
+          </>
+        ) : (
+          <AppText tone="onHeader" style={styles.waiting}>
+            {error ? 'Your handicap shows once your rounds reach this device.' : 'Working out your handicap…'}
+          </AppText>
+        )}
+      </HeroPanel>
+    </Tap>
+  );
 }
+
+const styles = StyleSheet.create({
+  target: { marginTop: SPACE.md, paddingTop: SPACE.md, borderTopWidth: 1 },
+  waiting: { paddingVertical: SPACE.xxl },
+});

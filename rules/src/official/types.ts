@@ -1,0 +1,25 @@
+export const HANDICAP_SYSTEMS = ['national', 'international'] as const;
+export const LINK_STATUSES = ['pending', 'linked', 'failed', 'revoked'] as const;
+
+export type HandicapSystem = (typeof HANDICAP_SYSTEMS)[number];
+export type LinkStatus = (typeof LINK_STATUSES)[number];
+
+/** A golfer has one official record, so one link at a time. */
+export interface HandicapLink {
+  system: HandicapSystem;
+  memberId: string;
+  status: LinkStatus;
+  /** As the platform gave it. Null unless linked, and for a member who has none yet. */
+  index: number | null;
+  lastSyncAt: string | null;
+  /** Why the link failed or ended, or why the last sync did not work. */
+  problem: string | null;
+  /** The platform's page on which a pending link is approved; null where it asks by e-mail. */
+  approvalUrl: string | null;
+}
+
+/** The golfer who vouches for a score. */
+export interface Marker {
+  name: string;
+  memberId: string;
+}
