@@ -4,7 +4,7 @@ import type { ScoreBatch } from '@parlark/rules/round/scoring';
 import type { NewRound } from '@parlark/rules/round/start';
 import { z } from 'zod';
 import { byId, done, id, isoTime, text, wholeNumber } from './common';
-import { game } from './gameShapes';
+import { gameList } from './gameShapes';
 import { cardRow, holeScore, newPlayer, player, round, roundView, scoreValues } from './roundShapes';
 import type { RouteTable } from './route';
 
@@ -13,7 +13,7 @@ export const newRound = round.pick({ id: true, courseId: true, date: true, sourc
   teeId: id.nullable(),
   adjustedGross: z.int('Must be a whole number.').optional(),
   players: z.array(newPlayer).min(1).max(LIMITS.players.max, `A round holds at most ${LIMITS.players.max} players.`),
-  games: z.array(game).max(12).optional(),
+  games: gameList.optional(),
 }) satisfies z.ZodType<NewRound>;
 
 const scoreEdit = scoreValues.partial().extend({

@@ -44,6 +44,22 @@ CREATE TABLE "tees" (
 	"figures" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "paid_debts" (
+	"round_id" uuid NOT NULL,
+	"first_id" uuid NOT NULL,
+	"second_id" uuid NOT NULL,
+	"cents_to_first" bigint NOT NULL,
+	"marked_by" uuid,
+	CONSTRAINT "paid_debts_round_id_first_id_second_id_pk" PRIMARY KEY("round_id","first_id","second_id")
+);
+--> statement-breakpoint
+CREATE TABLE "settlements" (
+	"round_id" uuid PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL,
+	"currency" text NOT NULL,
+	"payments" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "green_maps" (
 	"course_id" uuid NOT NULL,
 	"hole" smallint NOT NULL,
@@ -125,6 +141,10 @@ CREATE TABLE "rounds" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tees" ADD CONSTRAINT "tees_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paid_debts" ADD CONSTRAINT "paid_debts_marked_by_users_id_fk" FOREIGN KEY ("marked_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paid_debts" ADD CONSTRAINT "paid_debts_round_id_first_id_cards_round_id_id_fk" FOREIGN KEY ("round_id","first_id") REFERENCES "public"."cards"("round_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paid_debts" ADD CONSTRAINT "paid_debts_round_id_second_id_cards_round_id_id_fk" FOREIGN KEY ("round_id","second_id") REFERENCES "public"."cards"("round_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "green_maps" ADD CONSTRAINT "green_maps_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handicap_links" ADD CONSTRAINT "handicap_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -133,6 +153,7 @@ ALTER TABLE "hole_scores" ADD CONSTRAINT "hole_scores_round_id_player_id_cards_r
 ALTER TABLE "rounds" ADD CONSTRAINT "rounds_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tees_course_id_index" ON "tees" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "paid_debts_marked_by_index" ON "paid_debts" USING btree ("marked_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "cards_user_id_round_id_index" ON "cards" USING btree ("user_id","round_id");--> statement-breakpoint
 CREATE INDEX "rounds_owner_id_index" ON "rounds" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "rounds_course_id_index" ON "rounds" USING btree ("course_id");

@@ -1,4 +1,5 @@
 import type { TeeFigures } from '../course/types';
+import { withLineUp } from '../games/lineUp';
 import type { Game } from '../games/types';
 import { courseHandicapOn } from '../handicap/strokes';
 import { LIMITS } from '../limits';
@@ -129,6 +130,7 @@ export function startRound(request: NewRound, actor: Actor, known: Known = {}): 
     const card = newCard({ ...entry, teeId: entry.teeId ?? request.teeId }, round, actor.userId, known);
     return card.userId === actor.userId ? { ...card, isScorer: true, totalOnly } : card;
   });
-  const record: RoundRecord = { round, players, scores: [], games: request.games ?? [] };
+  const games = (request.games ?? []).map((game) => withLineUp(game, players));
+  const record: RoundRecord = { round, players, scores: [], games };
   return totalOnly === null ? record : finishRound(record, actor);
 }

@@ -1,4 +1,5 @@
 import type { RoundRecord } from '@parlark/rules/round/types';
+import { requirePlayableGames } from '@parlark/rules/games/setup';
 import { invalidField } from '@parlark/rules/refusal';
 import { localDate } from '@parlark/rules/round/layout';
 import { startRound, type Known, type NewPlayer, type NewRound } from '@parlark/rules/round/start';
@@ -58,6 +59,7 @@ export async function createRound(db: Database, request: NewRound, caller: Calle
   const record = startRound(withinThePresent(request, now), { userId: caller.user.id, at: now.toISOString() }, known);
   if (caller.scope === 'play') requirePro(caller.user, 'watchPlay', record.round.startedAt);
   requireGamesPaidFor(record, caller.user);
+  requirePlayableGames(record);
   await insertRound(db, record);
   return (await findRecords(db, [request.id]))[0];
 }

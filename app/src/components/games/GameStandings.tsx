@@ -1,0 +1,41 @@
+import { resultsOf } from '@parlark/rules/games/results';
+import type { RoundRecord } from '@parlark/rules/round/types';
+import type { ReactNode } from 'react';
+import { go } from '../../navigation/go';
+import { SPACE } from '../../theme/theme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Panel } from '../common/Panel';
+import { Fill, Row } from '../common/Row';
+import { Section } from '../common/Section';
+import { GameBadge } from './GameBadge';
+import { MoneyLine } from './MoneyLine';
+
+/** A line or two on how each game stands. */
+export function StandingRows({ record }: { record: RoundRecord }): ReactNode {
+  return resultsOf(record).map(({ game, name, status, problem, money, card }, position) => (
+    <Row key={game.id} gap={SPACE.md}>
+      <GameBadge type={game.type} />
+      <Fill>
+        <AppText type="title">{name}</AppText>
+        <AppText type="detail" tone={problem ? 'error' : 'onSurface'}>
+          {status}
+        </AppText>
+        <MoneyLine money={money} card={card} />
+      </Fill>
+      {position === 0 && <Icon name="chevron-right" tone="outline" />}
+    </Row>
+  ));
+}
+
+/** The games in brief, for the live leaderboard. */
+export function GameStandings({ record }: { record: RoundRecord }): ReactNode {
+  if (record.games.length === 0) return null;
+  return (
+    <Section title="Games">
+      <Panel onPress={() => go.replace('RoundGames', { roundId: record.round.id })}>
+        <StandingRows record={record} />
+      </Panel>
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import type { RoundRecord } from '../round/types';
+import type { GameHole } from './gameCard';
+import { resultsOf, type GameResult } from './results';
+import { listOf, namerOf } from './words';
+
+/** Each playable game with its own view of the hole. */
+export function gamesOn(record: RoundRecord, hole: number): { result: GameResult; gameHole: GameHole }[] {
+  return resultsOf(record).flatMap((result) => {
+    const gameHole = result.card.holes.find((candidate) => candidate.hole === hole);
+    return gameHole && !result.problem ? { result, gameHole } : [];
+  });
+}
+
+/** Games differ in their allowances, so a stroke that counts in only some of a player's net games names them. */
+function strokePhrases(record: RoundRecord, hole: number, ownId: string | undefined): string[] {
+  const entries = gamesOn(record, hole)
+    .filter(({ result }) => result.card.holes.some((each) => each.entries.some(({ received }) => received !== 0)))
+    .flatMap(({ result, gameHole }) => gameHole.entries.map((entry) => ({ ...entry, game: result.name })))
+    .filter(({ state }) => state !== 'absent');
+
+  const groups = new Map<string, { strokes: number; where: string; playerIds: string[] }>();
+  for (const { id } of record.players) {
+    const own = entries.filter(({ playerId }) => playerId === id);
+    for (const strokes of new Set(own.map(({ received }) => received).filter(Boolean))) {
+      const games = own.filter(({ received }) => received === strokes).map(({ game }) => game);
+      const where = games.length === own.length ? '' : ` in ${listOf([...new Set(games)])}`;
+      const key = `${strokes}${where}`;
+      groups.set(key, { strokes, where, playerIds: [...(groups.get(key)?.playerIds ?? []), id] });
+    }
+  }
+
+  const names = namerOf(record.players);
+  const phrases = [...groups.values()].map(({ strokes, where, playerIds }) => {
+    const who = listOf(playerIds.map((id) => (id === ownId ? 'You' : names(id))));
+    const ending = playerIds.length === 1 && playerIds[0] !== ownId ? 's' : '';
+    const count = Math.abs(strokes) === 1 ? 'a stroke' : `${Math.abs(strokes)} strokes`;
+    return `${who} ${strokes > 0 ? `get${ending}` : `give${ending} back`} ${count}${where}`;
+  });
+  return phrases.length === 0 && entries.length > 0 ? ['No strokes'] : phrases;
+}
+
+/** Who gets a stroke on a hole and what is riding on it, as told to the player `ownId`. Empty without games. */
+export function teeLineFor(record: RoundRecord, hole: number, ownId: string | undefined): string {
+  const riding = gamesOn(record, hole).flatMap(({ result, gameHole }) => result.riding(gameHole) ?? []);
+  return [...strokePhrases(record, hole, ownId), ...riding].join(' · ');
+}
