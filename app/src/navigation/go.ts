@@ -9,16 +9,8 @@ type Move = <Name extends ScreenName>(
 ) => void;
 
 function fromHome(name: string, params?: object): void {
-  const home = navigationRef.getRootState()?.routes.find((route) => route.name === 'Home') ?? { name: 'Home' };
-  navigationRef.resetRoot({
-    routes:
-      name === 'Home'
-        ? [{ ...home, state: undefined }]
-        : [
-            { ...home, state: undefined },
-            { name, params },
-          ],
-  });
+  navigationRef.dispatch(StackActions.popTo('Home'));
+  if (name !== 'Home') navigationRef.navigate(name, params);
 }
 
 /** Moves between screens, from anywhere in the app. */

@@ -45,6 +45,11 @@ export function greenInRegulation({ strokes, putts, pickedUp }: ScoreValues, par
   return strokes - putts <= par - 2;
 }
 
+/** The tee shot is never a putt, a sand shot or a penalty, so those must leave a stroke for it. */
+export function isDetailPossible({ strokes, putts, sand, penalties }: ScoreValues): boolean {
+  return strokes === null || (putts ?? 0) + (sand ?? 0) + (penalties ?? 0) < strokes;
+}
+
 export function fairwayOn({ fairway }: ScoreValues, par: number | null): ScoreValues['fairway'] {
   return par === 3 ? 'n/a' : fairway;
 }

@@ -1,12 +1,85 @@
-import type { RoundRecord } from '@parlark/rules/round/types';
-import type { ReactNode } from 'react';
+import { officialRecordNote } from '@parlark/rules/official/notes';
+import { isEntered } from '@parlark/rules/round/card';
+import type { RoundRecord, ScoreChanges } from '@parlark/rules/round/types';
+import { selectionAsync } from 'expo-haptics';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '../../contexts/appContexts';
+import { AppText } from '../common/AppText';
+import { IconAction } from '../common/IconAction';
+import { Sheet } from '../common/Sheet';
+import { ScoreSheetCalls } from '../games/ScoreSheetCalls';
+import { Keypad } from './Keypad';
+import { PlayerTiles } from './PlayerTiles';
+import { ScoreDetail } from './ScoreDetail';
+import { lastSitting, startSitting, type Sitting } from './sitting';
+import { useHoleEntries, whoseScore } from './useHoleEntries';
 
-export function ScoreSheet(_props: {
+interface Props {
   record: RoundRecord;
   hole: number;
+  /** Opens on this player's cell, and closes once it is corrected. Otherwise it opens on the first blank. */
   playerId?: string;
+  /** Carries on an earlier sitting, with what it can undo. */
+  resumed?: Sitting;
   onClose: () => void;
+  /** Called just before `onClose` when the hole's last blank is filled. */
   onHoleScored?: () => void;
-}): ReactNode {
-  return null;
+}
+
+const COMMONEST_PAR = 4;
+
+/** Scores the whole group on one hole, with a tap for each player. */
+export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleScored }: Props): ReactNode {
+  const { rounds } = useAccount();
+  const entries = useHoleEntries(record, hole);
+  const kept = entries.filter(({ isEditable }) => isEditable);
+  const [sitting] = useState(() => {
+    const first = kept.find((entry) => entry.player.status === 'in_progress' && !isEntered(entry)) ?? kept[0];
+    return resumed ?? startSitting(rounds, record.round.id, hole, playerId ?? first?.player.id ?? '');
+  });
+  const { turnId, detailId, steps } = useStore(sitting.state);
+  useEffect(() => lastSitting.setState(null, true), []);
+
+  const [turn, detail] = [turnId, detailId].map((id) => entries.find(({ player }) => player.id === id));
+  const caution = turn && officialRecordNote(turn.player);
+  const par = entries[0]?.par ?? null;
+
+  function score(changes: ScoreChanges): void {
+    void selectionAsync();
+    const outcome = sitting.score(
+      changes,
+      kept.map(({ player }) => player),
+    );
+    if (outcome === 'completed') {
+      lastSitting.setState(sitting, true);
+      onHoleScored?.();
+    }
+    if (outcome === 'completed' || (outcome === 'corrected' && playerId)) onClose();
+  }
+
+  const actions = (
+    <>
+      {turn && isEntered(turn) && (
+        <IconAction icon="eraser" label="Clear score" tone="onSurface" onPress={sitting.clear} />
+      )}
+      <IconAction icon="undo" label="Undo" tone="onSurface" disabled={steps.length === 0} onPress={sitting.undo} />
+    </>
+  );
+  return (
+    <Sheet title={par === null ? `Hole ${hole}` : `Hole ${hole} · Par ${par}`} actions={actions} onClose={onClose}>
+      {detail && <ScoreSheetCalls record={record} hole={hole} playerId={detailId} />}
+      {caution && <AppText type="detail">{caution}</AppText>}
+      <PlayerTiles entries={entries} turnId={turnId} onChoose={sitting.choose} />
+      {detail && (
+        <>
+          <AppText type="detail" tone="onSurfaceVariant" numberOfLines={1}>
+            <AppText type="label">{whoseScore(detail)}</AppText> · optional detail
+          </AppText>
+          <ScoreDetail entry={detail} onChange={sitting.changeDetail} />
+        </>
+      )}
+      <Keypad centre={par ?? COMMONEST_PAR} par={turn?.par ?? null} onScore={score} />
+    </Sheet>
+  );
 }

@@ -24,7 +24,7 @@ interface Props<Value> {
 export function Choice<Value>({ label, options, value, onChange, shape = 'pill', disabled }: Props<Value>): ReactNode {
   const colors = useColors();
   const isTabs = shape === 'tabs';
-  const borderColor = isTabs ? colors.outlineVariant : colors.outline;
+  const borderColor = colors.outline;
   return (
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}
@@ -35,7 +35,7 @@ export function Choice<Value>({ label, options, value, onChange, shape = 'pill',
         const isChosen = option.value === value;
         return (
           <Tap
-            key={option.label}
+            key={position}
             {...(isTabs ? { role: 'tab', 'aria-selected': isChosen } : { role: 'radio', 'aria-checked': isChosen })}
             disabled={disabled}
             onPress={() => onChange(option.value)}
@@ -57,6 +57,6 @@ export function Choice<Value>({ label, options, value, onChange, shape = 'pill',
 
 const styles = StyleSheet.create({
   pill: { flexDirection: 'row', borderWidth: 1, borderRadius: TOUCH / 2 + 1, overflow: 'hidden' },
-  tabs: { flexDirection: 'row', borderBottomWidth: 1 },
+  tabs: { flexDirection: 'row' },
   option: { flex: 1, minHeight: TOUCH, paddingHorizontal: 2, alignItems: 'center', justifyContent: 'center' },
 });

@@ -6,7 +6,7 @@ import { SPACE, useColors } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Choice, type Option } from './Choice';
 import { IconAction } from './IconAction';
-import { Row } from './Row';
+import { Fill, Row } from './Row';
 
 interface Props {
   title: string;
@@ -38,15 +38,22 @@ interface TabsProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  actions?: ReactNode;
 }
 
 /** The square segmented header that stands in for a title bar. */
-export function TabsHeader<Value>(props: TabsProps<Value>): ReactNode {
+export function TabsHeader<Value>({ actions, ...props }: TabsProps<Value>): ReactNode {
+  const colors = useColors();
   const title = props.options.find(({ value }) => value === props.value)?.label;
   return (
-    <View style={{ paddingTop: useSafeAreaInsets().top, backgroundColor: useColors().surface }}>
+    <View style={{ paddingTop: useSafeAreaInsets().top, backgroundColor: colors.surface }}>
       <View role="heading" aria-level={1} aria-label={title} />
-      <Choice shape="tabs" {...props} />
+      <Row gap={0} style={{ borderBottomWidth: 1, borderColor: colors.outlineVariant }}>
+        <Fill>
+          <Choice shape="tabs" {...props} />
+        </Fill>
+        {actions}
+      </Row>
     </View>
   );
 }

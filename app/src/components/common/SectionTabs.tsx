@@ -1,6 +1,8 @@
 // The three families of pages that share a segmented header. Switching within one adds no step to Back.
 import type { ReactNode } from 'react';
+import { useRound } from '../../hooks/useRounds';
 import { go } from '../../navigation/go';
+import { RoundMenu } from '../round/RoundMenu';
 import { TabsHeader } from './PageHeader';
 
 const LISTS = [
@@ -36,8 +38,10 @@ export function RoundTabs({
   current: (typeof IN_ROUND)[number]['value'];
   roundId: string;
 }): ReactNode {
+  const { data: record } = useRound(roundId);
   return (
     <TabsHeader
+      actions={record && <RoundMenu record={record} />}
       label="Round"
       options={IN_ROUND}
       value={current}

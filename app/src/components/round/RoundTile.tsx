@@ -3,11 +3,13 @@ import type { RoundDigest } from '@parlark/rules/round/played';
 import { standingsOf } from '@parlark/rules/round/standings';
 import { memo, type ReactNode } from 'react';
 import { useAccount } from '../../contexts/appContexts';
+import { useRoundsInPlay } from '../../hooks/useRounds';
 import { go } from '../../navigation/go';
 import { shortName } from '../../utils/names';
 import { AppText } from '../common/AppText';
 import { Panel } from '../common/Panel';
 import { Fill, Row } from '../common/Row';
+import type { StateMessageProps } from '../common/StateMessage';
 import { Tag } from '../common/Tag';
 import { describeRound } from './describeRound';
 
@@ -56,3 +58,16 @@ export const RoundTile = memo(function RoundTile({ round }: { round: RoundDigest
     </Panel>
   );
 });
+
+/** Apart from the finished rounds, so that scoring a hole redraws only these. */
+export function RoundsInPlay(): ReactNode {
+  return useRoundsInPlay()
+    .filter(({ accepted }) => accepted)
+    .map((round) => <RoundTile key={round.id} round={round} />);
+}
+
+export const NO_ROUNDS: StateMessageProps = {
+  icon: 'golf',
+  title: 'No rounds yet – start or post your first.',
+  action: { label: 'Bring rounds from another app', onPress: () => go.to('ImportHistory') },
+};

@@ -1,3 +1,4 @@
+import { countOf } from '@parlark/rules/format';
 import type { CardHole } from '@parlark/rules/round/card';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
@@ -5,7 +6,6 @@ import { useColors } from '../../theme/theme';
 import { TYPE } from '../../theme/type';
 
 const SIZE = 22;
-const RING_GAP = 2;
 
 /** A hole's score as a card marks it: a gold disc under par, a square over, and a ring for two or more either way. */
 export function ScoreMark({ strokes, pickedUp, par }: Pick<CardHole, 'strokes' | 'pickedUp' | 'par'>): ReactNode {
@@ -34,6 +34,16 @@ export function strokeDots(received: number | null): string {
   return received !== null && received < 0 ? '+'.repeat(-received) : '•'.repeat(received ?? 0);
 }
 
+/** What a screen reader says in place of the mark and its dots. */
+export function spokenScore({
+  strokes,
+  pickedUp,
+  received,
+}: Pick<CardHole, 'strokes' | 'pickedUp' | 'received'>): string {
+  const score = String(strokes ?? (pickedUp ? 'picked up' : 'blank'));
+  return received ? `${score}, ${received > 0 ? 'gets' : 'gives'} ${countOf(Math.abs(received), 'stroke')}` : score;
+}
+
 const styles = StyleSheet.create({
   mark: {
     ...TYPE.figureSmall,
@@ -45,6 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: 3,
     textAlign: 'center',
   },
-  ring: { outlineWidth: 1, outlineStyle: 'solid', outlineOffset: RING_GAP - 1 },
+  ring: { outlineWidth: 1, outlineStyle: 'solid', outlineOffset: 1 },
   twoDigits: { fontSize: 13 },
 });

@@ -1,7 +1,8 @@
-import { countOf } from '@parlark/rules/format';
+import { countOf, formatHandicap } from '@parlark/rules/format';
+import { roundHalfUp } from '@parlark/rules/numbers';
 import { nineOf } from '@parlark/rules/round/layout';
 import type { PlayedRound } from '@parlark/rules/round/played';
-import { CARD_ROWS } from '@parlark/rules/round/types';
+import { CARD_ROWS, type Player } from '@parlark/rules/round/types';
 import { formatDay } from '../../utils/dates';
 
 function extentOf({ playOrder, totals, status }: PlayedRound): string | null {
@@ -15,4 +16,15 @@ function extentOf({ playOrder, totals, status }: PlayedRound): string | null {
 /** The line under a course's name, such as "Sat 2 Jan · White · Back nine". */
 export function describeRound(round: PlayedRound): string {
   return [formatDay(round.date), round.tee.name, extentOf(round)].filter(Boolean).join(' · ');
+}
+
+/** The line under a player's name, such as "White · Index 12.4 · Gets 14". */
+export function describeCard({ tee, handicapIndex, courseHandicap }: Player): string {
+  const strokes = courseHandicap === null ? null : roundHalfUp(courseHandicap);
+  const parts = [
+    tee.name,
+    handicapIndex !== null && `Index ${formatHandicap(handicapIndex)}`,
+    strokes === null ? 'No handicap' : `${strokes < 0 ? 'Gives' : 'Gets'} ${Math.abs(strokes)}`,
+  ];
+  return parts.filter(Boolean).join(' · ');
 }

@@ -1,7 +1,57 @@
-import type { ReactNode } from 'react';
+import { planRepeating, type Plan } from '@parlark/rules/round/plan';
+import type { RoundRecord } from '@parlark/rules/round/types';
+import { useState, type ReactNode } from 'react';
+import { Loaded } from '../../components/common/Loaded';
+import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
+import { Panel } from '../../components/common/Panel';
+import { CoursePicker } from '../../components/course/CoursePicker';
+import { useMainAction } from '../../components/Footer/mainAction';
+import { WithRound } from '../../components/round/WithRound';
+import { PlanEditor } from '../../components/setup/PlanEditor';
+import { useAccount } from '../../contexts/appContexts';
+import { useCourse } from '../../hooks/useCourse';
+import { usePlan } from '../../hooks/usePlan';
 
-export function RoundSetupScreen(): ReactNode {
-  return <Page header={<PageHeader title="New round" />} />;
+function Setup({ start }: { start: Partial<Plan> }): ReactNode {
+  const [plan, change] = usePlan(start);
+  const [isPicking, setIsPicking] = useState(plan.courseId === null);
+  const detail = useCourse(plan.courseId, { download: true });
+  const course = detail.data?.course;
+  useMainAction(course ? null : { label: 'Course', icon: 'magnify', onPress: () => setIsPicking(true) });
+
+  return (
+    <Page header={<PageHeader title="New round" />}>
+      <Panel flush>
+        <MenuRow
+          icon="map-marker"
+          title={course?.name ?? 'Choose a course'}
+          detail={course && 'Change course'}
+          onPress={() => setIsPicking(true)}
+        />
+      </Panel>
+      {plan.courseId && (
+        <Loaded from={detail}>{(data) => <PlanEditor plan={plan} detail={data} onChange={change} />}</Loaded>
+      )}
+      {isPicking && (
+        <CoursePicker
+          onPick={({ id }) => {
+            if (id !== plan.courseId) change({ courseId: id, routing: null, firstHole: null });
+            setIsPicking(false);
+          }}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+function SetupAgain({ record }: { record: RoundRecord }): ReactNode {
+  return <Setup start={planRepeating(record, useAccount().userId)} />;
+}
+
+export function RoundSetupScreen({ courseId, repeat }: { courseId?: string; repeat?: string }): ReactNode {
+  if (repeat) return <WithRound roundId={repeat} title="New round" Screen={SetupAgain} />;
+  return <Setup key={courseId} start={courseId ? { courseId } : {}} />;
 }

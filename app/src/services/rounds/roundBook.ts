@@ -122,9 +122,8 @@ export async function openRoundBook({ userId, api, storage, outbox, device, onEr
     open,
     start(body) {
       const label = `Your round at ${body.courseName}`;
-      return serially(() =>
-        queue({ route: 'POST /rounds', input: { body }, label, roundId: body.id, creates: body.id }, undefined),
-      );
+      const ids = { roundId: body.id, creates: body.id, needs: body.courseId ? [body.courseId] : [] };
+      return serially(() => queue({ route: 'POST /rounds', input: { body }, label, ...ids }, undefined));
     },
     score: (roundId, edits) =>
       serially(async () => {

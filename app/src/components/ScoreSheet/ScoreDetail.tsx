@@ -1,0 +1,91 @@
+import { LIMITS } from '@parlark/rules/limits';
+import { span } from '@parlark/rules/numbers';
+import { isDetailPossible } from '@parlark/rules/round/card';
+import type { FairwayResult } from '@parlark/rules/round/types';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../common/AppText';
+import { Choice, type Option } from '../common/Choice';
+import { Fill, Row } from '../common/Row';
+import { Counter } from './Counter';
+import type { Change } from './sitting';
+import type { HoleEntry } from './useHoleEntries';
+
+const FAIRWAYS: Option<FairwayResult>[] = [
+  { value: 'left', label: 'Left' },
+  { value: 'hit', label: 'Hit' },
+  { value: 'right', label: 'Right' },
+  { value: 'n/a', label: 'n/a' },
+];
+
+/** The last key of the putts row counts on from here, so that a five-putt is still exact. */
+const MANY_PUTTS = 5;
+
+function tapPutts(key: number): Change {
+  return ({ putts }) => {
+    if (key < MANY_PUTTS) return { putts: putts === key ? null : key };
+    return { putts: Math.min(LIMITS.putts.max, Math.max(MANY_PUTTS, (putts ?? 0) + 1)) };
+  };
+}
+
+function step(field: 'sand' | 'penalties', by: number): Change {
+  return (current) => {
+    const count = Math.min(LIMITS[field].max, (current[field] ?? 0) + by);
+    return { [field]: count < 0 ? null : count };
+  };
+}
+
+function Line({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <Row gap={0}>
+      <AppText type="detail" tone="onSurfaceVariant" maxFontSizeMultiplier={1.1} style={styles.label}>
+        {label}
+      </AppText>
+      <Fill>{children}</Fill>
+    </Row>
+  );
+}
+
+/** A score's optional parts. Tapping what is already chosen blanks it again. */
+export function ScoreDetail({ entry, onChange }: { entry: HoleEntry; onChange: (change: Change) => void }): ReactNode {
+  const { putts, par } = entry;
+  const puttKeys = span(0, MANY_PUTTS - 1).map((value) => ({ value, label: String(value) }));
+  const manyKey = { value: MANY_PUTTS, label: putts !== null && putts >= MANY_PUTTS ? String(putts) : '+' };
+  return (
+    <View style={styles.lines}>
+      <Line label="Putts">
+        <Choice
+          label="Putts"
+          options={[...puttKeys, manyKey]}
+          value={putts === null ? null : Math.min(putts, MANY_PUTTS)}
+          onChange={(key) => onChange(tapPutts(key))}
+        />
+      </Line>
+      <Line label="Fairway">
+        <Choice
+          label="Fairway"
+          options={FAIRWAYS}
+          value={entry.fairway}
+          disabled={par === 3}
+          onChange={(key) => onChange(({ fairway }) => ({ fairway: fairway === key ? null : key }))}
+        />
+      </Line>
+      <Line label="Trouble">
+        <Row gap={6}>
+          <Counter label="Sand" count={entry.sand} onStep={(by) => onChange(step('sand', by))} />
+          <Counter label="Penalty" count={entry.penalties} onStep={(by) => onChange(step('penalties', by))} />
+        </Row>
+      </Line>
+      {!isDetailPossible(entry) && (
+        <AppText type="detail" tone="error" role="alert">
+          With the tee shot, that is more than {entry.strokes} strokes.
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: 6 },
+  label: { width: 62 },
+});

@@ -1,0 +1,76 @@
+import { formatToPar } from '@parlark/rules/format';
+import { sumIfKnown } from '@parlark/rules/numbers';
+import { totalsOf, type CardHole } from '@parlark/rules/round/card';
+import type { HoleHistory } from '@parlark/rules/round/holeHistory';
+import type { Cell, RoundRecord } from '@parlark/rules/round/types';
+import { Fragment, memo, type ReactNode } from 'react';
+import { BandRow } from './BandRow';
+import { HoleRow } from './HoleRow';
+import { ninesOf } from './nines';
+import { useColumns, type Column } from './useColumns';
+
+interface Props {
+  record: RoundRecord;
+  /** Null leaves the column out. */
+  histories: ReadonlyMap<number, HoleHistory> | null;
+  holeInPlay: number | null;
+  onOpenHole: (hole: number) => void;
+  onPressCell: (cell: Cell) => void;
+}
+
+const parOf = (holes: CardHole[]): number | null => sumIfKnown(holes.map(({ par }) => par));
+
+/** The whole card: a row for each hole and a column for each player. Par and stroke index are the golfer's own. */
+export const Scorecard = memo(function Scorecard({ record, histories, holeInPlay, ...handlers }: Props): ReactNode {
+  const columns = useColumns(record);
+  const rows = columns[0]?.holes ?? [];
+  const nines = ninesOf(rows);
+  const usual = histories ? '' : undefined;
+  const each = <Figures,>(figuresOf: (column: Column) => Figures): (Figures & { key: string })[] =>
+    columns.map((column) => ({ key: column.player.id, ...figuresOf(column) }));
+
+  return (
+    <>
+      <BandRow
+        isHead
+        label="Hole"
+        par="Par"
+        index="SI"
+        usual={histories ? 'Usual' : undefined}
+        cells={each(({ name }) => ({ figure: name }))}
+      />
+      {nines.map(({ name, includes }) => (
+        <Fragment key={name}>
+          {rows.filter(includes).map((row) => (
+            <HoleRow
+              key={row.hole}
+              position={rows.indexOf(row)}
+              columns={columns}
+              history={histories ? (histories.get(row.groundHole) ?? null) : undefined}
+              isInPlay={row.hole === holeInPlay}
+              {...handlers}
+            />
+          ))}
+          {nines.length > 1 && (
+            <BandRow
+              label={name}
+              par={parOf(rows.filter(includes))}
+              usual={usual}
+              cells={each(({ holes }) => ({ figure: totalsOf(holes.filter(includes)).gross }))}
+            />
+          )}
+        </Fragment>
+      ))}
+      <BandRow
+        label="Total"
+        par={parOf(rows)}
+        usual={usual}
+        cells={each(({ totals: { gross, toPar } }) => ({
+          figure: gross,
+          aside: toPar === null ? undefined : formatToPar(toPar),
+        }))}
+      />
+      <BandRow label="Net" usual={usual} cells={each(({ totals }) => ({ figure: totals.net }))} />
+    </>
+  );
+});
