@@ -25,3 +25,16 @@ export interface User {
   /** Off for competitions, whose rules forbid a device to suggest a club. */
   clubAdvice: boolean;
 }
+
+/** A golfer's name until they set up their profile. */
+export const UNNAMED = 'Golfer';
+
+/** What the group's card calls a golfer who has deleted their account. */
+export const FORMER_GOLFER = 'Former golfer';
+
+/** Where golf courses are measured in yards, whatever the road signs say. */
+const YARDAGE_REGIONS = 'US CA MX GB IM JE GG PR DO JM BS BM BB AR BR CL CO JP CN HK TW TH PH VN IN AE'.split(' ');
+
+export function usualUnits(regionCode: string | null): Units {
+  return regionCode === null || YARDAGE_REGIONS.includes(regionCode) ? 'yards' : 'metres';
+}

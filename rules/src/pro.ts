@@ -13,6 +13,17 @@ export const PAID_FEATURES = {
 
 export type PaidFeature = keyof typeof PAID_FEATURES;
 
+export const STORE_NAMES = ['apple', 'google'] as const;
+export const SUBSCRIPTION_STATUSES = ['trial', 'active', 'cancelled', 'expired'] as const;
+
+export type StoreName = (typeof STORE_NAMES)[number];
+export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
+
+export const STORE_TITLES: Record<StoreName, string> = { apple: 'the App Store', google: 'Google Play' };
+
+/** The yearly subscription's id in both stores. */
+export const PRO_PRODUCT_ID = 'golf.parlark.pro.yearly';
+
 export type ProStanding = Pick<User, 'isPro' | 'proExpiresAt'>;
 
 export function hasPro({ isPro, proExpiresAt }: ProStanding, now: number): boolean {
@@ -23,5 +34,8 @@ const LATE_ARRIVAL_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** A round begun while subscribed keeps its paid parts for a week after expiry, so that offline play can arrive. */
 export function proCoversRound(standing: ProStanding, startedAt: string, now: number): boolean {
-  return hasPro(standing, now) || (hasPro(standing, Date.parse(startedAt)) && hasPro(standing, now - LATE_ARRIVAL_MS));
+  if (hasPro(standing, now)) return true;
+  // `isPro` is already false once a subscription has lapsed. A refund leaves no expiry, and so no grace.
+  const expiry = Date.parse(standing.proExpiresAt ?? '');
+  return Date.parse(startedAt) < expiry && expiry <= now && now < expiry + LATE_ARRIVAL_MS;
 }

@@ -3,7 +3,12 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Handlers } from '../http/handlers';
 import { requirePro } from '../subscriptions/requirePro';
+import { closeAccount } from './erasure';
+import { exportHolesCsv, exportRoundsCsv } from './exportCsv';
+import { exportAccount } from './exportJson';
 import { users } from './tables';
+
+const SHEETS = { rounds: exportRoundsCsv, holes: exportHolesCsv };
 
 export function accountHandlers({ db }: Context): Handlers<typeof accountRoutes> {
   return {
@@ -14,5 +19,14 @@ export function accountHandlers({ db }: Context): Handlers<typeof accountRoutes>
       if (Object.keys(body).length > 0) await db.update(users).set(body).where(eq(users.id, caller.user.id));
       return { user: { ...caller.user, ...body } };
     },
+
+    async 'DELETE /me'({ caller }) {
+      await closeAccount(db, caller.user);
+      return { ok: true };
+    },
+
+    'GET /me/export': ({ caller }) => exportAccount(db, caller.user),
+
+    'GET /me/export/:sheet': async ({ caller, params }) => ({ csv: await SHEETS[params.sheet](db, caller.user.id) }),
   };
 }

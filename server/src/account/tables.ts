@@ -22,3 +22,12 @@ export const users = pgTable('users', {
     .notNull()
     .default(sql`now()`),
 });
+
+export type UserRow = typeof users.$inferSelect;
+
+/** Accounts that their golfers have deleted, until the erasure job has removed them. */
+export const erasures = pgTable('erasures', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+});

@@ -1,7 +1,8 @@
 import type { adRoutes } from '@parlark/contract/ads';
+import { localDate } from '@parlark/rules/round/layout';
 import type { Context } from '../context';
 import type { Handlers } from '../http/handlers';
 
-export function adHandlers(_context: Context): Handlers<typeof adRoutes> {
-  return {};
+export function adHandlers({ services }: Context): Handlers<typeof adRoutes> {
+  return { 'GET /sponsors': () => ({ cards: services.sponsors.cardsOn(localDate(Date.now(), 'UTC')) }) };
 }

@@ -1,41 +1,88 @@
-import { hash, verify } from '@node-rs/argon2';
 import type { authRoutes } from '@parlark/contract/auth';
 import type { User } from '@parlark/rules/golfer';
-import { Refusal } from '@parlark/rules/refusal';
-import { eq } from 'drizzle-orm';
-import { profileOf } from '../account/profile';
+import { invalidField } from '@parlark/rules/refusal';
+import { desc, eq, sql } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Context } from '../context';
-import { HttpError } from '../http/errors';
+import type { Database } from '../database/connect';
 import type { Handlers } from '../http/handlers';
-import { endSessions, openSession } from './sessions';
+import { mailCode, redeemCode } from './codes';
+import { hashNewPassword, withPassword } from './passwords';
+import { endSessions, otherSessionsOf, type Caller } from './sessions';
+import { signInByCode, signInByPassword, signUp } from './signIn';
 import { sessions } from './tables';
 
-export function authHandlers({ db }: Context): Handlers<typeof authRoutes> {
-  async function signIn(row: typeof users.$inferSelect): Promise<{ token: string; user: User }> {
-    return {
-      token: await openSession(db, { userId: row.id, scope: 'full', deviceName: 'Device' }),
-      user: profileOf(row),
-    };
-  }
+async function replacePassword(tx: Database, caller: Caller, passwordHash: string): Promise<{ ok: true }> {
+  await tx.update(users).set({ passwordHash }).where(eq(users.id, caller.user.id));
+  await endSessions(tx, otherSessionsOf(caller));
+  return { ok: true };
+}
 
+async function confirmAddress(tx: Database, { user }: Caller): Promise<{ user: User }> {
+  await tx.update(users).set({ emailConfirmed: true }).where(eq(users.id, user.id));
+  return { user: { ...user, emailConfirmed: true } };
+}
+
+export function authHandlers(context: Context): Handlers<typeof authRoutes> {
+  const { db } = context;
   return {
-    async 'POST /auth/signup'({ body: { email, password, displayName = 'Golfer' } }) {
-      const values = { email, displayName, passwordHash: await hash(password) };
-      const [row] = await db.insert(users).values(values).onConflictDoNothing().returning();
-      const taken = 'This address already has an account. Sign in instead.';
-      if (!row) throw new Refusal('conflict', taken, { email: taken });
-      return signIn(row);
-    },
+    'POST /auth/signup': (asked) => signUp(context, asked),
+    'POST /auth/login': (asked) => signInByPassword(context, asked),
+    'POST /auth/code/verify': (asked) => signInByCode(context, asked),
 
-    async 'POST /auth/login'({ body: { email, password } }) {
-      const [row] = await db.select().from(users).where(eq(users.email, email));
-      if (row?.passwordHash && (await verify(row.passwordHash, password))) return signIn(row);
-      throw new HttpError(401, 'wrong_credentials', 'That e-mail address and password do not match.');
+    async 'POST /auth/code/request'({ body }) {
+      await mailCode(context, body.email, 'signIn');
+      return { ok: true };
     },
 
     async 'POST /auth/logout'({ caller }) {
       await endSessions(db, eq(sessions.id, caller.sessionId));
+      return { ok: true };
+    },
+
+    async 'POST /me/email/code'({ caller }) {
+      await mailCode(context, caller.user.email, 'confirm');
+      return { ok: true };
+    },
+
+    'POST /me/email/confirm': ({ caller, body: { code } }) =>
+      redeemCode(db, { email: caller.user.email, purpose: 'confirm', code }, (tx) => confirmAddress(tx, caller)),
+
+    async 'PUT /me/password'({ caller, body }) {
+      const current = { email: caller.user.email, password: body.currentPassword };
+      const passwordHash = await hashNewPassword(body.password, current.email);
+      const replaced = await withPassword(context, current, (tx) => replacePassword(tx, caller, passwordHash));
+      if (!replaced) throw invalidField('currentPassword', 'That isn’t your current password.');
+      return replaced;
+    },
+
+    async 'POST /me/password/reset'({ caller, body: { code, password } }) {
+      const passwordHash = await hashNewPassword(password, caller.user.email);
+      return redeemCode(db, { email: caller.user.email, purpose: 'signIn', code }, async (tx) => {
+        await replacePassword(tx, caller, passwordHash);
+        return confirmAddress(tx, caller);
+      });
+    },
+
+    async 'GET /me/devices'({ caller }) {
+      const { id, deviceName: name, createdAt, lastSeenAt } = sessions;
+      const isWatch = eq(sessions.scope, 'play').mapWith(Boolean);
+      const isCurrent = eq(id, caller.sessionId).mapWith(Boolean);
+      const devices = await db
+        .select({ id, name, isWatch, isCurrent, createdAt, lastSeenAt })
+        .from(sessions)
+        .where(eq(sessions.userId, caller.user.id))
+        .orderBy(desc(isCurrent), desc(lastSeenAt));
+      return { devices };
+    },
+
+    async 'DELETE /me/devices'({ caller }) {
+      await endSessions(db, otherSessionsOf(caller));
+      return { ok: true };
+    },
+
+    async 'DELETE /me/devices/:id'({ caller, params }) {
+      await endSessions(db, sql`${eq(sessions.userId, caller.user.id)} and ${eq(sessions.id, params.id)}`);
       return { ok: true };
     },
   };

@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { User } from '@parlark/rules/golfer';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 import { profileOf } from '../account/profile';
 import { users } from '../account/tables';
 import type { Context } from '../context';
@@ -32,16 +32,30 @@ export async function endSessions(db: Database, which: SQL): Promise<void> {
   for (const { id } of ended) await publish(db, { type: 'signedOut', sessionId: id });
 }
 
+export function otherSessionsOf({ user, sessionId }: Caller): SQL {
+  return sql`${eq(sessions.userId, user.id)} and ${ne(sessions.id, sessionId)}`;
+}
+
+/** Long enough that a golfer who puts the clubs away for the winter is still signed in come spring. */
+export const isAbandoned = sql`(${sessions.lastSeenAt} < now() - interval '1 year')`;
+
+const LAST_SEEN_PRECISION_MS = 60 * 60 * 1000;
+
 export function createAuthenticator({ db }: Context): (token: string) => Promise<Caller | null> {
   const findByToken = db
-    .select({ sessionId: sessions.id, scope: sessions.scope, user: users })
+    .select({ sessionId: sessions.id, scope: sessions.scope, lastSeenAt: sessions.lastSeenAt, user: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), not(isAbandoned)))
     .prepare('caller_by_token');
 
   return async (token) => {
     const [found] = await findByToken.execute({ tokenHash: hash('sha256', token) });
-    return found ? { ...found, user: profileOf(found.user) } : null;
+    if (!found) return null;
+    const { sessionId, scope, lastSeenAt, user } = found;
+    if (Date.now() - Date.parse(lastSeenAt) > LAST_SEEN_PRECISION_MS) {
+      await db.update(sessions).set({ lastSeenAt: new Date().toISOString() }).where(eq(sessions.id, sessionId));
+    }
+    return { sessionId, scope, user: profileOf(user) };
   };
 }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../account/tables';
 import { moment } from '../database/columns';
 
@@ -17,6 +17,22 @@ export const sessions = pgTable(
     createdAt: moment()
       .notNull()
       .default(sql`now()`),
+    lastSeenAt: moment()
+      .notNull()
+      .default(sql`now()`),
   },
   (table) => [index().on(table.userId)],
+);
+
+/** Kept by a hash of the address, since a code may be sent to someone who has no account. */
+export const mailedCodes = pgTable(
+  'mailed_codes',
+  {
+    emailHash: text().notNull(),
+    purpose: text({ enum: ['signIn', 'confirm'] }).notNull(),
+    codeHash: text().notNull(),
+    tries: smallint().notNull(),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.emailHash, table.purpose] })],
 );

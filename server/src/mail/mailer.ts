@@ -1,7 +1,36 @@
-import type { Environment } from '../settings';
+import { createTransport } from 'nodemailer';
+import { z } from 'zod';
+import { HttpError } from '../http/errors';
+import { parseSettings, type Environment } from '../settings';
 
-export type Mailer = object;
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
 
-export function createMailer(_environment: Environment): Mailer {
-  return {};
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+const mailSettings = z.object({
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be like smtps://user:password@mail.example.com:465' }),
+  MAIL_FROM: z.string('set it to the sender, such as Parlark <hello@example.com>'),
+});
+
+/** Short, so that the golfer hears of a dead mail server before the app gives up on the request. */
+const TIMEOUTS = { dnsTimeout: 5000, connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 10_000 };
+
+const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
+
+const noMail: Mailer = {
+  send: () => Promise.reject(new HttpError(503, 'unavailable', 'This server is not set up to send e-mail.')),
+};
+
+export function createMailer(environment: Environment): Mailer {
+  if (!environment.SMTP_URL) return noMail;
+  const { SMTP_URL: url, MAIL_FROM: from } = parseSettings(mailSettings, environment);
+  const requireTLS = !THIS_MACHINE.includes(new URL(url).hostname);
+  const transport = createTransport({ url, requireTLS, ...TIMEOUTS }, { from });
+  return { send: async (mail) => void (await transport.sendMail(mail)) };
 }

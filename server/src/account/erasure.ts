@@ -1,0 +1,36 @@
+import { FORMER_GOLFER, type User } from '@parlark/rules/golfer';
+import { leaveNameless } from '@parlark/rules/round/nameless';
+import { eq } from 'drizzle-orm';
+import { codesSentTo } from '../auth/codes';
+import { endSessions } from '../auth/sessions';
+import { mailedCodes, sessions } from '../auth/tables';
+import type { Context } from '../context';
+import type { Database } from '../database/connect';
+import { enqueueJob } from '../jobs/queue';
+import { changeRound } from '../rounds/save';
+import { cards } from '../rounds/tables';
+import { erasures, users } from './tables';
+
+export function queueErasure(db: Database, userId: string): Promise<void> {
+  return enqueueJob(db, 'eraseAccount', { userId }, { key: `erase ${userId}` });
+}
+
+/** Shuts the account at once and frees its address. The rest is left to a job, since a career is many rounds. */
+export function closeAccount(db: Database, { id, email }: User): Promise<void> {
+  return db.transaction(async (tx) => {
+    await tx.delete(mailedCodes).where(codesSentTo(email));
+    await tx.update(users).set({ email: id, passwordHash: null, displayName: FORMER_GOLFER }).where(eq(users.id, id));
+    await endSessions(tx, eq(sessions.userId, id));
+    await tx.insert(erasures).values({ userId: id }).onConflictDoNothing();
+    await queueErasure(tx, id);
+  });
+}
+
+/** Safe to run again after stopping part-way. Foreign keys carry the last step to every other table. */
+export async function eraseAccount({ db }: Context, userId: string): Promise<void> {
+  const actor = { userId, at: new Date().toISOString() };
+  for (const { roundId } of await db.select({ roundId: cards.roundId }).from(cards).where(eq(cards.userId, userId))) {
+    await changeRound(db, roundId, (record) => leaveNameless(record, actor));
+  }
+  await db.delete(users).where(eq(users.id, userId));
+}
