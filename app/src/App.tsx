@@ -9,6 +9,7 @@ import { Icon, type IconName } from './components/common/Icon';
 import { ServicesContext, SessionContext } from './contexts/appContexts';
 import { SessionGate } from './navigation/SessionGate';
 import { createSession } from './services/session/session';
+import { loadAppearance } from './services/storage/appearance';
 import type { AppServices } from './services/types';
 import { FONT_FILES } from './theme/fontFiles';
 import { THEMES } from './theme/theme';
@@ -37,6 +38,7 @@ function Themed({ children }: { children: ReactNode }): ReactNode {
 export function App({ services, children }: { services: AppServices; children?: ReactNode }): ReactNode {
   const [session] = useState(() => createSession(services, reportFailure));
   const [hasFonts, fontError] = useFonts(FONT_FILES);
+  useEffect(() => void loadAppearance(services.store).catch(reportFailure), [services]);
   useEffect(() => void session.resume(), [session]);
 
   return (

@@ -7,6 +7,7 @@ declare module '*.ttf' {
 declare namespace NodeJS {
   interface ProcessEnv {
     EXPO_PUBLIC_SERVER_URL?: string;
+    EXPO_PUBLIC_SUPPORT_EMAIL?: string;
     EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY?: string;
     EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY?: string;
     EXPO_PUBLIC_GOOGLE_MAPS_WEB_KEY?: string;

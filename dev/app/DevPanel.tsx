@@ -49,9 +49,9 @@ export function DevPanel(): ReactNode {
             ))}
           </Row>
           <QueryClientProvider client={queries}>
+            <Inbox />
             <LocationControls />
             <PlatformSwitch />
-            <Inbox />
           </QueryClientProvider>
         </Sheet>
       )}

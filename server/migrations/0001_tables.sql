@@ -1,3 +1,7 @@
+CREATE TABLE "erasures" (
+	"user_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -16,6 +20,15 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "mailed_codes" (
+	"email_hash" text NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" smallint NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "mailed_codes_email_hash_purpose_pk" PRIMARY KEY("email_hash","purpose")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"token_hash" text NOT NULL,
@@ -23,6 +36,7 @@ CREATE TABLE "sessions" (
 	"scope" text NOT NULL,
 	"device_name" text NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"last_seen_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
@@ -139,6 +153,22 @@ CREATE TABLE "rounds" (
 	"games" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "refunded_orders" (
+	"order_id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"provider_ref" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"renews_at" timestamp with time zone,
+	"is_replaced" boolean NOT NULL,
+	"checked_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "subscriptions_store_provider_ref_pk" PRIMARY KEY("store","provider_ref")
+);
+--> statement-breakpoint
+ALTER TABLE "erasures" ADD CONSTRAINT "erasures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tees" ADD CONSTRAINT "tees_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_debts" ADD CONSTRAINT "paid_debts_marked_by_users_id_fk" FOREIGN KEY ("marked_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -151,9 +181,11 @@ ALTER TABLE "cards" ADD CONSTRAINT "cards_round_id_rounds_id_fk" FOREIGN KEY ("r
 ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hole_scores" ADD CONSTRAINT "hole_scores_round_id_player_id_cards_round_id_id_fk" FOREIGN KEY ("round_id","player_id") REFERENCES "public"."cards"("round_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rounds" ADD CONSTRAINT "rounds_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tees_course_id_index" ON "tees" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "paid_debts_marked_by_index" ON "paid_debts" USING btree ("marked_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "cards_user_id_round_id_index" ON "cards" USING btree ("user_id","round_id");--> statement-breakpoint
 CREATE INDEX "rounds_owner_id_index" ON "rounds" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "rounds_course_id_index" ON "rounds" USING btree ("course_id");
+CREATE INDEX "rounds_course_id_index" ON "rounds" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");

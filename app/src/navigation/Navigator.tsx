@@ -1,7 +1,8 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { reportFailure } from '../components/common/feedback';
 import { Footer } from '../components/Footer/Footer';
 import { useServices } from '../contexts/appContexts';
 import { useColors } from '../theme/theme';
@@ -9,6 +10,7 @@ import { navigationRef } from './go';
 import { lazyScreen } from './lazyScreen';
 import { screens } from './screens';
 import type { ScreenSpec } from './screenTable';
+import type { WaitingLink } from './waitingLink';
 
 const Stack = createStackNavigator();
 
@@ -17,9 +19,30 @@ const ALL_SCREENS = Object.entries(screens as Record<keyof typeof screens, Scree
 });
 
 const SCREENS_FOR = {
-  golfer: ALL_SCREENS.filter(({ audience }) => audience !== 'signedOut'),
-  visitor: ALL_SCREENS.filter(({ audience }) => audience !== undefined),
+  golfer: ALL_SCREENS.filter(({ audience }) => audience === undefined || audience === 'anyone'),
+  newcomer: ALL_SCREENS.filter(({ audience, name }) => audience === 'newcomer' || name === 'OfficialLink'),
+  visitor: ALL_SCREENS.filter(({ audience }) => audience === 'signedOut' || audience === 'anyone'),
 };
+
+type Audience = keyof typeof SCREENS_FOR;
+type Linking = LinkingOptions<Record<string, object | undefined>>;
+
+function pathsFor(audience: Audience): Linking['config'] {
+  const offered = SCREENS_FOR[audience];
+  return {
+    initialRouteName: offered[0]?.name,
+    screens: Object.fromEntries(offered.map(({ name, path }) => [name, path])),
+  };
+}
+
+function leadsPastHome(path: string): boolean {
+  return (getStateFromPath(path, pathsFor('golfer'))?.routes.length ?? 0) > 1;
+}
+
+function openPath(path: string | undefined): void {
+  const state = path && getStateFromPath(path, pathsFor('golfer'));
+  if (state) navigationRef.resetRoot(state);
+}
 
 const PRELOAD_AFTER_MS = 1000;
 
@@ -35,7 +58,7 @@ function usePreloadedScreens(): void {
   }, []);
 }
 
-export function Navigator({ audience }: { audience: keyof typeof SCREENS_FOR }): ReactNode {
+export function Navigator({ audience, waitingLink }: { audience: Audience; waitingLink: WaitingLink }): ReactNode {
   const offered = SCREENS_FOR[audience];
   const { serverUrl } = useServices();
   const { background } = useColors();
@@ -45,10 +68,21 @@ export function Navigator({ audience }: { audience: keyof typeof SCREENS_FOR }):
   usePreloadedScreens();
 
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }), [background]);
-  const linking = useMemo<LinkingOptions<Record<string, object | undefined>>>(() => {
-    const paths = Object.fromEntries(offered.map(({ name, path }) => [name, path]));
-    return { prefixes: ['parlark://', serverUrl], config: { initialRouteName: offered[0]?.name, screens: paths } };
-  }, [offered, serverUrl]);
+  const linking = useMemo<Linking>(
+    () => ({ prefixes: ['parlark://', serverUrl], config: pathsFor(audience) }),
+    [audience, serverUrl],
+  );
+
+  // After a sign-in or sign-out the app starts afresh, and not from the link that launched it.
+  const [initialState] = useState(() =>
+    waitingLink.hasLaunched() ? { routes: offered.slice(0, 1).map(({ name }) => ({ name })) } : undefined,
+  );
+  useEffect(() => (audience === 'golfer' ? undefined : waitingLink.collect(leadsPastHome)), [audience, waitingLink]);
+
+  function begin(): void {
+    noteCurrent();
+    if (audience === 'golfer') waitingLink.take().then(openPath, reportFailure);
+  }
 
   const stack = useMemo(
     () => (
@@ -72,7 +106,8 @@ export function Navigator({ audience }: { audience: keyof typeof SCREENS_FOR }):
       ref={navigationRef}
       theme={theme}
       linking={linking}
-      onReady={noteCurrent}
+      initialState={initialState}
+      onReady={begin}
       onStateChange={noteCurrent}
     >
       <View role="main" style={styles.fill}>

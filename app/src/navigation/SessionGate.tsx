@@ -2,15 +2,17 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
+import { reportFailure } from '../components/common/feedback';
 import { NoticeBar, QuestionDialog } from '../components/common/FeedbackHost';
 import { Failure } from '../components/common/Loaded';
-import { AccountContext, useSession } from '../contexts/appContexts';
+import { AccountContext, useAccount, useServices, useSession } from '../contexts/appContexts';
 import { useKeepInSync } from '../hooks/useKeepInSync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useStoreUpdates } from '../hooks/useStoreUpdates';
 import { useWatchLink } from '../hooks/useWatchLink';
 import { createQueryClient } from '../services/api/queryClient';
 import { Navigator } from './Navigator';
+import { createWaitingLink, type WaitingLink } from './waitingLink';
 
 /** What runs for as long as a golfer is signed in, whichever screen is open. */
 function Upkeep(): null {
@@ -34,17 +36,24 @@ function Screens(props: ComponentProps<typeof Navigator>): ReactNode {
   );
 }
 
+function SignedInScreens({ waitingLink }: { waitingLink: WaitingLink }): ReactNode {
+  const audience = useStore(useAccount().profile.state, ({ gender }) => (gender === null ? 'newcomer' : 'golfer'));
+  return <Screens key={audience} audience={audience} waitingLink={waitingLink} />;
+}
+
 export function SessionGate(): ReactNode {
   const session = useSession();
   const state = useStore(session.state);
   const [visitorQueries] = useState(createQueryClient);
+  const { store } = useServices();
+  const [waitingLink] = useState(() => createWaitingLink(store, reportFailure));
 
   if (state.status === 'opening') return null;
   if (state.status === 'failed') return <Failure error={state.error} refetch={() => session.resume()} />;
   if (!state.account) {
     return (
       <QueryClientProvider client={visitorQueries}>
-        <Screens audience="visitor" />
+        <Screens audience="visitor" waitingLink={waitingLink} />
       </QueryClientProvider>
     );
   }
@@ -52,7 +61,7 @@ export function SessionGate(): ReactNode {
     <AccountContext key={state.account.token} value={state.account}>
       <QueryClientProvider client={state.account.queries.client}>
         <Upkeep />
-        <Screens audience="golfer" />
+        <SignedInScreens waitingLink={waitingLink} />
       </QueryClientProvider>
     </AccountContext>
   );

@@ -8,8 +8,8 @@ export interface ScreenSpec<Params> {
   title: string;
   /** A screen gets its params as props. */
   load: () => Promise<ComponentType<Params>>;
-  /** A signed-in golfer unless stated. */
-  audience?: 'signedOut' | 'anyone';
+  /** A signed-in golfer unless stated. A newcomer has signed in, but not yet set up a profile. */
+  audience?: 'signedOut' | 'newcomer' | 'anyone';
   /** The footer link that is lit, or `none` for a screen without the footer. */
   footer?: FooterTab | 'none';
 }

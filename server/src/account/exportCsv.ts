@@ -1,11 +1,9 @@
+import type { RoundView } from '@parlark/contract/roundShapes';
 import { roundHalfUp, sumIfKnown } from '@parlark/rules/numbers';
+import { requireOwnCard } from '@parlark/rules/round/access';
 import { greenInRegulation } from '@parlark/rules/round/card';
-import { oldestFirst, type PlayedRound } from '@parlark/rules/round/played';
+import { playedRoundOf, type PlayedRound } from '@parlark/rules/round/played';
 import { stringify } from 'csv-stringify/sync';
-import type { Database } from '../database/connect';
-import { findRoundFigures } from '../handicap/queries';
-import { findPlayedRounds, heldBy } from '../rounds/queries';
-import { cards } from '../rounds/tables';
 
 type Columns<Row> = Record<string, (row: Row) => string | number | boolean | null | undefined>;
 
@@ -22,17 +20,22 @@ function toCsv<Row>(rows: Row[], columns: Columns<NoInfer<Row>>): string {
   });
 }
 
-const WHICH_ROUND: Columns<PlayedRound> = {
+function ownCardIn(
+  view: RoundView,
+): PlayedRound & Pick<RoundView['round'], 'adjustedGross' | 'differential'> & { note: string } {
+  const { userId, adjustedGross, differential } = view.round;
+  const card = requireOwnCard(view.players, userId);
+  return { ...playedRoundOf(view, card), adjustedGross, differential, note: card.note };
+}
+
+const WHICH_ROUND: Columns<Pick<PlayedRound, 'id' | 'date' | 'courseName'>> = {
   'Round ID': ({ id }) => id,
   Date: ({ date }) => date,
   Course: ({ courseName }) => courseName,
 };
 
-export async function exportRoundsCsv(db: Database, userId: string): Promise<string> {
-  const [played, figures] = await Promise.all([findPlayedRounds(db, userId), findRoundFigures(db, userId)]);
-  const noted = await db.select({ id: cards.roundId, note: cards.note }).from(cards).where(heldBy(userId));
-  const notes = new Map(noted.map(({ id, note }) => [id, note]));
-  return toCsv(played.sort(oldestFirst), {
+export function roundsAsCsv(views: RoundView[]): string {
+  return toCsv(views.map(ownCardIn), {
     ...WHICH_ROUND,
     Tee: ({ tee }) => tee.name,
     Rating: ({ tee }) => tee.rating,
@@ -40,19 +43,19 @@ export async function exportRoundsCsv(db: Database, userId: string): Promise<str
     Holes: ({ totals }) => totals.holesPlayed,
     Par: ({ holes }) => sumIfKnown(holes.map(({ par }) => par)),
     Gross: ({ totals }) => totals.gross,
-    'Adjusted gross': ({ id, totalOnly }) => figures.get(id)?.adjustedGross ?? totalOnly,
+    'Adjusted gross': ({ adjustedGross }) => adjustedGross,
     Net: ({ totals }) => totals.net,
     'Course handicap': ({ courseHandicap }) => (courseHandicap === null ? null : roundHalfUp(courseHandicap)),
-    Differential: ({ id }) => figures.get(id)?.differential,
+    Differential: ({ differential }) => differential,
     Status: ({ status }) => status,
-    Note: ({ id }) => notes.get(id),
+    Note: ({ note }) => note,
   });
 }
 
-export async function exportHolesCsv(db: Database, userId: string): Promise<string> {
-  const byHole = (await findPlayedRounds(db, userId)).filter(({ totalOnly }) => totalOnly === null).sort(oldestFirst);
+export function holesAsCsv(views: RoundView[]): string {
+  const byHole = views.map(ownCardIn).filter(({ totalOnly }) => totalOnly === null);
   return toCsv(
-    byHole.flatMap((round) => round.holes.map((hole) => ({ ...round, ...hole }))),
+    byHole.flatMap(({ id, date, courseName, holes }) => holes.map((hole) => ({ id, date, courseName, ...hole }))),
     {
       ...WHICH_ROUND,
       Hole: ({ hole }) => hole,

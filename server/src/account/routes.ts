@@ -4,11 +4,11 @@ import type { Context } from '../context';
 import type { Handlers } from '../http/handlers';
 import { requirePro } from '../subscriptions/requirePro';
 import { closeAccount } from './erasure';
-import { exportHolesCsv, exportRoundsCsv } from './exportCsv';
-import { exportAccount } from './exportJson';
+import { holesAsCsv, roundsAsCsv } from './exportCsv';
+import { exportAccount, exportRounds } from './exportJson';
 import { users } from './tables';
 
-const SHEETS = { rounds: exportRoundsCsv, holes: exportHolesCsv };
+const SHEETS = { rounds: roundsAsCsv, holes: holesAsCsv };
 
 export function accountHandlers({ db }: Context): Handlers<typeof accountRoutes> {
   return {
@@ -27,6 +27,8 @@ export function accountHandlers({ db }: Context): Handlers<typeof accountRoutes>
 
     'GET /me/export': ({ caller }) => exportAccount(db, caller.user),
 
-    'GET /me/export/:sheet': async ({ caller, params }) => ({ csv: await SHEETS[params.sheet](db, caller.user.id) }),
+    'GET /me/export/:sheet': async ({ caller, params }) => ({
+      csv: SHEETS[params.sheet](await exportRounds(db, caller.user.id)),
+    }),
   };
 }

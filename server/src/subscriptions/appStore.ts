@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { parseOrRefuse } from '../http/errors';
 import { settingFile } from '../settingFiles';
 import { parseSettings, type Environment } from '../settings';
-import { askStore } from './askStore';
+import { StoreFailure, askStore } from './askStore';
 import { endedBy, type Purchase, type Store } from './store';
 
 const appleSettings = z.object({
@@ -86,8 +86,11 @@ export function createAppStore(environment: Environment): Store {
       .sign(settings.APPLE_KEY_FILE);
     const headers = { Authorization: `Bearer ${token}` };
 
+    // Production answers 401 until the app's first release, so that too leads on to the sandbox.
+    let isKeyRefused = false;
     for (const [name, host] of Object.entries(hosts)) {
-      const response = await askStore(`${host}/inApps/v1/subscriptions/${providerRef}`, { headers }, [400, 404]);
+      const response = await askStore(`${host}/inApps/v1/subscriptions/${providerRef}`, { headers }, [400, 401, 404]);
+      isKeyRefused ||= response.status === 401;
       if (!response.ok) continue;
       const reply = statusReply.parse(await response.json());
       const last = reply.data
@@ -98,6 +101,7 @@ export function createAppStore(environment: Environment): Store {
       if (!last || reply.environment !== name || reply.bundleId !== settings.APPLE_BUNDLE_ID) return null;
       return { providerRef, accountId: last.signedTransactionInfo.appAccountToken, ...stateOf(last) };
     }
+    if (isKeyRefused) throw new StoreFailure('Apple refused the key in APPLE_KEY_FILE');
     return null;
   }
 

@@ -1,7 +1,35 @@
 import type { ReactNode } from 'react';
-import { Page } from '../../components/common/Page';
-import { PageHeader } from '../../components/common/PageHeader';
+import { EmailField, PasswordField } from '../../components/account/CredentialFields';
+import { EntrancePage } from '../../components/account/EntrancePage';
+import { SubmitButton } from '../../components/account/SubmitButton';
+import { ActionButton } from '../../components/common/ActionButton';
+import { AppText } from '../../components/common/AppText';
+import { Row } from '../../components/common/Row';
+import { useSession } from '../../contexts/appContexts';
+import { useEntranceForm } from '../../hooks/useEntranceForm';
+import { useSubmit } from '../../hooks/useSubmit';
+import { go } from '../../navigation/go';
+import { deviceName } from '../../services/session/deviceName';
 
 export function SignInScreen(): ReactNode {
-  return <Page header={<PageHeader title="Sign in" />} />;
+  const session = useSession();
+  const form = useEntranceForm();
+  const signIn = useSubmit(form, async ({ email, password }) =>
+    session.signIn(await session.publicApi('POST /auth/login', { body: { email, password, deviceName } })),
+  );
+  return (
+    <EntrancePage title="Sign in">
+      <EmailField control={form.control} name="email" onSubmitEditing={signIn.submit} />
+      <PasswordField control={form.control} name="password" onSubmitEditing={signIn.submit} />
+      <SubmitButton label="Sign in" of={signIn} />
+      <Row wrap gap={0} style={{ justifyContent: 'space-around' }}>
+        <ActionButton kind="quiet" label="Use a code" onPress={() => go.to('CodeSignIn')} />
+        <ActionButton kind="quiet" label="Forgot password?" onPress={() => go.to('ResetPassword')} />
+      </Row>
+      <AppText type="detail" tone="onSurfaceVariant" align="center">
+        New here? Yardages, scoring and your handicap are free.
+      </AppText>
+      <ActionButton kind="tonal" label="Create account" onPress={() => go.to('SignUp')} />
+    </EntrancePage>
+  );
 }

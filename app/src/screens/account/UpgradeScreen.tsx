@@ -1,7 +1,43 @@
+import { STORE_TITLES, type PaidFeature, type StoreName } from '@parlark/rules/pro';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { Checkout, RestoreButton } from '../../components/account/Checkout';
+import { LegalLinks } from '../../components/account/LegalLinks';
+import { ProFeatures } from '../../components/account/ProFeatures';
+import { ProHero } from '../../components/account/ProHero';
+import { ActionButton } from '../../components/common/ActionButton';
+import { reportFailure } from '../../components/common/feedback';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
+import { useServices } from '../../contexts/appContexts';
+import { useIsPro } from '../../hooks/useMe';
+import { useServer } from '../../hooks/useServer';
 
-export function UpgradeScreen(): ReactNode {
-  return <Page header={<PageHeader title="Parlark Pro" />} />;
+const MANAGE_AT: Record<StoreName, string> = {
+  apple: 'https://apps.apple.com/account/subscriptions',
+  google: 'https://play.google.com/store/account/subscriptions',
+};
+
+export function UpgradeScreen({ feature }: { feature?: PaidFeature }): ReactNode {
+  const [{ billing }, isPro] = [useServices(), useIsPro()];
+  const subscription = useServer('GET /subscription', {}, { keep: true }).data?.subscription;
+  const offer = useQuery({ queryKey: ['store offer'], queryFn: () => billing.offer(), enabled: !isPro });
+  return (
+    <Page header={<PageHeader title="Parlark Pro" />}>
+      <ProHero subscription={subscription} offer={offer.data} />
+      {!isPro && <Checkout offer={offer} />}
+      {subscription && (
+        <ActionButton
+          kind="tonal"
+          icon="open-in-new"
+          label={`Manage in ${STORE_TITLES[subscription.store]}`}
+          onPress={() => void Linking.openURL(MANAGE_AT[subscription.store]).catch(reportFailure)}
+        />
+      )}
+      <ProFeatures first={feature} />
+      <RestoreButton />
+      <LegalLinks />
+    </Page>
+  );
 }

@@ -1,5 +1,6 @@
 import type { AdService } from './types';
 
+/** Our own server's sponsor cards. Neither views nor taps are reported to anyone. */
 export function createAdService(): AdService {
-  return {};
+  return { list: async (api) => (await api('GET /sponsors', {})).cards };
 }

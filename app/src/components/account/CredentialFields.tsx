@@ -1,0 +1,74 @@
+import { problemWith } from '@parlark/rules/credentials';
+import { LIMITS } from '@parlark/rules/limits';
+import { useState, type ReactNode } from 'react';
+import type { Control, FieldValues, Path } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { TOUCH } from '../../theme/theme';
+import { TYPE } from '../../theme/type';
+import type { FieldProps } from '../common/Field';
+import { FormField } from '../common/FormField';
+
+interface Props<Values extends FieldValues> extends Partial<FieldProps> {
+  control: Control<Values>;
+  name: Path<Values>;
+}
+
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export function EmailField<Values extends FieldValues>(props: Props<Values>): ReactNode {
+  return (
+    <FormField
+      label="E-mail"
+      inputMode="email"
+      autoComplete="email"
+      rules={{ validate: problemWith.email }}
+      {...AS_TYPED}
+      {...props}
+    />
+  );
+}
+
+export function PasswordField<Values extends FieldValues>({
+  isNew,
+  ...props
+}: Props<Values> & { isNew?: boolean }): ReactNode {
+  const [isShown, setIsShown] = useState(false);
+  return (
+    <FormField
+      label="Password"
+      secureTextEntry={!isShown}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      hint={isNew ? `At least ${LIMITS.passwordLength.min} characters. A few words work well.` : undefined}
+      rules={{ validate: isNew ? problemWith.newPassword : problemWith.password }}
+      right={
+        <TextInput.Icon
+          icon={isShown ? 'eye-off' : 'eye'}
+          accessibilityLabel={isShown ? 'Hide what you typed' : 'Show what you typed'}
+          onPress={() => setIsShown(!isShown)}
+          style={styles.eye}
+        />
+      }
+      {...AS_TYPED}
+      {...props}
+    />
+  );
+}
+
+export function CodeField<Values extends FieldValues>(props: Props<Values>): ReactNode {
+  return (
+    <FormField
+      label="Code"
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      contentStyle={styles.digits}
+      rules={{ validate: problemWith.code }}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  eye: { width: TOUCH, height: TOUCH },
+  digits: { ...TYPE.figure, letterSpacing: 6 },
+});

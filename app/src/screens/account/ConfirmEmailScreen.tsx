@@ -1,0 +1,36 @@
+import { CODE } from '@parlark/rules/credentials';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { CodeField } from '../../components/account/CredentialFields';
+import { ResendCode } from '../../components/account/ResendCode';
+import { SubmitButton } from '../../components/account/SubmitButton';
+import { notify } from '../../components/common/feedback';
+import { Page } from '../../components/common/Page';
+import { PageHeader } from '../../components/common/PageHeader';
+import { StateMessage } from '../../components/common/StateMessage';
+import { useAccount } from '../../contexts/appContexts';
+import { useMe } from '../../hooks/useMe';
+import { useSubmit } from '../../hooks/useSubmit';
+import { go } from '../../navigation/go';
+
+export function ConfirmEmailScreen(): ReactNode {
+  const [{ api, profile }, { email }] = [useAccount(), useMe()];
+  const form = useForm({ defaultValues: { code: '' } });
+  const confirm = useSubmit(form, async (body) => {
+    await profile.adopt((await api('POST /me/email/confirm', { body })).user);
+    notify('Your e-mail is confirmed.');
+    go.back();
+  });
+  return (
+    <Page header={<PageHeader title="Confirm your e-mail" />}>
+      <StateMessage
+        icon="email-outline"
+        title={`We sent a code to ${email}`}
+        detail={`A code works for ${CODE.minutes} minutes. Confirming makes sure that you can always get back to your rounds.`}
+      />
+      <CodeField control={form.control} name="code" onSubmitEditing={confirm.submit} />
+      <SubmitButton label="Confirm" of={confirm} />
+      <ResendCode send={() => api('POST /me/email/code', {})} />
+    </Page>
+  );
+}
