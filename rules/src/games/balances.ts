@@ -3,6 +3,10 @@ import { addUp } from './money';
 import { resultsOf } from './results';
 import type { Money } from './types';
 
+export function hasStakes({ games }: RoundRecord): boolean {
+  return games.some(({ stakeCents }) => stakeCents > 0);
+}
+
 /** What all of a round's games come to, in cents, by player id. Games for points add nothing. */
 export function balancesOf(record: RoundRecord): Money {
   const staked = resultsOf(record).filter(({ game }) => game.stakeCents > 0);

@@ -1,5 +1,4 @@
 // The calls that a golfer is offered, each a tap away. A press is judged here, on the scores its maker sees, and then stands.
-import { isEntered } from '../round/card';
 import type { RoundRecord } from '../round/types';
 import type { GameHole } from './gameCard';
 import type { Prompt } from './gameRules';
@@ -20,7 +19,7 @@ function offered({ game }: GameResult, prompt: Prompt | null | undefined, callab
 }
 
 /** The hole after the last one on which anyone in the game has a score. */
-export function nextTeeOf({ card: { holes, isOver } }: GameResult): GameHole | undefined {
+function nextTeeOf({ card: { holes, isOver } }: GameResult): GameHole | undefined {
   const isBegun = holes.map(({ entries }) => entries.some(({ state }) => state === 'played'));
   return isOver ? undefined : holes[isBegun.lastIndexOf(true) + 1];
 }
@@ -43,12 +42,14 @@ function pressPrompt(result: GameResult, gameHole: GameHole, callable: CallableI
   return { title: `Presses in ${result.name}`, answers };
 }
 
-/** The Wolf's pick and any presses. */
+function onTee(result: GameResult, gameHole: GameHole, callable: CallableIds): GamePrompt[] {
+  const prompts = [pressPrompt(result, gameHole, callable), result.teePrompt?.(gameHole)];
+  return prompts.flatMap((prompt) => offered(result, prompt, callable));
+}
+
+/** Any presses, and the Wolf's pick. */
 export function teePrompts(record: RoundRecord, hole: number, callable: CallableIds): GamePrompt[] {
-  return gamesOn(record, hole).flatMap(({ result, gameHole }) => [
-    ...offered(result, result.teePrompt?.(gameHole), callable),
-    ...offered(result, pressPrompt(result, gameHole, callable), callable),
-  ]);
+  return gamesOn(record, hole).flatMap(({ result, gameHole }) => onTee(result, gameHole, callable));
 }
 
 /** What goes with one player's score: animals, the potato, and the Wolf's pick in case it was missed on the tee. */
@@ -65,37 +66,14 @@ export function holesLackingCall(result: GameResult): GameHole[] {
   return result.card.holes.filter((hole) => hole.isComplete && isUnanswered(hole));
 }
 
-export function missedPrompts(result: GameResult, callable: CallableIds): GamePrompt[] {
-  return holesLackingCall(result).flatMap((gameHole) =>
-    offered(result, result.teePrompt?.(gameHole), callable).map((prompt) => {
-      return { ...prompt, title: `Hole ${gameHole.hole}: ${prompt.title}` };
-    }),
-  );
-}
-
-export interface HoldUp {
-  playerId: string;
-  /** The first hole that the group has played past without them. */
-  hole: number;
-  /** The games that wait, or would if they had not been marked as gone. */
-  gameIds: string[];
-  hasLeft: boolean;
-}
-
-/** Players whose blank holes hold games up, and those marked as gone so that they do not. */
-export function holdUpsOf(record: RoundRecord): HoldUp[] {
-  return record.players.flatMap(({ id: playerId, status }) => {
-    const games = resultsOf(record).filter(({ card, problem }) => !problem && card.settings.players.includes(playerId));
-    const left = games
-      .flatMap(({ card }) => card.holes.flatMap(({ calls }) => calls))
-      .find((call) => call.kind === 'left' && call.playerId === playerId);
-    const rivals = new Set(games.flatMap(({ card }) => card.settings.players));
-    const scored = record.scores.filter((score) => rivals.has(score.playerId) && isEntered(score));
-    const reached = Math.max(0, ...scored.map(({ hole }) => record.round.holes.indexOf(hole)));
-    const isBlank = (hole: number): boolean =>
-      !scored.some((score) => score.playerId === playerId && score.hole === hole);
-    const hole = left?.hole ?? record.round.holes.slice(0, reached).find(isBlank);
-    if (hole === undefined || status !== 'in_progress') return [];
-    return { playerId, hole, gameIds: games.map(({ game }) => game.id), hasLeft: left !== undefined };
-  });
+/** All that can be called in one game now: picks that were missed, and the calls of the next tee. */
+export function openPrompts(result: GameResult, callable: CallableIds): GamePrompt[] {
+  return [...holesLackingCall(result), nextTeeOf(result) ?? []]
+    .flat()
+    .flatMap((gameHole) =>
+      onTee(result, gameHole, callable).map((prompt) => ({
+        ...prompt,
+        title: `Hole ${gameHole.hole}: ${prompt.title}`,
+      })),
+    );
 }

@@ -16,6 +16,10 @@ export function currencyOf(games: readonly GameTerms[]): Currency {
   return (games.find(({ stakeCents }) => stakeCents > 0) ?? games[0])?.settings.currency ?? DEFAULT_CURRENCY;
 }
 
+export function inCurrency(game: GameTerms, currency: Currency): GameTerms {
+  return { ...game, settings: { ...game.settings, currency } };
+}
+
 /** Why a game cannot be played in this round, or null when it can. */
 export function problemWith(record: RoundRecord, game: GameTerms, seating = seatingOf(record, game)): string | null {
   const rules = GAMES[game.type];
@@ -56,16 +60,15 @@ export function requirePlayableGames(record: RoundRecord): void {
   if (problems.length > 0) throw invalidField('games', problems.join(' '));
 }
 
-/** A game without what has happened in it. */
-export function termsOf({ id, type, stakeCents, settings, pressesAllowed }: GameTerms): GameTerms {
-  return { id, type, stakeCents, settings, pressesAllowed };
-}
-
-/** The same games for a new round with the same player ids. One that simply had everyone in it will take newcomers too. */
+/**
+ * The round's games without what has happened in them, to edit or to play again with the same player ids.
+ * One that simply had everyone in it is left open, so that it takes newcomers too.
+ */
 export function repeatGames({ games, players: group }: RoundRecord): GameTerms[] {
-  return games.map(termsOf).map((game) => {
+  const sidesOf = (game: GameTerms): string => lineUpOf(game, group).sides.join('/');
+  return games.map(({ calls, held, ...game }) => {
     const { players, sides, ...settings } = game.settings;
     const forEveryone = { ...game, settings };
-    return lineUpOf(game, group).players.join() === lineUpOf(forEveryone, group).players.join() ? forEveryone : game;
+    return sidesOf(game) === sidesOf(forEveryone) ? forEveryone : game;
   });
 }

@@ -1,3 +1,4 @@
+import { formatMoney, type Currency } from '@parlark/rules/games/currencies';
 import { signOf } from '@parlark/rules/games/words';
 import type { ReactNode } from 'react';
 import type { Tone } from '../../theme/colors';
@@ -11,7 +12,7 @@ interface Props {
   type?: TypeStyle;
 }
 
-export function toneOf(value: number): Tone {
+function toneOf(value: number): Tone {
   return value === 0 ? 'onSurfaceVariant' : value > 0 ? 'better' : 'worse';
 }
 
@@ -20,6 +21,18 @@ export function Amount({ value, format, type = 'figureSmall' }: Props): ReactNod
   return (
     <AppText type={type} tone={toneOf(value)}>
       {signOf(value) + format(value)}
+    </AppText>
+  );
+}
+
+const LONGEST_HEADLINE = 7;
+
+/** The headline of a `HeroPanel`. A long sum is set smaller, to stay on one line of a small phone. */
+export function HeroAmount({ cents, currency }: { cents: number; currency: Currency }): ReactNode {
+  const text = signOf(cents) + formatMoney(cents, currency);
+  return (
+    <AppText type={text.length > LONGEST_HEADLINE ? 'figureLarge' : 'figureHero'} tone="onHeader">
+      {text}
     </AppText>
   );
 }

@@ -3,6 +3,7 @@ import type { ScreenTable } from '../../navigation/screenTable';
 export interface GamesParams {
   Games: undefined;
   RoundGames: { roundId: string };
+  ChangeGames: { roundId: string };
 }
 
 export const gamesScreens: ScreenTable<GamesParams> = {
@@ -16,5 +17,10 @@ export const gamesScreens: ScreenTable<GamesParams> = {
     path: 'round/:roundId/games',
     title: 'Games',
     load: async () => (await import('./RoundGamesScreen')).RoundGamesScreen,
+  },
+  ChangeGames: {
+    path: 'round/:roundId/games/change',
+    title: 'Change games',
+    load: async () => (await import('./ChangeGamesScreen')).ChangeGamesScreen,
   },
 };

@@ -1,0 +1,45 @@
+import { withLineUp } from '@parlark/rules/games/lineUp';
+import { gameSetupProblems, repeatGames } from '@parlark/rules/games/setup';
+import type { GameTerms } from '@parlark/rules/games/types';
+import type { RoundRecord } from '@parlark/rules/round/types';
+import { useState, type ReactNode } from 'react';
+import { AppText } from '../../components/common/AppText';
+import { notify } from '../../components/common/feedback';
+import { Page } from '../../components/common/Page';
+import { PageHeader } from '../../components/common/PageHeader';
+import { useMainAction } from '../../components/Footer/mainAction';
+import { GamesSetup } from '../../components/games/GamesSetup';
+import { WithRound } from '../../components/round/WithRound';
+import { useAccount } from '../../contexts/appContexts';
+import { useAction } from '../../hooks/useAction';
+import { go } from '../../navigation/go';
+
+function ChangeGames({ record }: { record: RoundRecord }): ReactNode {
+  const { rounds } = useAccount();
+  const { id: roundId, courseName } = record.round;
+  const [changed, setChanged] = useState<GameTerms[] | null>(null);
+  const draft = { ...record, games: changed ?? repeatGames(record) };
+
+  const save = useAction(async () => {
+    const [problem] = gameSetupProblems(draft);
+    if (problem) return notify(problem);
+    const games = draft.games.map((game) => withLineUp(game, record.players));
+    const input = { params: { id: roundId }, body: { games } };
+    await rounds.change({ route: 'PUT /rounds/:id/games', input, label: `Your games at ${courseName}`, roundId });
+    go.backTo('RoundGames', { roundId });
+  });
+  useMainAction({ label: 'Save', icon: 'check', onPress: () => save.mutate() });
+
+  return (
+    <Page header={<PageHeader title="Change games" />}>
+      <AppText type="detail" tone="onSurfaceVariant">
+        A change counts from the first hole, for everyone in the round.
+      </AppText>
+      <GamesSetup record={draft} existing={record.games} onChange={setChanged} />
+    </Page>
+  );
+}
+
+export function ChangeGamesScreen({ roundId }: { roundId: string }): ReactNode {
+  return <WithRound roundId={roundId} title="Change games" Screen={ChangeGames} />;
+}
