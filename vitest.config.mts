@@ -10,6 +10,7 @@ export default defineConfig({
         ['{rules,contract,app,server}/src/**/*.test.ts', 'dev/**/*.test.ts', 'test/{api,sync,native}/**/*.test.ts'],
         60_000,
       ),
+      project('bundles', ['test/bundles/*.test.ts'], 1_200_000),
       project('real-data', ['test/real-data/**/*.test.ts'], 600_000),
     ],
   },

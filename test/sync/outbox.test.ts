@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { OfflineError } from '../../app/src/services/api/errors';
+import { aTee } from '../support/golf';
+import { runApp } from '../support/phone';
+import { startTestServer } from '../support/server';
+
+let server;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+const noSignal = () => Promise.reject(new OfflineError());
+
+async function open(golfer, transport, options) {
+  const app = await runApp(golfer, transport, options);
+  onTestFinished(app.crash);
+  return app;
+}
+
+async function playHoles(app, strokes, fields = {}) {
+  const [id, playerId] = [randomUUID(), randomUUID()];
+  const players = [{ id: playerId, userId: app.userId, name: 'Sam', tee: aTee(), handicapIndex: null }];
+  const outing = { courseId: null, courseName: 'Test Links', teeId: null, date: '2026-06-01', source: 'live' };
+  await app.rounds.start({ id, ...outing, players, ...fields });
+  for (const [at, count] of strokes.entries())
+    await app.rounds.score(id, [{ playerId, hole: at + 1, changes: { strokes: count } }]);
+  return { id, playerId };
+}
+
+const strokesIn = ({ scores }) => scores.toSorted((a, b) => a.hole - b.hole).map(({ strokes }) => strokes);
+const storedStrokes = async (golfer, id) => strokesIn(await golfer.api('GET /rounds/:id', { params: { id } }));
+
+test('known fault: a failed upload is retried by itself, and each score arrives once', async () => {
+  const golfer = await server.addGolfer();
+  let losesReplies = true;
+  const app = await open(golfer, (request) =>
+    server.transport(request).then((reply) => (losesReplies ? noSignal() : reply)),
+  );
+  const { id } = await playHoles(app, [4, 5]);
+  await expect.poll(() => app.outbox.status.getState().isStalled).toBe(true);
+
+  losesReplies = false;
+  await expect.poll(app.unsent, { timeout: 20_000 }).toEqual([]);
+  const stored = await golfer.api('GET /rounds/:id', { params: { id } });
+  expect(strokesIn(stored)).toEqual([4, 5]);
+});
+
+test('a round played with no signal survives a restart and an expired token', async () => {
+  const golfer = await server.addGolfer();
+  const first = await open(golfer, noSignal);
+  const { id } = await playHoles(first, [4, 5, 3]);
+  first.crash();
+
+  let signOuts = 0;
+  const expired = await open({ ...golfer, token: 'expired' }, server.transport, {
+    disk: first.disk,
+    onSignedOut: () => signOuts++,
+  });
+  expect(strokesIn(expired.shownRound(id))).toEqual([4, 5, 3]);
+  await expired.outbox.flush();
+  expect(signOuts).toBe(1);
+  expired.crash();
+
+  await (await open(golfer, server.transport, { disk: first.disk })).sync();
+  expect(await storedStrokes(golfer, id)).toEqual([4, 5, 3]);
+});
+
+test('a refused round is set aside with its scores in sight, and holds back nothing else', async () => {
+  const golfer = await server.addGolfer();
+  const app = await open(golfer, server.transport);
+  const refused = await playHoles(app, [6, 7], { source: 'manual', date: '2099-01-01' });
+  const sound = await playHoles(app, [4]);
+  await app.sync();
+
+  expect(await storedStrokes(golfer, sound.id)).toEqual([4]);
+  expect(app.unsent().map(({ refusal }) => refusal?.message)).toEqual([
+    expect.stringContaining('future'),
+    undefined,
+    undefined,
+  ]);
+  expect(strokesIn(app.shownRound(refused.id))).toEqual([6, 7]);
+  await app.outbox.discard(app.unsent()[0].key);
+  expect([app.unsent(), app.shownRound(refused.id)]).toEqual([[], undefined]);
+});
+
+test('one damaged entry costs only that entry, and the golfer is told', async () => {
+  const golfer = await server.addGolfer();
+  const first = await open(golfer, noSignal);
+  const { id } = await playHoles(first, [4, 5, 3]);
+  const { key } = first.unsent()[2];
+  first.crash();
+  first.disk.entries.set(
+    [...first.disk.entries.keys()].find((name) => name.endsWith(key)),
+    '{"key":"tru',
+  );
+
+  const second = await open(golfer, server.transport, { disk: first.disk });
+  await second.sync();
+  expect(await storedStrokes(golfer, id)).toEqual([4, 3]);
+  expect(second.outbox.queue.getState().damaged).toEqual([key]);
+});
+
+test('a damaged copy of a synced round is fetched again', async () => {
+  const golfer = await server.addGolfer();
+  const first = await open(golfer, server.transport);
+  const { id } = await playHoles(first, [4, 5]);
+  await first.sync();
+  first.crash();
+  for (const key of first.disk.entries.keys()) if (key.endsWith(id)) first.disk.entries.set(key, '\0');
+
+  const second = await open(golfer, server.transport, { disk: first.disk });
+  await second.sync();
+  expect(strokesIn(await second.rounds.open(id))).toEqual([4, 5]);
+});
+
+test('a score that a full disk refuses is not shown as saved', async () => {
+  const app = await open(await server.addGolfer(), noSignal);
+  const { id, playerId } = await playHoles(app, [4]);
+  app.disk.isFull = true;
+  await expect(app.rounds.score(id, [{ playerId, hole: 2, changes: { strokes: 5 } }])).rejects.toThrow(
+    'Free some space',
+  );
+  expect(strokesIn(app.shownRound(id))).toEqual([4]);
+});
+
+test("a Wi-Fi sign-in page's answer settles nothing", async () => {
+  const app = await open(await server.addGolfer(), async () => ({ status: 200, body: {}, serverTime: null }));
+  await playHoles(app, [4]);
+  await app.sync();
+  expect(app.unsent().map(({ refusal }) => refusal)).toEqual([undefined, undefined]);
+  expect(app.syncState.getState()).toMatchObject({ hasCaughtUp: false, error: expect.any(OfflineError) });
+});
