@@ -33,7 +33,7 @@ export const shot = z.object({
   chosenLie: lie.nullable(),
   ground: z
     .object({
-      lie,
+      lie: lie.nullable(),
       toPinMetres: decimal(LIMITS.shotToPinMetres),
       toGreenMetres: decimal(LIMITS.shotToPinMetres),
       aim: point,

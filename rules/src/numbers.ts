@@ -20,3 +20,23 @@ export function roundHalfUp(value: number): number {
 export function toTenths(value: number): number {
   return roundHalfUp(value * 10);
 }
+
+/** NaN for no values, as is `median`. */
+export function mean(values: readonly number[]): number {
+  return sum(values) / values.length;
+}
+
+export function median(values: readonly number[]): number {
+  const middle = (values.length - 1) / 2;
+  return mean([...values].sort((a, b) => a - b).slice(Math.floor(middle), Math.ceil(middle) + 1));
+}
+
+/** Reads a table of rising `[input, value]` rows, in a straight line between rows and level past the ends. */
+export function interpolate(table: readonly (readonly [number, number])[], input: number): number {
+  const above = table.findIndex(([at]) => at >= input);
+  const [[from, low], [to, high]] = [above < 0 ? -1 : Math.max(0, above - 1), above].map((row) => table.at(row)) as [
+    [number, number],
+    [number, number],
+  ];
+  return to === from ? high : low + ((high - low) * (input - from)) / (to - from);
+}

@@ -1,5 +1,6 @@
 import { metresBetween, type Point } from '../distance/point';
-import type { Shot, StampedShot } from './types';
+import { toMetres } from '../distance/units';
+import type { Ground, Shot, StampedShot } from './types';
 
 /** A card's shots in playing order, without what only merging needs. */
 export function playedShots(shots: readonly StampedShot[]): Shot[] {
@@ -18,4 +19,11 @@ export function endOf({ endLat, endLng }: Shot): Point | null {
 export function lengthOf(shot: Shot): number | null {
   const end = endOf(shot);
   return end && shot.lie !== 'green' && shot.penalties === 0 ? metresBetween(startOf(shot), end) : null;
+}
+
+const AROUND_GREEN_METRES = toMetres(30, 'yards');
+
+/** Within 30 yards of the green's edge. */
+export function isAroundGreen(ground: Ground | null): boolean {
+  return ground !== null && ground.toGreenMetres <= AROUND_GREEN_METRES;
 }

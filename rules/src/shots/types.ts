@@ -10,7 +10,8 @@ export type Lie = (typeof LIES)[number];
 
 /** What the course's map said of a spot. A shot keeps it, so that stats need no map and a map update rewrites nothing. */
 export interface Ground {
-  lie: Lie;
+  /** Null where the fairways are not mapped, so that fairway cannot be told from rough. */
+  lie: Lie | null;
   /** To the centre of the green, which stands for the hole. */
   toPinMetres: number;
   toGreenMetres: number;
@@ -72,3 +73,12 @@ export interface ShotBatch {
   deviceId: string;
   shots: (ShotEdit & { editedAt: string; editSeq?: number })[];
 }
+
+export const LIE_NAMES: Record<Lie, string> = {
+  tee: 'Tee',
+  fairway: 'Fairway',
+  rough: 'Rough',
+  sand: 'Sand',
+  recovery: 'Blocked',
+  green: 'Green',
+};

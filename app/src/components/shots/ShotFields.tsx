@@ -1,0 +1,79 @@
+import { CLUBS } from '@parlark/rules/shots/clubs';
+import { lieChangedTo } from '@parlark/rules/shots/marking';
+import { LIES, LIE_NAMES, type Shot } from '@parlark/rules/shots/types';
+import type { ReactNode } from 'react';
+import { useMe } from '../../hooks/useMe';
+import { PUTT_UNITS } from './describeShot';
+import { KeyGrid } from './KeyGrid';
+import type { HoleShots } from './useHoleShots';
+
+const LIE_OPTIONS = LIES.map((lie) => ({ value: lie, label: LIE_NAMES[lie] }));
+
+const OUTCOMES = [
+  { label: 'Fine', value: { isMishit: false, penalties: 0 } },
+  { label: 'Mishit', value: { isMishit: true, penalties: 0 } },
+  { label: 'Penalty', value: { isMishit: false, penalties: 1 } },
+  { label: '2 pen.', name: 'Two penalty strokes', value: { isMishit: false, penalties: 2 } },
+];
+
+interface Props {
+  tracked: HoleShots;
+  shot: Shot;
+  /** Called once the putt has a length. */
+  onPaced?: () => void;
+}
+
+export function PuttLength({ tracked, shot, onPaced }: Props): ReactNode {
+  const { name, metres, usual } = PUTT_UNITS[useMe().units];
+  return (
+    <KeyGrid
+      label={`Length in ${name}`}
+      columns={6}
+      options={usual.map((length) => ({ value: length * metres, label: String(length), name: `${length} ${name}` }))}
+      value={shot.puttMetres}
+      onChange={(puttMetres) => {
+        tracked.change(shot, { puttMetres });
+        onPaced?.();
+      }}
+    />
+  );
+}
+
+export function ShotFields({ tracked, shot }: Props): ReactNode {
+  const clubs = new Set([...tracked.bag.map(({ club }) => club), ...(shot.club ? [shot.club] : [])]);
+  const outcome = OUTCOMES.find(
+    ({ value }) => value.penalties === shot.penalties && (value.penalties > 0 || value.isMishit === shot.isMishit),
+  );
+  const isPutt = shot.lie === 'green';
+  return (
+    <>
+      {isPutt ? (
+        <PuttLength tracked={tracked} shot={shot} />
+      ) : (
+        <KeyGrid
+          label="Club"
+          columns={7}
+          options={[...clubs].map((club) => ({ value: club, label: CLUBS[club].short, name: CLUBS[club].name }))}
+          value={shot.club}
+          onChange={(club) => tracked.change(shot, { club })}
+        />
+      )}
+      <KeyGrid
+        label="Played from"
+        columns={3}
+        options={LIE_OPTIONS}
+        value={shot.lie}
+        onChange={(lie) => tracked.change(shot, lieChangedTo(tracked, shot, lie))}
+      />
+      {!isPutt && (
+        <KeyGrid
+          label="How it went"
+          columns={4}
+          options={OUTCOMES}
+          value={outcome?.value ?? null}
+          onChange={(changes) => tracked.change(shot, changes)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { withTrackedDistances } from '@parlark/rules/shots/advice';
+import { clubsInBag, type BagClub } from '@parlark/rules/shots/clubs';
+import { clubTable, type ClubLine } from '@parlark/rules/shots/clubTable';
+import { useMemo } from 'react';
+import { useCareer } from '../../hooks/useCareer';
+import { useMe } from '../../hooks/useMe';
+import type { Loadable } from '../common/Loaded';
+
+export function useClubTable(): Loadable<ClubLine[]> {
+  const { data: career, ...loading } = useCareer();
+  return { ...loading, data: useMemo(() => career && clubTable(career), [career]) };
+}
+
+/** The golfer's clubs, each with how far it is known to go. */
+export function useBag(): BagClub[] {
+  const [{ bag }, { data: table }] = [useMe(), useClubTable()];
+  return useMemo(() => withTrackedDistances(clubsInBag(bag), table ?? []), [bag, table]);
+}

@@ -1,0 +1,97 @@
+import type { Point } from '@parlark/rules/distance/point';
+import { requireOwnCard } from '@parlark/rules/round/access';
+import { alreadyMarked, markAtBall, movedTo } from '@parlark/rules/shots/marking';
+import { startOf } from '@parlark/rules/shots/played';
+import { LIE_NAMES } from '@parlark/rules/shots/types';
+import { selectionAsync } from 'expo-haptics';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMe } from '../../hooks/useMe';
+import { go } from '../../navigation/go';
+import { ActionButton } from '../common/ActionButton';
+import { captionOf } from './describeShot';
+import { PuttSheet } from './PuttSheet';
+import { ShotSheet } from './ShotSheet';
+import { useHoleShots, type HoleInRound } from './useHoleShots';
+
+export interface TrailMark {
+  id: string;
+  point: Point;
+  number: number;
+  caption: string | null;
+  /** For screen readers. */
+  label: string;
+}
+
+export interface ShotTracking {
+  buttonLabel: string;
+  onButton: () => void;
+  trail: TrailMark[];
+  onPressShot: (id: string) => void;
+  onMoveShot: (id: string, point: Point) => void;
+  /** Names the last shot's club and lie, and opens them to be changed. */
+  chip: ReactNode;
+  overlay: ReactNode;
+}
+
+/** It keeps its row, because play can move on while it is open. */
+interface OpenSheet {
+  Kind: typeof ShotSheet;
+  row: number;
+  shotId?: string;
+}
+
+/** All that the Hole view needs to track the golfer's shots. */
+export function useShotTracking(where: HoleInRound): ShotTracking {
+  const { record, row, position } = where;
+  const [{ id: userId, units }, tracked] = [useMe(), useHoleShots(where)];
+  const { shots, mayTrack } = tracked;
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const isMarking = useRef(false);
+  const ball = requireOwnCard(record.players, userId).status === 'in_progress' ? position : null;
+  const edit = (shotId?: string): void => setSheet({ Kind: ShotSheet, row, shotId });
+
+  const trail = useMemo(
+    () =>
+      shots.map((shot, at) => {
+        const caption = captionOf(shot, units);
+        const lie = shot.lie !== 'green' && shot.lie && LIE_NAMES[shot.lie];
+        const label = [`Shot ${at + 1}`, caption, lie].filter(Boolean).join(' · ');
+        return { id: shot.id, point: startOf(shot), number: at + 1, caption, label };
+      }),
+    [shots, units],
+  );
+
+  async function mark(at: Point): Promise<void> {
+    const repeated = alreadyMarked(tracked, at);
+    if (repeated) return edit(repeated.id);
+    if (isMarking.current) return;
+    isMarking.current = true;
+    void selectionAsync();
+    const edits = markAtBall(tracked, at);
+    await tracked.save(edits);
+    isMarking.current = false;
+    const marked = edits.at(-1);
+    const isLieUnknown = !marked?.ground?.lie && shots.length + edits.length > 1;
+    if (marked?.club === 'putter') setSheet({ Kind: PuttSheet, row, shotId: marked.id });
+    else if (isLieUnknown || !marked?.club) edit(marked?.id);
+  }
+
+  const last = trail.at(-1);
+  return {
+    buttonLabel: ball ? 'Mark shot' : 'Shots',
+    onButton() {
+      if (!mayTrack) go.to('Upgrade');
+      else if (ball) void mark(ball);
+      else edit();
+    },
+    trail,
+    onPressShot: edit,
+    onMoveShot(id, point) {
+      const shot = shots.find((other) => other.id === id);
+      if (shot && mayTrack) tracked.change(shot, movedTo(tracked, shot, point));
+      else edit(id);
+    },
+    chip: last && <ActionButton kind="tonal" icon="pencil" label={last.label} onPress={() => edit(last.id)} />,
+    overlay: sheet && <sheet.Kind {...where} row={sheet.row} shotId={sheet.shotId} onClose={() => setSheet(null)} />,
+  };
+}
