@@ -40,3 +40,7 @@ export function interpolate(table: readonly (readonly [number, number])[], input
   ];
   return to === from ? high : low + ((high - low) * (input - from)) / (to - from);
 }
+
+export function clamp(value: number, least: number, most: number): number {
+  return Math.min(most, Math.max(least, value));
+}

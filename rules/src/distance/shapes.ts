@@ -19,10 +19,21 @@ export function closed(outline: readonly XY[]): XY[] {
 }
 
 export function isInside({ x, y }: XY, outline: readonly XY[]): boolean {
-  const crossings = legsOf(closed(outline)).filter(
-    ([a, b]) => a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x),
-  );
-  return crossings.length % 2 === 1;
+  return outline.reduce((isIn, a, at) => {
+    const b = outline.at(at - 1) ?? a;
+    const crosses = a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x);
+    return crosses ? !isIn : isIn;
+  }, false);
+}
+
+/** The spot that scores lowest; undefined when there are none. */
+export function leastBy(spots: readonly XY[], score: (spot: XY) => number): XY | undefined {
+  let [best, least] = [spots[0], Infinity];
+  for (const spot of spots) {
+    const value = score(spot);
+    if (value < least) [best, least] = [spot, value];
+  }
+  return best;
 }
 
 function gapToLeg(spot: XY, [a, b]: [XY, XY]): number {
@@ -48,6 +59,16 @@ export function dotted(line: readonly XY[], step: number): XY[] {
     return Array.from({ length: count }, (_, at) => partWay(a, b, at / count));
   });
   return [...between, ...line.slice(-1)];
+}
+
+/** The unbroken stretches of a line that pass a test. */
+export function stretchesOf(line: readonly XY[], isKept: (spot: XY) => boolean): XY[][] {
+  const stretches: XY[][] = [[]];
+  for (const spot of line) {
+    if (isKept(spot)) stretches.at(-1)?.push(spot);
+    else stretches.push([]);
+  }
+  return stretches.filter((stretch) => stretch.length > 0);
 }
 
 export interface Box {

@@ -14,6 +14,12 @@ export function holeInPlay({ round, players, scores }: RoundRecord, userId: stri
   return round.holes[ownEntered.length > 0 ? furthest(ownEntered) + 1 : furthest(entered)] ?? null;
 }
 
+/** The row asked for if the round has it; otherwise the hole in play, or the last once all are scored. */
+export function rowToShow(record: RoundRecord, userId: string, asked: number): number {
+  const { holes } = record.round;
+  return holes.includes(asked) ? asked : (holeInPlay(record, userId) ?? holes.at(-1) ?? 1);
+}
+
 /** The cards that the golfer may write hole scores on at `now`. */
 export function cardsKeptBy({ players }: RoundRecord, userId: string, now: number): Player[] {
   const own = requireOwnCard(players, userId);

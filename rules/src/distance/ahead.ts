@@ -1,0 +1,83 @@
+// What lies between a golfer and the green: hazards, lay-ups and somewhere to aim.
+import type { Units } from '../golfer';
+import type { HazardInPlay, HolePlan } from './holePlan';
+import type { XY } from './plane';
+import { metresBetween } from './point';
+import { gap, leastBy } from './shapes';
+import { toMetres } from './units';
+
+const LAY_UPS = [100, 150, 200];
+const LONG_SHOT_METRES = 205;
+const FULL_WEDGE_METRES = 90;
+/** Anything nearer than this is at the golfer's feet, and needs no figure. */
+const UNDERFOOT_METRES = 15;
+const STRAYED_METRES = 90;
+
+export function metresOn({ plane }: HolePlan, from: XY, to: XY): number {
+  return metresBetween(plane.toPoint(from), plane.toPoint(to));
+}
+
+/** False for a golfer who is looking at this hole from another. */
+export function isOnHole({ route }: HolePlan, golfer: XY): boolean {
+  return route.some((spot) => gap(golfer, spot) <= STRAYED_METRES);
+}
+
+export function routeAhead({ route, flag }: HolePlan, golfer: XY): XY[] {
+  const left = gap(golfer, flag);
+  return route.filter((spot) => gap(spot, flag) < left);
+}
+
+export interface HazardAhead extends HazardInPlay {
+  /** Its place among the plan's hazards. */
+  id: number;
+  /** Metres to its nearest and farthest points, so that a shot short of one or past the other is safe on any line. */
+  reach: number;
+  carry: number;
+}
+
+/** Nearest first. */
+export function hazardsAhead(plan: HolePlan, golfer: XY): HazardAhead[] {
+  const { flag } = plan;
+  const left = gap(golfer, flag);
+  if (left < UNDERFOOT_METRES * 2) return [];
+  const forward = ({ x, y }: XY): number =>
+    ((x - golfer.x) * (flag.x - golfer.x) + (y - golfer.y) * (flag.y - golfer.y)) / left;
+
+  const ahead = plan.hazards.flatMap(({ type, edge: whole }, id) => {
+    const edge = whole.filter((spot) => forward(spot) > 0);
+    const nearest = leastBy(edge, (spot) => gap(golfer, spot));
+    const farthest = leastBy(edge, (spot) => -gap(golfer, spot));
+    if (!nearest || !farthest || edge.every((spot) => forward(spot) < UNDERFOOT_METRES)) return [];
+    return { id, type, edge, reach: metresOn(plan, golfer, nearest), carry: metresOn(plan, golfer, farthest) };
+  });
+  return ahead.sort((a, b) => a.reach - b.reach);
+}
+
+export interface LayUp {
+  /** What it leaves to the centre of the green, in the golfer's units. */
+  leaves: number;
+  /** Where that distance meets the line of play. */
+  spot: XY;
+}
+
+export function layUpsAhead({ route, tee, flag }: HolePlan, golfer: XY, units: Units): LayUp[] {
+  const longest = Math.min(gap(golfer, flag), gap(tee, flag)) - FULL_WEDGE_METRES / 2;
+  return LAY_UPS.flatMap((leaves) => {
+    const metres = toMetres(leaves, units);
+    const spot = metres <= longest && leastBy(route, (each) => Math.abs(gap(each, flag) - metres));
+    return spot ? { leaves, spot } : [];
+  });
+}
+
+/** The flag when it is in range; otherwise a long shot down the line of play that leaves at least a full wedge. */
+export function suggestedTarget(plan: HolePlan, golfer: XY): XY {
+  const left = gap(golfer, plan.flag);
+  if (plan.hole.par === 3 || left <= LONG_SHOT_METRES) return plan.flag;
+  const shot = Math.min(LONG_SHOT_METRES, left - FULL_WEDGE_METRES);
+  return leastBy(routeAhead(plan, golfer), (spot) => Math.abs(gap(golfer, spot) - shot)) ?? plan.flag;
+}
+
+/** A chosen target has served once the golfer has left the place they chose it from, and drawn level with it. */
+export function hasReached({ flag }: HolePlan, golfer: XY, target: XY, chosenFrom: XY): boolean {
+  return gap(golfer, chosenFrom) > UNDERFOOT_METRES * 2 && gap(golfer, flag) < gap(target, flag) + FULL_WEDGE_METRES / 2;
+}
