@@ -19,15 +19,15 @@ function gpsOf(location: LocationService): Gps {
 }
 
 /** Keeps the GPS on while the caller is mounted, without drawing it again for each fix. */
-export function useGpsKeptOn(): Gps {
+export function useGpsKeptOn(isWanted = true): Gps {
   const gps = gpsOf(useServices().location);
-  useEffect(() => gps.hold(), [gps]);
+  useEffect(() => (isWanted ? gps.hold() : undefined), [gps, isWanted]);
   return gps;
 }
 
 /** Where the golfer is now. The caller is drawn again about once a second, so keep it small. */
-export function useGps(): GpsReading {
-  return useStore(useGpsKeptOn().reading);
+export function useGps(isWanted = true): GpsReading {
+  return useStore(useGpsKeptOn(isWanted).reading);
 }
 
 /** Finds the golfer once, at once if the GPS is already on. It rejects with a `LocationError`. */

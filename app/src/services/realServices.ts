@@ -3,6 +3,7 @@ import { createAdService } from './ads/adService';
 import { createHttpTransport } from './api/transport';
 import { createBillingService } from './billing/billingService';
 import { createLocationService } from './location/locationService';
+import { findMapsKey } from './location/mapsKey';
 import { createPushService } from './push/pushService';
 import { createRealtimeService } from './realtime/realtimeService';
 import { createDeviceStore } from './storage/deviceStore';
@@ -20,6 +21,7 @@ export function createRealServices(serverUrl: string): AppServices {
     newId: randomUUID,
     onWake,
     location: createLocationService(),
+    mapsKey: findMapsKey(),
     realtime: createRealtimeService(serverUrl),
     billing: createBillingService(),
     push: createPushService(),

@@ -23,6 +23,8 @@ export interface AppServices {
   /** Calls back when the app comes to the front or the connection returns. */
   onWake: (listener: () => void) => () => void;
   location: LocationService;
+  /** This platform's Google Maps key. Without one the Hole view shows only its own drawing. */
+  mapsKey: string | null;
   realtime: RealtimeService;
   billing: BillingService;
   push: PushService;

@@ -79,5 +79,7 @@ export function suggestedTarget(plan: HolePlan, golfer: XY): XY {
 
 /** A chosen target has served once the golfer has left the place they chose it from, and drawn level with it. */
 export function hasReached({ flag }: HolePlan, golfer: XY, target: XY, chosenFrom: XY): boolean {
-  return gap(golfer, chosenFrom) > UNDERFOOT_METRES * 2 && gap(golfer, flag) < gap(target, flag) + FULL_WEDGE_METRES / 2;
+  return (
+    gap(golfer, chosenFrom) > UNDERFOOT_METRES * 2 && gap(golfer, flag) < gap(target, flag) + FULL_WEDGE_METRES / 2
+  );
 }

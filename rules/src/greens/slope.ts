@@ -56,5 +56,9 @@ export function readPutt(surface: Surface, ball: Point, pin: Point): Putt | null
     return fall && (fall.x * (to.y - from.y) - fall.y * (to.x - from.x)) / length;
   });
   const total = sumIfKnown(across);
-  return { metres: metresBetween(ball, pin), rise: end - start, sideSlope: total === null ? null : total / across.length };
+  return {
+    metres: metresBetween(ball, pin),
+    rise: end - start,
+    sideSlope: total === null ? null : total / across.length,
+  };
 }

@@ -1,7 +1,86 @@
-import type { ReactNode } from 'react';
-import { Page } from '../../components/common/Page';
-import { PageHeader } from '../../components/common/PageHeader';
+import { requireOwnCard } from '@parlark/rules/round/access';
+import { holeInPlay, rowToShow } from '@parlark/rules/round/progress';
+import type { RoundRecord } from '@parlark/rules/round/types';
+import { useIsFocused, useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useMainAction } from '../../components/Footer/mainAction';
+import { TeeLine } from '../../components/games/TeeLine';
+import { useViewport } from '../../components/HoleMap/useViewport';
+import { WithRound } from '../../components/round/WithRound';
+import { LastScoreStrip } from '../../components/ScoreSheet/LastScoreStrip';
+import { ScoreSheet } from '../../components/ScoreSheet/ScoreSheet';
+import { useCourse } from '../../hooks/useCourse';
+import { useGpsKeptOn } from '../../hooks/useGps';
+import { useMe } from '../../hooks/useMe';
+import { go } from '../../navigation/go';
+import { HoleHeader } from './HoleHeader';
+import { HoleStage } from './HoleStage';
+import type { HoleParams } from './screens';
 
-export function HoleScreen(): ReactNode {
-  return <Page header={<PageHeader title="Hole" />} />;
+type Routes = Pick<HoleParams, 'Hole'>;
+
+function HoleView({ record }: { record: RoundRecord }): ReactNode {
+  const { id: roundId, holes: rows, courseId } = record.round;
+  const { id: userId } = useMe();
+  const own = requireOwnCard(record.players, userId);
+  const isPlaying = own.status === 'in_progress';
+  const course = useCourse(courseId, { download: isPlaying });
+  const [viewport, onLayout] = useViewport();
+  const isFocused = useIsFocused();
+  // The card, leaderboard and games open over this screen, so the fix stays warm behind them.
+  useGpsKeptOn(isPlaying);
+
+  const navigation = useNavigation<NavigationProp<Routes>>();
+  const asked = Number(useRoute<RouteProp<Routes>>().params.hole);
+  const [sheetRow, setSheetRow] = useState<number | null>(null);
+  const inPlay = holeInPlay(record, userId);
+  const row = sheetRow ?? rowToShow(record, userId, asked);
+  const open = (other: number): void => navigation.setParams({ hole: String(other) });
+  const step = (by: number): void => open(rows.at((rows.indexOf(row) + by) % rows.length) ?? row);
+  const isLast = row === rows.at(-1);
+
+  // Once back on the hole in play, the screen follows play again, whoever enters the scores.
+  useEffect(() => {
+    if (asked === inPlay) navigation.setParams({ hole: undefined });
+  }, [asked, inPlay, navigation]);
+
+  useMainAction(
+    inPlay === null && isLast
+      ? { label: 'Card', icon: 'table', onPress: () => go.to('Card', { roundId }) }
+      : { label: 'Score', icon: 'pencil', onPress: () => setSheetRow(row) },
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      {isFocused && <StatusBar style="light" />}
+      <HoleHeader record={record} player={own} row={row} onStep={step} onOpen={open} />
+      <View style={styles.fill} onLayout={onLayout}>
+        {viewport && (
+          <HoleStage {...{ record, row, course, viewport, isPlaying }} onStep={step} onOpen={open}>
+            <TeeLine record={record} hole={row} />
+          </HoleStage>
+        )}
+      </View>
+      {sheetRow !== null && (
+        <ScoreSheet
+          record={record}
+          hole={sheetRow}
+          onClose={() => setSheetRow(null)}
+          onHoleScored={isLast ? undefined : () => step(1)}
+        />
+      )}
+      <LastScoreStrip record={record} />
+    </GestureHandlerRootView>
+  );
 }
+
+export function HoleScreen({ roundId }: HoleParams['Hole']): ReactNode {
+  return <WithRound roundId={roundId} title="Hole" Screen={HoleView} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,150 @@
+// The figures shown on a hole, and where each would like to stand.
+import { metresOn, type HazardAhead, type LayUp } from '@parlark/rules/distance/ahead';
+import type { HolePlan } from '@parlark/rules/distance/holePlan';
+import type { XY } from '@parlark/rules/distance/plane';
+import { boxAround, dotted, gap, isInBox, leastBy, partWay, type Box } from '@parlark/rules/distance/shapes';
+import { span } from '@parlark/rules/numbers';
+import { middleOf, toScreen, type Camera } from './camera';
+import { controlAreas, type Viewport } from './framing';
+import { HANDLE_SIZE } from './Handle';
+import { placeLabels, type Label, type PlacedLabel } from './labels';
+import type { Trail } from './ShotTrail';
+import type { Aim } from './useAim';
+
+export interface Wording {
+  distance: (metres: number) => string;
+  /** "~" while the fix is rough. */
+  doubt: string;
+  club: (metres: number) => string | null;
+}
+
+interface Scene {
+  plan: HolePlan;
+  camera: Camera;
+  screen: Box;
+  wording: Wording;
+}
+
+const HAZARD_NAMES = { bunker: 'Bunker', water: 'Water', stream: 'Stream' };
+const ALONG_A_LEG = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
+const NUDGES = [0, ...span(1, 12).flatMap((step) => [step * 13, step * -13])];
+const ARC_HALF_WIDTH_METRES = 30;
+
+/** A lay-up's arc round the green, from left to right. */
+export function arcOf({ flag }: HolePlan, { spot }: LayUp): XY[] {
+  const radius = gap(flag, spot);
+  const middle = Math.atan2(spot.y - flag.y, spot.x - flag.x);
+  return span(-6, 6).map((step) => {
+    const angle = middle + ((step / 6) * ARC_HALF_WIDTH_METRES) / radius;
+    return { x: flag.x + radius * Math.cos(angle), y: flag.y + radius * Math.sin(angle) };
+  });
+}
+
+function inSight({ camera, screen }: Scene, spots: XY[]): XY[] {
+  return spots.map((spot) => toScreen(camera, spot)).filter((spot) => isInBox(spot, screen));
+}
+
+function legPlaces(scene: Scene, from: XY, to: XY): Label['places'] {
+  const seen = inSight(scene, dotted([from, to], 2));
+  const [start, end] = [seen[0], seen.at(-1)];
+  if (!start || !end) return () => [];
+  const along = ALONG_A_LEG.map((share) => partWay(start, end, share));
+  const beside = (shift: number): XY[] => along.map(({ x, y }) => ({ x: x + shift, y }));
+  return (width) => [...along, ...beside(width / 2 + 28), ...beside(-width / 2 - 28), ...beside(width / 2 + 80)];
+}
+
+function aimLabels(scene: Scene, { from, target }: Aim): Label[] {
+  const { plan, wording } = scene;
+  const label = (key: string, text: string, leg: [XY, XY]): Label => {
+    return { key, kind: 'aim', text, spoken: `${key}: ${text}`, places: legPlaces(scene, ...leg) };
+  };
+  const [shot, left] = [metresOn(plan, from, target), metresOn(plan, target, plan.flag)];
+  const advice = [wording.doubt + wording.distance(shot), wording.club(shot)].filter(Boolean).join(' · ');
+  const toTarget = label('To the target', advice, [from, target]);
+  if (left < 1 || !plan.hole.greenCentre) return [toTarget];
+  return [toTarget, label('Target to green', wording.distance(left), [target, plan.flag])];
+}
+
+function hazardLabel(scene: Scene, { id, type, edge, reach, carry }: HazardAhead): Label {
+  const { distance, doubt } = scene.wording;
+  const middle = middleOf(boxAround(edge));
+  const isLeft = middle.x < (leastBy(scene.plan.route, (spot) => gap(spot, middle))?.x ?? 0);
+  const subject = inSight(scene, edge);
+  const box = boxAround(subject, 8);
+  const column = (x: number, cost: number): { x: number; y: number; cost: number }[] =>
+    NUDGES.map((nudge) => ({ x, y: middleOf(box).y + nudge, cost: cost + Math.abs(nudge) }));
+  function places(width: number): XY[] {
+    const columns = [0, 24, 48].flatMap((out) => [
+      ...column(box.min.x - width / 2 - out, out + (isLeft ? 0 : 90)),
+      ...column(box.max.x + width / 2 + out, out + (isLeft ? 90 : 0)),
+    ]);
+    return subject.length === 0 ? [] : columns.sort((a, b) => a.cost - b.cost);
+  }
+  return {
+    key: `hazard ${id}`,
+    kind: type === 'bunker' ? 'sand' : 'water',
+    text: `${doubt}${distance(reach)} / ${distance(carry)}`,
+    spoken: `${HAZARD_NAMES[type]}: ${doubt}${distance(reach)} to reach, ${doubt}${distance(carry)} to carry`,
+    places,
+    subject,
+  };
+}
+
+function layUpLabel(scene: Scene, layUp: LayUp): Label {
+  const seen = inSight(scene, arcOf(scene.plan, layUp));
+  const [left, right] = [seen[0], seen.at(-1)];
+  return {
+    key: `lay-up ${layUp.leaves}`,
+    kind: 'note',
+    text: String(layUp.leaves),
+    spoken: `Lay-up that leaves ${layUp.leaves}`,
+    places: (width) =>
+      left && right
+        ? [
+            { x: left.x - width / 2, y: left.y },
+            { x: right.x + width / 2, y: right.y },
+          ]
+        : [],
+  };
+}
+
+function shotLabel(scene: Scene, { id, point, caption }: Trail['trail'][number]): Label[] {
+  const [at] = inSight(scene, [scene.plan.plane.toXY(point)]);
+  if (!at || !caption) return [];
+  const places = (width: number): XY[] => [1, -1].map((side) => ({ x: at.x + side * (width / 2 + 16), y: at.y }));
+  return [{ key: id, kind: 'note', text: caption, spoken: caption, places }];
+}
+
+interface Shown {
+  plan: HolePlan;
+  aim: Aim | null;
+  trail: Trail['trail'];
+}
+
+export function labelHole(
+  { plan, aim, trail }: Shown,
+  camera: Camera,
+  viewport: Viewport,
+  wording: Wording,
+): PlacedLabel[] {
+  const screen = { min: { x: 0, y: 0 }, max: { x: viewport.width, y: viewport.floor } };
+  const scene = { plan, camera, screen, wording };
+  const { hazards = [], layUps = [] } = aim ?? {};
+  const around = (spots: XY[], margin: number): Box => boxAround(inSight(scene, spots), margin);
+  const flag = toScreen(camera, plan.flag);
+  const keepClear = [
+    ...controlAreas(viewport),
+    around(plan.green, 0),
+    boxAround([flag, { x: flag.x + 18, y: flag.y - 30 }], 2),
+    ...(aim ? [around([aim.target], HANDLE_SIZE / 2), around([aim.from], 14)] : []),
+    ...trail.map(({ point }) => around([plan.plane.toXY(point)], 12)),
+    ...hazards.filter(({ type }) => type === 'bunker').map(({ edge }) => around(edge, 0)),
+  ];
+  const labels = [
+    ...(aim ? aimLabels(scene, aim) : []),
+    ...hazards.map((hazard) => hazardLabel(scene, hazard)),
+    ...layUps.map((layUp) => layUpLabel(scene, layUp)),
+    ...trail.flatMap((shot) => shotLabel(scene, shot)),
+  ];
+  return placeLabels(labels, keepClear, viewport);
+}

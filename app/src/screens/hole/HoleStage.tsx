@@ -1,0 +1,91 @@
+import type { CourseDetail } from '@parlark/rules/course/types';
+import { isRough } from '@parlark/rules/distance/fix';
+import { planHole } from '@parlark/rules/distance/holePlan';
+import { holeOnGround, otherTeeUnderfoot } from '@parlark/rules/distance/whereabouts';
+import { requireOwnCard } from '@parlark/rules/round/access';
+import { teeHole } from '@parlark/rules/round/layout';
+import type { RoundRecord } from '@parlark/rules/round/types';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/common/ActionButton';
+import type { Loadable } from '../../components/common/Loaded';
+import { Row } from '../../components/common/Row';
+import type { Viewport } from '../../components/HoleMap/framing';
+import { MAP_BUTTON_SIZE, MapButton } from '../../components/HoleMap/MapButton';
+import { CREDITS_HEIGHT, MapControls } from '../../components/HoleMap/MapControls';
+import { useMe } from '../../hooks/useMe';
+import { SPACE } from '../../theme/theme';
+import { MappedHole } from './MappedHole';
+import { RoundButtons } from './RoundButtons';
+import { UnmappedHole } from './UnmappedHole';
+import { useViewpoint, useWhereabouts } from './useWhereabouts';
+
+interface Props {
+  record: RoundRecord;
+  row: number;
+  course: Loadable<CourseDetail>;
+  viewport: Viewport;
+  isPlaying: boolean;
+  onStep: (by: 1 | -1) => void;
+  onOpen: (row: number) => void;
+  /** Shown at the foot. It is made by the parent so that a new fix does not draw it again. */
+  children: ReactNode;
+}
+
+/** Everything under the header that depends on where the golfer is. */
+export function HoleStage({ record, row, course, viewport, isPlaying, onStep, onOpen, children }: Props): ReactNode {
+  const { round, players, games } = record;
+  const { tee } = requireOwnCard(players, useMe().id);
+  const holes = course.data?.holes ?? [];
+  const hole = useMemo(() => holeOnGround(course.data?.holes ?? [], round, row), [course.data, round, row]);
+  const whereabouts = useWhereabouts(holes, isPlaying);
+  const { fix } = whereabouts;
+  const shots = { trail: [], onPressShot: String, onMoveShot: String };
+
+  const viewpoint = useViewpoint(fix);
+  const standInTee = hole?.line.length === 0 ? viewpoint : null;
+  const plan = useMemo(() => hole && planHole(hole, standInTee), [hole, standInTee]);
+  const offered = fix && !isRough(fix) ? otherTeeUnderfoot(fix, holes, round, row) : null;
+
+  const prompts = (
+    <>
+      {offered !== null && (
+        <ActionButton icon="golf-tee" label={`Go to hole ${offered}`} onPress={() => onOpen(offered)} />
+      )}
+      {children}
+    </>
+  );
+  const buttons = (
+    <>
+      <RoundButtons roundId={round.id} hasGames={games.length > 0} />
+    </>
+  );
+
+  return (
+    <>
+      {course.data && plan ? (
+        <MappedHole key={row} course={course.data} {...{ plan, viewport, whereabouts, viewpoint, shots }} onSwipe={onStep}>
+          <View style={[styles.prompts, styles.overMap, { bottom: viewport.height - viewport.floor + CREDITS_HEIGHT }]}>
+            {prompts}
+          </View>
+          <MapControls side="right">{buttons}</MapControls>
+        </MappedHole>
+      ) : (
+        <UnmappedHole figures={teeHole(tee, row)} course={round.courseId === null ? null : course}>
+          <View style={styles.prompts}>{prompts}</View>
+          <Row gap={SPACE.md} style={styles.buttons}>
+            {buttons}
+          </Row>
+        </UnmappedHole>
+      )}
+    </>
+  );
+}
+
+const BESIDE_BUTTONS = MAP_BUTTON_SIZE + SPACE.lg;
+
+const styles = StyleSheet.create({
+  prompts: { alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' },
+  overMap: { position: 'absolute', left: BESIDE_BUTTONS, right: BESIDE_BUTTONS },
+  buttons: { justifyContent: 'center' },
+});

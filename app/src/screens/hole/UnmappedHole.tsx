@@ -1,0 +1,74 @@
+import type { CourseDetail, TeeHole } from '@parlark/rules/course/types';
+import { inUnits } from '@parlark/rules/distance/units';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { HeroPanel } from '../../components/common/HeroPanel';
+import { Spinner, type Loadable } from '../../components/common/Loaded';
+import { Fill, Row } from '../../components/common/Row';
+import { StateMessage } from '../../components/common/StateMessage';
+import { useFooterClearance } from '../../components/Footer/footerSize';
+import { useMe } from '../../hooks/useMe';
+import { SPACE } from '../../theme/theme';
+
+interface Props {
+  figures: TeeHole;
+  /** Null for a round whose course is not in the catalogue. */
+  course: Loadable<CourseDetail> | null;
+  children: ReactNode;
+}
+
+function WhyNoMap({ course }: Pick<Props, 'course'>): ReactNode {
+  const title = 'Distances unavailable';
+  if (!course || course.data)
+    return (
+      <StateMessage icon="map-marker-off" title={title} detail="This hole isn’t mapped yet. Scoring still works." />
+    );
+  if (!course.error) return <Spinner />;
+  return (
+    <StateMessage
+      icon="cloud-off-outline"
+      title={title}
+      detail="This course isn’t on your phone yet, and needs a signal to download. Scoring still works."
+      action={{ label: 'Try again', onPress: () => void course.refetch() }}
+    />
+  );
+}
+
+/** A hole with no map to show: what the card says of it, and the round's controls. */
+export function UnmappedHole({ figures: { par, metres, strokeIndex }, course, children }: Props): ReactNode {
+  const { units } = useMe();
+  const facts = {
+    Par: par,
+    [units === 'yards' ? 'Yards' : 'Metres']: metres && inUnits(metres, units),
+    Index: strokeIndex,
+  };
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={[styles.page, { paddingBottom: useFooterClearance() + SPACE.lg }]}>
+      <HeroPanel>
+        <Row gap={0}>
+          {Object.entries(facts).map(([label, figure]) => (
+            <Fill key={label} accessible>
+              <AppText type="figureHero" tone="onHeader" align="center" maxFontSizeMultiplier={1} style={styles.figure}>
+                {figure ?? '–'}
+              </AppText>
+              <AppText type="label" tone="onHeaderAccent" align="center">
+                {label}
+              </AppText>
+            </Fill>
+          ))}
+        </Row>
+      </HeroPanel>
+      <Fill style={styles.middle}>
+        <WhyNoMap course={course} />
+      </Fill>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, padding: SPACE.lg, gap: SPACE.md },
+  middle: { flexBasis: 'auto', flexShrink: 0, justifyContent: 'center' },
+  figure: { fontSize: 42, lineHeight: 50 },
+});
