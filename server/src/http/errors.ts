@@ -47,21 +47,31 @@ function asHttpError(error: unknown): HttpError | null {
   return new HttpError(status, 'invalid', message);
 }
 
+type Failure = ErrorReply & { status: number; headers?: Record<string, string> };
+
+/** The answer to a request that failed by its own fault, or null when the fault is ours. */
+export function describeFailure(error: unknown): Failure | null {
+  if (error instanceof Refusal) {
+    const { kind, message, fields } = error;
+    return { status: REFUSAL_STATUS[kind], error: { code: kind, message, fields } };
+  }
+  const known = asHttpError(error);
+  return known && { status: known.status, headers: known.headers, error: { code: known.code, message: known.message } };
+}
+
+const OUR_FAULT: Failure = {
+  status: 500,
+  error: { code: 'server_error', message: 'Something went wrong on our side. Try again in a moment.' },
+};
+
 export function answerErrors(log: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
     if (response.headersSent) return next(error);
-    const answer = (status: number, details: ErrorReply['error']): void => {
-      response.status(status).json({ error: details });
-    };
-    if (error instanceof Refusal) {
-      return answer(REFUSAL_STATUS[error.kind], { code: error.kind, message: error.message, fields: error.fields });
-    }
-    const known = asHttpError(error);
-    if (known) {
-      response.set(known.headers);
-      return answer(known.status, { code: known.code, message: known.message });
-    }
-    log.error({ error }, 'request failed');
-    answer(500, { code: 'server_error', message: 'Something went wrong on our side. Try again in a moment.' });
+    const failure = describeFailure(error) ?? OUR_FAULT;
+    if (failure === OUR_FAULT) log.error({ error }, 'request failed');
+    response
+      .status(failure.status)
+      .set(failure.headers ?? {})
+      .json({ error: failure.error });
   };
 }

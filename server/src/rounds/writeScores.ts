@@ -14,7 +14,7 @@ import type { ServerEvent } from '../events/types';
 import { requirePro } from '../subscriptions/requirePro';
 import { SCORE_JSON } from './queries';
 import { changeRound } from './save';
-import { viewOfScore } from './view';
+import { viewOfScore } from './viewOf';
 
 interface StoredCell {
   score: HoleScore;
