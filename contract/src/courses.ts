@@ -1,4 +1,5 @@
-import type { Course, CourseDetail, Hole, Tee, TeeFigures } from '@parlark/rules/course/types';
+import type { NewCourse } from '@parlark/rules/course/added';
+import type { Course, CourseChange, CourseDetail, Hole, Tee, TeeFigures } from '@parlark/rules/course/types';
 import { GENDERS } from '@parlark/rules/golfer';
 import { LIMITS } from '@parlark/rules/limits';
 import { z } from 'zod';
@@ -34,12 +35,14 @@ const course = point.extend({
   id,
   name: z.string(),
   city: z.string().nullable(),
+  region: z.string().nullable(),
   country: z.string().nullable(),
   timeZone: z.string().nullable(),
   holes: z.int().nullable(),
   hasGps: z.boolean(),
   hasRatings: z.boolean(),
   hasGreenMap: z.boolean(),
+  confirmed: z.boolean(),
 }) satisfies z.ZodType<Course>;
 
 const tee = teeFigures.extend({
@@ -47,15 +50,12 @@ const tee = teeFigures.extend({
   courseId: id,
   par: z.int().nullable(),
   confirmed: z.boolean(),
+  isOwn: z.boolean(),
 }) satisfies z.ZodType<Tee>;
 
 const points = z.array(point);
 
-const hole = z.object({
-  number: groundHole,
-  par: par.nullable(),
-  strokeIndex: strokeIndex.nullable(),
-  yardagePerTee: z.record(z.string(), z.number()).describe('Metres, by tee id'),
+const holeShapes = z.object({
   greenFront: point.nullable(),
   greenCentre: point.nullable(),
   greenBack: point.nullable(),
@@ -65,6 +65,16 @@ const hole = z.object({
   fairways: z.array(points),
   hazards: z.array(z.object({ type: z.enum(['bunker', 'water', 'stream']), name: z.string(), points })),
   trees: points,
+});
+
+const mapName = z.object({ key: z.string(), label: z.string().nullable() });
+
+const hole = holeShapes.extend({
+  number: groundHole,
+  par: par.nullable(),
+  strokeIndex: strokeIndex.nullable(),
+  yardagePerTee: z.record(z.string(), z.number()).describe('Metres, by tee id'),
+  numberedFrom: mapName.optional(),
 }) satisfies z.ZodType<Hole>;
 
 const sceneryType = z.enum([
@@ -80,24 +90,60 @@ const sceneryType = z.enum([
   'path',
 ]);
 
-const courseDetail = z.object({
+export const courseChange = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('course') }),
+  z.object({ kind: z.literal('tee'), teeId: id, figures: teeFigures }),
+  z.object({
+    kind: z.literal('green'),
+    hole: groundHole,
+    front: point.nullable(),
+    centre: point,
+    back: point.nullable(),
+  }),
+  z.object({
+    kind: z.literal('numbers'),
+    holes: z.array(z.object({ number: groundHole, key: text(LIMITS.nameLength) })).max(99),
+  }),
+]) satisfies z.ZodType<CourseChange>;
+
+export const courseDetail = z.object({
   course,
   tees: z.array(tee),
   holes: z.array(hole),
+  unnumbered: z.array(mapName.extend({ shapes: holeShapes })),
+  loops: z.array(z.string().nullable()),
+  offered: z.array(courseChange),
   scenery: z.array(z.object({ type: sceneryType, points })),
 }) satisfies z.ZodType<CourseDetail>;
 
+/** In a query string a number is text, and an empty one is none. */
+function queryNumber(schema: z.ZodNumber): z.ZodOptional<z.ZodType<number | undefined, string | number>> {
+  const given = z.union([z.number(), z.string()]).transform((value) => (value === '' ? undefined : Number(value)));
+  return given.pipe(schema.optional()).optional();
+}
+
 export const courseRoutes = {
+  'GET /courses': {
+    summary: 'Courses by name or town, near ones first; with no text, the nearest',
+    access: 'play',
+    query: z.object({
+      q: text({ min: 0, max: LIMITS.courseNameLength.max }).optional(),
+      lat: queryNumber(point.shape.lat),
+      lng: queryNumber(point.shape.lng),
+    }),
+    reply: z.object({ courses: z.array(course) }),
+  },
   'GET /courses/:id': { summary: 'A whole course', access: 'play', params: byId, reply: courseDetail },
   'POST /courses': {
     summary: 'Add a course that the catalogue lacks',
+    rate: { requests: 100, seconds: 3600 },
     body: point.extend({
       id,
       name: text(LIMITS.courseNameLength),
       city: text(LIMITS.courseNameLength).nullish(),
       country: text(LIMITS.nameLength).nullish(),
       holes: z
-        .array(z.object({ number: groundHole, par, strokeIndex: strokeIndex.nullish() }))
+        .array(z.object({ number: groundHole, par: par.nullable(), strokeIndex: strokeIndex.nullish() }))
         .min(1)
         .max(36),
       tees: z
@@ -111,7 +157,7 @@ export const courseRoutes = {
           }),
         )
         .max(20),
-    }),
+    }) satisfies z.ZodType<NewCourse>,
     reply: courseDetail,
   },
 } satisfies RouteTable;

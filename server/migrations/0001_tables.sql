@@ -40,22 +40,42 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "corrections" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"course_id" uuid NOT NULL,
+	"user_id" uuid,
+	"change" jsonb NOT NULL,
+	"is_picked" boolean DEFAULT false NOT NULL,
+	"status" text DEFAULT 'waiting' NOT NULL,
+	"changed_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "course_sources" (
+	"course_id" uuid PRIMARY KEY NOT NULL,
+	"listings" json NOT NULL,
+	"layout" json,
+	"card" json
+);
+--> statement-breakpoint
+CREATE TABLE "course_words" (
+	"word" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "courses" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
 	"city" text,
+	"region" text,
 	"country" text,
 	"time_zone" text,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
-	"holes" jsonb NOT NULL,
-	"scenery" jsonb NOT NULL
-);
---> statement-breakpoint
-CREATE TABLE "tees" (
-	"id" uuid PRIMARY KEY NOT NULL,
-	"course_id" uuid NOT NULL,
-	"figures" jsonb NOT NULL
+	"holes" smallint,
+	"has_gps" boolean DEFAULT false NOT NULL,
+	"has_ratings" boolean DEFAULT false NOT NULL,
+	"standing" text NOT NULL,
+	"added_by" uuid,
+	"terms" "tsvector" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "paid_debts" (
@@ -170,7 +190,10 @@ CREATE TABLE "subscriptions" (
 --> statement-breakpoint
 ALTER TABLE "erasures" ADD CONSTRAINT "erasures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "tees" ADD CONSTRAINT "tees_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrections" ADD CONSTRAINT "corrections_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "corrections" ADD CONSTRAINT "corrections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "course_sources" ADD CONSTRAINT "course_sources_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courses" ADD CONSTRAINT "courses_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_debts" ADD CONSTRAINT "paid_debts_marked_by_users_id_fk" FOREIGN KEY ("marked_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_debts" ADD CONSTRAINT "paid_debts_round_id_first_id_cards_round_id_id_fk" FOREIGN KEY ("round_id","first_id") REFERENCES "public"."cards"("round_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_debts" ADD CONSTRAINT "paid_debts_round_id_second_id_cards_round_id_id_fk" FOREIGN KEY ("round_id","second_id") REFERENCES "public"."cards"("round_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -183,7 +206,12 @@ ALTER TABLE "hole_scores" ADD CONSTRAINT "hole_scores_round_id_player_id_cards_r
 ALTER TABLE "rounds" ADD CONSTRAINT "rounds_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "tees_course_id_index" ON "tees" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "corrections_course_id_index" ON "corrections" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "corrections_user_id_index" ON "corrections" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "course_words_by_trigram" ON "course_words" USING gin ("word" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "courses_by_term" ON "courses" USING gin ("terms") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "courses_by_position" ON "courses" USING gist (cube(array[cos(radians("lat")) * cos(radians("lng")), cos(radians("lat")) * sin(radians("lng")), sin(radians("lat"))]));--> statement-breakpoint
+CREATE INDEX "courses_added_by_index" ON "courses" USING btree ("added_by");--> statement-breakpoint
 CREATE INDEX "paid_debts_marked_by_index" ON "paid_debts" USING btree ("marked_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "cards_user_id_round_id_index" ON "cards" USING btree ("user_id","round_id");--> statement-breakpoint
 CREATE INDEX "rounds_owner_id_index" ON "rounds" USING btree ("owner_id");--> statement-breakpoint

@@ -5,6 +5,9 @@ export interface Course extends Point {
   id: string;
   name: string;
   city: string | null;
+  /** A state, province or county. */
+  region: string | null;
+  /** An ISO 3166 code, unless a golfer typed it. */
   country: string | null;
   timeZone: string | null;
   /** How many holes the club has; null when no source says. */
@@ -12,6 +15,8 @@ export interface Course extends Point {
   hasGps: boolean;
   hasRatings: boolean;
   hasGreenMap: boolean;
+  /** False for a course that a golfer added, until it is approved for everyone. */
+  confirmed: boolean;
 }
 
 export interface Rating {
@@ -45,6 +50,8 @@ export interface Tee extends TeeFigures {
   par: number | null;
   /** False for a golfer's entry that has not been approved for everyone. */
   confirmed: boolean;
+  /** An unconfirmed entry made by the viewer or their group, as opposed to a stranger. */
+  isOwn: boolean;
 }
 
 export interface Hazard {
@@ -54,12 +61,8 @@ export interface Hazard {
   points: Point[];
 }
 
-export interface Hole {
-  number: number;
-  par: number | null;
-  strokeIndex: number | null;
-  /** Length in metres, by tee id. */
-  yardagePerTee: Record<string, number>;
+/** What is mapped of a hole. An outline does not repeat its first point. */
+export interface HoleShapes {
   greenFront: Point | null;
   greenCentre: Point | null;
   greenBack: Point | null;
@@ -73,6 +76,24 @@ export interface Hole {
   trees: Point[];
 }
 
+export interface Hole extends HoleShapes {
+  number: number;
+  par: number | null;
+  strokeIndex: number | null;
+  /** Length in metres, by tee id. */
+  yardagePerTee: Record<string, number>;
+  /** Which unnumbered hole this was, when a golfer gave it its number. */
+  numberedFrom?: Omit<UnnumberedHole, 'shapes'>;
+}
+
+/** A hole, or just a green, whose number the map does not settle. */
+export interface UnnumberedHole {
+  key: string;
+  /** What the map calls it, as a hint. */
+  label: string | null;
+  shapes: HoleShapes;
+}
+
 /** Ground that belongs to no one hole, kept only to draw the course. */
 export interface Scenery {
   type: 'grounds' | 'wood' | 'rough' | 'fairway' | 'green' | 'tee' | 'bunker' | 'water' | 'stream' | 'path';
@@ -80,10 +101,26 @@ export interface Scenery {
   points: Point[];
 }
 
+export interface CourseLayout {
+  /** Numbered from 1 with no gaps. A club's further nines follow on as 19 to 27, and so on. */
+  holes: Hole[];
+  unnumbered: UnnumberedHole[];
+  /** The club's own name for each nine, where it is known. */
+  loops: (string | null)[];
+  scenery: Scenery[];
+}
+
+/** Something a golfer says about a course. `course` vouches for one that a golfer added. */
+export type CourseChange =
+  | { kind: 'course' }
+  | { kind: 'tee'; teeId: string; figures: TeeFigures }
+  | { kind: 'green'; hole: number; front: Point | null; centre: Point; back: Point | null }
+  | { kind: 'numbers'; holes: { number: number; key: string }[] };
+
 /** A whole course, as a phone downloads it. */
-export interface CourseDetail {
+export interface CourseDetail extends CourseLayout {
   course: Course;
   tees: Tee[];
-  holes: Hole[];
-  scenery: Scenery[];
+  /** Strangers' unconfirmed entries other than tees, which apply only once the viewer picks them. */
+  offered: CourseChange[];
 }

@@ -1,46 +1,30 @@
 import type { courseRoutes } from '@parlark/contract/courses';
-import type { CourseDetail } from '@parlark/rules/course/types';
-import { Refusal } from '@parlark/rules/refusal';
+import { invalidField } from '@parlark/rules/refusal';
 import type { Context } from '../context';
+import { confirmAgreed } from '../corrections/decisions';
 import type { Handlers } from '../http/handlers';
-import { findCourse } from './queries';
-import { courses, tees } from './tables';
-
-const UNMAPPED = {
-  greenFront: null,
-  greenCentre: null,
-  greenBack: null,
-  green: [],
-  line: [],
-  teeBoxes: [],
-  fairways: [],
-  hazards: [],
-  trees: [],
-};
+import { addCourse } from './addCourse';
+import { requireCourse } from './queries';
+import { searchCourses } from './search';
 
 export function courseHandlers({ db }: Context): Handlers<typeof courseRoutes> {
-  async function requireCourse(courseId: string, viewerId: string): Promise<CourseDetail> {
-    const course = await findCourse(db, courseId, viewerId);
-    if (!course) throw new Refusal('not_found', 'There is no such course.');
-    return course;
-  }
-
   return {
-    'GET /courses/:id': ({ params, caller }) => requireCourse(params.id, caller.user.id),
+    async 'GET /courses'({ query: { q = '', lat, lng } }) {
+      if ((lat === undefined) !== (lng === undefined)) {
+        throw invalidField(lat === undefined ? 'lat' : 'lng', 'Give both lat and lng, or neither.');
+      }
+      return { courses: await searchCourses(db, q, lat === undefined || lng === undefined ? null : { lat, lng }) };
+    },
+
+    async 'GET /courses/:id'({ params, caller }) {
+      // A golfer usually types the card before the round that makes their word count.
+      await confirmAgreed(db, params.id);
+      return requireCourse(db, params.id, caller.user.id);
+    },
 
     async 'POST /courses'({ body, caller }) {
-      const card = body.holes.map(({ number, par, strokeIndex = null }) => ({ number, par, strokeIndex }));
-      const holes = card.map((hole) => ({ ...hole, ...UNMAPPED, yardagePerTee: {} }));
-      await db
-        .insert(courses)
-        .values({ ...body, holes, scenery: [] })
-        .onConflictDoNothing();
-      for (const { id, name, gender, rating = null, slope = null } of body.tees) {
-        const teeHoles = card.map(({ par, strokeIndex }) => ({ par, strokeIndex, metres: null }));
-        const figures = { name, gender, rating, slope, nines: [], holes: teeHoles };
-        await db.insert(tees).values({ id, courseId: body.id, figures }).onConflictDoNothing();
-      }
-      return requireCourse(body.id, caller.user.id);
+      await addCourse(db, body, caller.user.id);
+      return requireCourse(db, body.id, caller.user.id);
     },
   };
 }

@@ -1,0 +1,66 @@
+// What a search matches and in what order. The server indexes the same terms that the phone scans offline.
+import { metresBetween, type Point } from '../distance/point';
+import type { Course } from './types';
+import { isFiller, isUnspaced, nearSpellings, plainWords, shortForm, startsFiller, tellingWords } from './words';
+
+/** About an hour's drive. */
+const NEAR_METRES = 80_000;
+const MOST_QUERY_TERMS = 12;
+
+/** A run of unspaced script is found by each pair of neighbouring characters. */
+function termsOfWord(word: string): string[] {
+  return isUnspaced(word) ? [...word].map((_, at) => word.slice(at, at + 2)) : [word];
+}
+
+/** What a course is found by. Its first two words also count as one, as in "pinevalley". */
+export function indexTerms(name: string, others: readonly (string | null | undefined)[]): string[] {
+  const words = plainWords([name, ...others].join(' '));
+  const joined = tellingWords(name).slice(0, 2).join('');
+  return [...new Set([...words, ...words.map(shortForm), joined].filter(Boolean).flatMap(termsOfWord))];
+}
+
+/** For each word of a query, the spellings of which one must begin a term of the course. */
+export function queryTerms(query: string): string[][] {
+  const words = plainWords(query);
+  const telling = words.filter((word) => !isFiller(word));
+  const terms = (telling.length > 0 ? telling : words).flatMap((word) =>
+    isUnspaced(word) && word.length > 1 ? termsOfWord(word).slice(0, -1) : word,
+  );
+  return terms.slice(0, MOST_QUERY_TERMS).map((term) => [...new Set([term, shortForm(term)])]);
+}
+
+function coversAll(wanted: readonly string[][], terms: readonly string[]): boolean {
+  return wanted.every((spellings) => spellings.some((start) => terms.some((term) => term.startsWith(start))));
+}
+
+/** For the few courses on a phone. */
+export function matchesQuery({ name, city, region }: Course, query: string): boolean {
+  const wanted = queryTerms(query).filter(([term = ''], at) => at === 0 || !startsFiller(term));
+  const forgiving = wanted.map((spellings) => [...spellings, ...spellings.flatMap(nearSpellings)]);
+  return coversAll(forgiving, indexTerms(name, [city, region]));
+}
+
+/** Near courses come first; then a whole name beats part of a name, which beats a town; then the nearer wins. */
+export function rankCourses(courses: readonly Course[], query: string, from: Point | null): Course[] {
+  const wanted = queryTerms(query);
+  const wholeName = tellingWords(query).join('');
+
+  function orderOf(course: Course): number[] {
+    const metres = from ? metresBetween(from, course) : 0;
+    if (wanted.length === 0) return [metres];
+    const isNear = from !== null && metres <= NEAR_METRES;
+    const isWholeName = tellingWords(course.name).join('') === wholeName;
+    const isInName = coversAll(wanted, indexTerms(course.name, []));
+    const richness = Number(course.confirmed) * 3 + Number(course.hasGps) + Number(course.hasRatings);
+    return [!isNear, !isWholeName, !isInName && !isNear, metres, -richness, course.name.length].map(Number);
+  }
+
+  return courses
+    .map((course) => ({ course, order: orderOf(course) }))
+    .sort(
+      (a, b) =>
+        a.order.map((value, at) => value - (b.order[at] ?? 0)).find((difference) => difference !== 0) ??
+        a.course.name.localeCompare(b.course.name),
+    )
+    .map(({ course }) => course);
+}

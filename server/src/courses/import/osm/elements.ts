@@ -1,0 +1,163 @@
+// Turns OpenStreetMap's nodes, ways and relations into features. It reads the source four times, so that it holds
+// only what lies on and around golf courses, however large the file.
+import type { Point } from '@parlark/rules/distance/point';
+import { classify, tagsWorthKeeping, type FeatureKind, type Form, type MapFeature, type Tags } from './features';
+import { IdSet } from './idSet';
+import { joinRings } from './rings';
+
+export type OsmNode = { type: 'node'; id: number; lat: number; lon: number; tags?: Tags };
+export type OsmWay = { type: 'way'; id: number; refs: number[]; tags?: Tags };
+export type OsmRelation = {
+  type: 'relation';
+  id: number;
+  members: { type: string; ref: number; role: string }[];
+  tags?: Tags;
+};
+export type OsmElement = OsmNode | OsmWay | OsmRelation;
+
+/** Shows every element to `visit`: nodes, then ways, then relations. */
+export type ElementSource = (visit: (element: OsmElement) => void) => Promise<void> | void;
+
+export const READINGS = 4;
+
+const TYPE_ORDER = ['node', 'way', 'relation'];
+
+export function sourceOf(elements: OsmElement[]): ElementSource {
+  elements.sort((a, b) => TYPE_ORDER.indexOf(a.type) - TYPE_ORDER.indexOf(b.type));
+  return (visit) => elements.forEach(visit);
+}
+
+/** About 110 m. Water and trees are kept from the cells that holes pass through, and those beside them. */
+const CELL_DEGREES = 0.001;
+const CELLS_AROUND_THE_EARTH = 360 / CELL_DEGREES;
+
+function cellOf(lat: number, lng: number): number {
+  return Math.floor(lat / CELL_DEGREES) * CELLS_AROUND_THE_EARTH + Math.floor(lng / CELL_DEGREES);
+}
+
+type Locate = (refs: readonly number[]) => Point[];
+
+/** Nodes that the file lacks are left out. */
+async function readPositions(source: ElementSource, wanted: IdSet): Promise<Locate> {
+  const MISSING = -(2 ** 31);
+  const lats = new Int32Array(wanted.size).fill(MISSING);
+  const lngs = new Int32Array(wanted.size);
+  await source((element) => {
+    if (element.type !== 'node') return;
+    const slot = wanted.slotOf(element.id);
+    if (slot < 0) return;
+    lats[slot] = Math.round(element.lat * 1e7);
+    lngs[slot] = Math.round(element.lon * 1e7);
+  });
+  return (refs) =>
+    refs.flatMap((ref) => {
+      const slot = wanted.slotOf(ref);
+      const lat = lats[slot] ?? MISSING;
+      return lat === MISSING ? [] : { lat: lat / 1e7, lng: (lngs[slot] ?? 0) / 1e7 };
+    });
+}
+
+function classifyElement(element: OsmElement): ReturnType<typeof classify> {
+  if (!element.tags) return undefined;
+  if (element.type !== 'way') return classify(element.tags, element.type === 'node' ? 'point' : 'area');
+  const { refs } = element;
+  return classify(element.tags, refs.length > 3 && refs[0] === refs.at(-1) ? 'area' : 'line');
+}
+
+const isGolf = ({ tags }: OsmElement): boolean => tags?.golf !== undefined || tags?.leisure === 'golf_course';
+
+const outerWays = ({ members }: OsmRelation): number[] =>
+  members.filter(({ type, role }) => type === 'way' && role !== 'inner').map(({ ref }) => ref);
+
+/** Where golf is played, and which ways are only there as parts of a relation. */
+async function survey(source: ElementSource): Promise<{ cells: IdSet; golfParts: IdSet; otherParts: IdSet }> {
+  const [anchorIds, cells, golfParts, otherParts] = [new IdSet(), new IdSet(), new IdSet(), new IdSet()];
+  const anchors: number[][] = [];
+  await source((element) => {
+    const kind = classifyElement(element)?.kind;
+    if (element.type === 'relation' && kind) {
+      for (const id of outerWays(element)) (isGolf(element) ? golfParts : otherParts).add(id);
+    } else if (element.type === 'way' && (kind === 'hole' || kind === 'green')) {
+      anchors.push(kind === 'hole' ? element.refs : element.refs.slice(0, 1));
+    }
+  });
+  for (const refs of anchors) for (const ref of refs) anchorIds.add(ref);
+
+  const locate = await readPositions(source, anchorIds);
+  for (const refs of anchors) {
+    const around = locate(refs).flatMap((to, at, line) => {
+      const from = line[at - 1] ?? to;
+      return [0.2, 0.4, 0.6, 0.8, 1].flatMap((share) => {
+        const cell = cellOf(from.lat + (to.lat - from.lat) * share, from.lng + (to.lng - from.lng) * share);
+        return [-1, 0, 1].flatMap((north) => [-1, 0, 1].map((east) => cell + north * CELLS_AROUND_THE_EARTH + east));
+      });
+    });
+    for (const cell of new Set(around)) cells.add(cell);
+  }
+  return { cells, golfParts, otherParts };
+}
+
+class OsmFeature implements MapFeature {
+  readonly id: string | undefined;
+  readonly tags: Tags;
+
+  constructor(
+    element: OsmElement,
+    readonly kind: FeatureKind,
+    readonly form: Form,
+    readonly refs: readonly (readonly number[])[],
+    private readonly nodes: { locate: Locate },
+  ) {
+    this.id = ['course', 'hole', 'green'].includes(kind) ? `${element.type}/${element.id}` : undefined;
+    this.tags = tagsWorthKeeping(kind, element.tags ?? {});
+  }
+
+  /** Half a hole or green would give wrong yardages, so those must be whole. */
+  parts(): Point[][] {
+    const mustBeWhole = this.kind === 'hole' || this.kind === 'green';
+    return this.refs
+      .map(this.nodes.locate)
+      .filter(({ length }, at) => (mustBeWhole ? length === this.refs[at]?.length : length > 0));
+  }
+}
+
+async function collect(source: ElementSource, nodes: { locate: Locate }): Promise<OsmFeature[]> {
+  const { cells, golfParts, otherParts } = await survey(source);
+  const nearNodes = new IdSet();
+  const parts = new Map<number, number[]>();
+  const features: OsmFeature[] = [];
+
+  await source((element) => {
+    const found = classifyElement(element);
+    const keep = (refs: number[][], form = found?.form): void => {
+      if (found && form && refs.length > 0) features.push(new OsmFeature(element, found.kind, form, refs, nodes));
+    };
+    if (element.type === 'node') {
+      const isNear = cells.has(cellOf(element.lat, element.lon));
+      if (isNear) nearNodes.add(element.id);
+      if (found && (isNear || isGolf(element))) keep([[element.id]]);
+    } else if (element.type === 'way') {
+      const isNear = (): boolean => element.refs.some((ref) => nearNodes.has(ref));
+      if (golfParts.has(element.id) || (otherParts.has(element.id) && isNear())) parts.set(element.id, element.refs);
+      if (found && (isGolf(element) || isNear())) keep([element.refs]);
+    } else if (found) {
+      const ways = outerWays(element)
+        .map((id) => parts.get(id) ?? [])
+        .filter(({ length }) => length > 0);
+      const rings = joinRings(ways);
+      // A course whose outline is broken still has a name and a position.
+      if (rings.length === 0 && found.kind === 'course') keep(ways, 'line');
+      else keep(rings);
+    }
+  });
+  return features;
+}
+
+export async function featuresOf(source: ElementSource): Promise<MapFeature[]> {
+  const nodes: { locate: Locate } = { locate: () => [] };
+  const features = await collect(source, nodes);
+  const wanted = new IdSet();
+  for (const { refs } of features) for (const part of refs) for (const ref of part) wanted.add(ref);
+  nodes.locate = await readPositions(source, wanted);
+  return features;
+}
