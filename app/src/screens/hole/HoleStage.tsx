@@ -13,6 +13,7 @@ import { Row } from '../../components/common/Row';
 import type { Viewport } from '../../components/HoleMap/framing';
 import { MAP_BUTTON_SIZE, MapButton } from '../../components/HoleMap/MapButton';
 import { CREDITS_HEIGHT, MapControls } from '../../components/HoleMap/MapControls';
+import { useShotTracking } from '../../components/shots/useShotTracking';
 import { useMe } from '../../hooks/useMe';
 import { SPACE } from '../../theme/theme';
 import { MappedHole } from './MappedHole';
@@ -40,7 +41,7 @@ export function HoleStage({ record, row, course, viewport, isPlaying, onStep, on
   const hole = useMemo(() => holeOnGround(course.data?.holes ?? [], round, row), [course.data, round, row]);
   const whereabouts = useWhereabouts(holes, isPlaying);
   const { fix } = whereabouts;
-  const shots = { trail: [], onPressShot: String, onMoveShot: String };
+  const shots = useShotTracking({ record, row, course: course.data, position: fix });
 
   const viewpoint = useViewpoint(fix);
   const standInTee = hole?.line.length === 0 ? viewpoint : null;
@@ -52,12 +53,14 @@ export function HoleStage({ record, row, course, viewport, isPlaying, onStep, on
       {offered !== null && (
         <ActionButton icon="golf-tee" label={`Go to hole ${offered}`} onPress={() => onOpen(offered)} />
       )}
+      {shots.chip}
       {children}
     </>
   );
   const buttons = (
     <>
       <RoundButtons roundId={round.id} hasGames={games.length > 0} />
+      <MapButton icon="map-marker-plus" label={shots.buttonLabel} onPress={shots.onButton} />
     </>
   );
 
@@ -78,6 +81,7 @@ export function HoleStage({ record, row, course, viewport, isPlaying, onStep, on
           </Row>
         </UnmappedHole>
       )}
+      {shots.overlay}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { GreenView } from '../../components/GreenView/GreenView';
 import type { Viewport } from '../../components/HoleMap/framing';
 import { HoleMap } from '../../components/HoleMap/HoleMap';
 import type { Trail } from '../../components/HoleMap/ShotTrail';
+import { useClubAdvice } from '../../components/shots/useClubAdvice';
 import { useGreenMaps } from '../../hooks/useGreenMaps';
 import { GreenMapButton } from './GreenMapButton';
 import { NoYardage } from './NoYardage';
@@ -38,7 +39,7 @@ function measuringPoint(plan: HolePlan, { fix, status }: Whereabouts): 'golfer' 
 export function MappedHole({ whereabouts, viewpoint, shots, onSwipe, children, ...scene }: Props): ReactNode {
   const { course, plan } = scene;
   const { fix, status } = whereabouts;
-  const adviseClub = (): null => null;
+  const adviseClub = useClubAdvice();
   const [isReading, setIsReading] = useState(false);
   const [pin, setPin] = useState<Point | null>(null);
 
