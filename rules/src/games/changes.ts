@@ -5,7 +5,7 @@ import { isEntered } from '../round/card';
 import { holdToPresent } from '../round/futureStamps';
 import { compareStamps, isLater, type Stamp } from '../round/stamp';
 import type { Actor, RoundRecord } from '../round/types';
-import { lineUpOf, withLineUp } from './lineUp';
+import { lineUpOf, withLineUp, wolfInTurn } from './lineUp';
 import type { Call, Game, GameTerms, GameType, StampedCall } from './types';
 
 /** Replaces the round's games. One that stays keeps the calls made in it. */
@@ -61,16 +61,24 @@ function requireCallAllowed(record: RoundRecord, game: Game, call: StampedCall, 
   requireEditable(caller, requirePlayer(record.players, call.playerId), call.stamp[0]);
 
   const { players } = lineUpOf(game, record.players);
+  const { holes } = record.round;
   if (!players.includes(call.playerId)) throw invalidField('playerId', 'That player is not in this game.');
-  if (!record.round.holes.includes(call.hole)) throw invalidField('hole', `Hole ${call.hole} is not in this round.`);
+  if (!holes.includes(call.hole)) throw invalidField('hole', `Hole ${call.hole} is not in this round.`);
   if ((ONLY_IN[call.kind] ?? game.type) !== game.type) throw invalidField('kind', 'This game has no such call.');
   if (call.kind === 'wolf' && (call.pick === call.playerId || ![...players, 'lone', 'blind'].includes(call.pick))) {
     throw invalidField('pick', 'The Wolf picks another player in the game, or goes alone.');
   }
-  if (call.kind !== 'press') return;
-  if (!game.pressesAllowed) throw new Refusal('conflict', 'This game is played without presses.');
-  if (!caller.isScorer && wasScoredBefore(record, players, call)) {
+  if (call.kind === 'press' && !game.pressesAllowed)
+    throw new Refusal('conflict', 'This game is played without presses.');
+
+  // A scorer can put any hole right. A player makes only the calls that are theirs to make.
+  if (caller.isScorer) return;
+  if (call.kind === 'press' && wasScoredBefore(record, players, call)) {
     throw new Refusal('forbidden', `Hole ${call.hole} already has scores, so only the scorer can change its press.`);
+  }
+  const wolf = wolfInTurn(players, holes.indexOf(call.hole), holes.length) ?? call.playerId;
+  if (call.kind === 'wolf' && wolf !== call.playerId) {
+    throw new Refusal('forbidden', `You are not the Wolf on hole ${call.hole}.`);
   }
 }
 

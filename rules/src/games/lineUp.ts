@@ -17,6 +17,11 @@ export function lineUpOf({ type, settings }: GameTerms, group: Group): Pick<Sett
   return { players: hasSides(type) ? sides.flat() : players, sides };
 }
 
+/** Whose turn it is as the Wolf at a place in the order of play; undefined on the holes left over after equal turns. */
+export function wolfInTurn(players: readonly string[], position: number, holeCount: number): string | undefined {
+  return position < holeCount - (holeCount % players.length) ? players[position % players.length] : undefined;
+}
+
 /** Writes down who plays, so that someone who joins the round later is not drawn into a bet under way. */
 export function withLineUp<Terms extends GameTerms>(game: Terms, group: Group): Terms {
   const { players, sides } = lineUpOf(game, group);

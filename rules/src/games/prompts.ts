@@ -3,7 +3,7 @@ import type { RoundRecord } from '../round/types';
 import type { GameHole } from './gameCard';
 import type { Prompt } from './gameRules';
 import { hasThreeBets } from './match';
-import { resultsOf, type GameResult } from './results';
+import type { GameResult } from './results';
 import { gamesOn } from './teeLine';
 
 export interface GamePrompt extends Prompt {
@@ -68,12 +68,10 @@ export function holesLackingCall(result: GameResult): GameHole[] {
 
 /** All that can be called in one game now: picks that were missed, and the calls of the next tee. */
 export function openPrompts(result: GameResult, callable: CallableIds): GamePrompt[] {
-  return [...holesLackingCall(result), nextTeeOf(result) ?? []]
-    .flat()
-    .flatMap((gameHole) =>
-      onTee(result, gameHole, callable).map((prompt) => ({
-        ...prompt,
-        title: `Hole ${gameHole.hole}: ${prompt.title}`,
-      })),
-    );
+  return [...holesLackingCall(result), nextTeeOf(result) ?? []].flat().flatMap((gameHole) =>
+    onTee(result, gameHole, callable).map((prompt) => ({
+      ...prompt,
+      title: `Hole ${gameHole.hole}: ${prompt.title}`,
+    })),
+  );
 }

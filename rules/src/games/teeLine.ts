@@ -1,4 +1,5 @@
 import type { RoundRecord } from '../round/types';
+import { GAMES } from './catalogue';
 import type { GameHole } from './gameCard';
 import { resultsOf, type GameResult } from './results';
 import { listOf, namerOf } from './words';
@@ -11,10 +12,14 @@ export function gamesOn(record: RoundRecord, hole: number): { result: GameResult
   });
 }
 
-/** Games differ in their allowances, so a stroke that counts in only some of a player's net games names them. */
+/** Games differ in their allowances, so a stroke that counts in only some of a player's games names them. */
 function strokePhrases(record: RoundRecord, hole: number, ownId: string | undefined): string[] {
-  const entries = gamesOn(record, hole)
-    .filter(({ result }) => result.card.holes.some((each) => each.entries.some(({ received }) => received !== 0)))
+  const games = gamesOn(record, hole).filter(({ result: { game, card } }) => GAMES[game.type].measure(card.settings));
+  const givesStrokes = ({ card }: GameResult): boolean =>
+    card.holes.some((each) => each.entries.some(({ received }) => received !== 0));
+  if (!games.some(({ result }) => givesStrokes(result))) return [];
+
+  const entries = games
     .flatMap(({ result, gameHole }) => gameHole.entries.map((entry) => ({ ...entry, game: result.name })))
     .filter(({ state }) => state !== 'absent');
 
@@ -22,8 +27,8 @@ function strokePhrases(record: RoundRecord, hole: number, ownId: string | undefi
   for (const { id } of record.players) {
     const own = entries.filter(({ playerId }) => playerId === id);
     for (const strokes of new Set(own.map(({ received }) => received).filter(Boolean))) {
-      const games = own.filter(({ received }) => received === strokes).map(({ game }) => game);
-      const where = games.length === own.length ? '' : ` in ${listOf([...new Set(games)])}`;
+      const counted = own.filter(({ received }) => received === strokes).map(({ game }) => game);
+      const where = counted.length === own.length ? '' : ` in ${listOf([...new Set(counted)])}`;
       const key = `${strokes}${where}`;
       groups.set(key, { strokes, where, playerIds: [...(groups.get(key)?.playerIds ?? []), id] });
     }
@@ -36,7 +41,7 @@ function strokePhrases(record: RoundRecord, hole: number, ownId: string | undefi
     const count = Math.abs(strokes) === 1 ? 'a stroke' : `${Math.abs(strokes)} strokes`;
     return `${who} ${strokes > 0 ? `get${ending}` : `give${ending} back`} ${count}${where}`;
   });
-  return phrases.length === 0 && entries.length > 0 ? ['No strokes'] : phrases;
+  return phrases.length === 0 ? ['No strokes'] : phrases;
 }
 
 /** Who gets a stroke on a hole and what is riding on it, as told to the player `ownId`. Empty without games. */

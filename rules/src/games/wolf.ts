@@ -1,5 +1,6 @@
 import { bestBall, latestCall, type GameCard, type GameHole } from './gameCard';
 import { eitherOr, type GameRules, type Outcome, type Prompt, type Step } from './gameRules';
+import { wolfInTurn } from './lineUp';
 import { addUp, allPayAll } from './money';
 import { doing, leadLine, scoreText } from './words';
 
@@ -44,7 +45,6 @@ function play(card: GameCard): WolfOutcome {
     holes,
     names,
   } = card;
-  const holesInRotation = holes.length - (holes.length % players.length);
   const turns = new Map<number, Turn>();
   const steps: Step[] = [];
   let totals = addUp([], players);
@@ -52,7 +52,7 @@ function play(card: GameCard): WolfOutcome {
 
   for (const [position, hole] of holes.filter(({ isAfterLeaving }) => !isAfterLeaving).entries()) {
     const lastPlace = players.reduce((last, id) => ((totals[id] ?? 0) < (totals[last] ?? 0) ? id : last));
-    const inTurn = position < holesInRotation ? players[position % players.length] : undefined;
+    const inTurn = wolfInTurn(players, position, holes.length);
     // A pick records who the Wolf was, so that correcting a score cannot hand the hole to another.
     const call = latestCall(hole.calls, 'wolf', ({ pick }) => pick in ALONE || players.includes(pick));
     const turn = { wolf: call?.playerId ?? inTurn ?? lastPlace, pick: call?.pick, worth };

@@ -1,5 +1,5 @@
 import { go } from '../../../navigation/go';
 
 export function offerPro(): void {
-  go.to('Upgrade');
+  go.to('Upgrade', { feature: 'games' });
 }
