@@ -7,7 +7,7 @@ import type { RoundRecord } from '@parlark/rules/round/types';
 import { groundReader } from '@parlark/rules/shots/ground';
 import type { TrackedHole } from '@parlark/rules/shots/marking';
 import { playedShots } from '@parlark/rules/shots/played';
-import type { Shot, ShotChanges, ShotEdit } from '@parlark/rules/shots/types';
+import type { Shot, ShotChanges, ShotEdit, StampedShot } from '@parlark/rules/shots/types';
 import { useMemo } from 'react';
 import { useAccount, useServices } from '../../contexts/appContexts';
 import { useMe } from '../../hooks/useMe';
@@ -30,11 +30,15 @@ export interface HoleShots extends TrackedHole {
   change: (shot: Shot, changes: ShotChanges) => void;
 }
 
+function useShotsOn(row: number, held: StampedShot[]): Shot[] {
+  return useMemo(() => playedShots(held).filter(({ hole }) => hole === row), [held, row]);
+}
+
 /** The golfer's own shots on one hole, and the means to edit them. */
 export function useHoleShots({ record: { round, players }, row, course }: HoleInRound): HoleShots {
   const [{ userId, device }, { newId }, bag, editShots] = [useAccount(), useServices(), useBag(), useEditShots()];
   const { shots: held, tee } = requireOwnCard(players, userId);
-  const shots = useMemo(() => playedShots(held).filter(({ hole }) => hole === row), [held, row]);
+  const shots = useShotsOn(row, held);
   const layout = course && course.holes.find(({ number }) => number === round.groundHoles[row - 1]);
   const save = (edits: ShotEdit[]): Promise<void> => editShots(round.id, edits).catch(reportFailure);
   return {

@@ -80,7 +80,7 @@ export function useShotTracking(where: HoleInRound): ShotTracking {
   return {
     buttonLabel: ball ? 'Mark shot' : 'Shots',
     onButton() {
-      if (!mayTrack) go.to('Upgrade');
+      if (!mayTrack) go.to('Upgrade', { feature: 'shots' });
       else if (ball) void mark(ball);
       else edit();
     },
