@@ -11,6 +11,8 @@ const LEFT_OUT: Record<string, (userId: string) => SQL> = {
   // These are in the export's `rounds` already.
   rounds: () => sql`true`,
   cards: () => sql`status <> 'deleted'`,
+  // A golfer is never told who has blocked them.
+  friendships: (userId) => sql`status = 'blocked' and b = ${userId}`,
 };
 
 async function findPointersToUsers(db: Database): Promise<{ table: string; columns: string[] }[]> {

@@ -1,6 +1,8 @@
-import { inArray } from 'drizzle-orm';
+import { and, inArray, not } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Database } from '../database/connect';
+import { findEstimates } from './estimates';
+import { areFriends, eitherBlocked } from './relations';
 
 interface Invitable {
   id: string;
@@ -8,12 +10,14 @@ interface Invitable {
   handicapIndex: number | null;
 }
 
-/** Those of `userIds` for whom the inviter may keep a card. */
-export async function findInvitableGolfers(db: Database, _inviterId: string, userIds: string[]): Promise<Invitable[]> {
+/** Those of `userIds` for whom the inviter may keep a card: anyone but across a block. Only a friend's handicap is told. */
+export async function findInvitableGolfers(db: Database, inviterId: string, userIds: string[]): Promise<Invitable[]> {
   if (userIds.length === 0) return [];
   const found = await db
-    .select({ id: users.id, name: users.displayName })
+    .select({ id: users.id, name: users.displayName, isFriend: areFriends(inviterId, users.id) })
     .from(users)
-    .where(inArray(users.id, userIds));
-  return found.map((golfer) => ({ ...golfer, handicapIndex: null }));
+    .where(and(inArray(users.id, userIds), not(eitherBlocked(inviterId, users.id))));
+  const friendIds = found.flatMap(({ id, isFriend }) => (isFriend ? id : []));
+  const estimates = await findEstimates(db, friendIds);
+  return found.map(({ id, name }) => ({ id, name, handicapIndex: estimates.get(id) ?? null }));
 }

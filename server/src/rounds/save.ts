@@ -73,7 +73,8 @@ export function changeRound(db: Database, roundId: string, change: RoundChange):
         .where(eq(rounds.id, roundId));
       await saveCards(tx, before, after);
     }
-    await publish(tx, { type: 'round', roundId, userIds: [...new Set([before, after].flatMap(membersOf))] });
+    const leftIds = membersOf(before).filter((userId) => !membersOf(after).includes(userId));
+    await publish(tx, { type: 'round', roundId, userIds: [...membersOf(after), ...leftIds], leftIds });
     return after;
   });
 }

@@ -11,6 +11,7 @@ import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { EVENT_CHANNEL } from '../events/bus';
 import type { ServerEvent } from '../events/types';
+import { noteScoreChanges } from '../groups/scoreChanges';
 import { requirePro } from '../subscriptions/requirePro';
 import { SCORE_JSON } from './queries';
 import { changeRound } from './save';
@@ -105,7 +106,10 @@ async function tryWrite(
     text: WRITE_IF_UNMOVED,
     values: [roundId, touched.revision, rows, events.map((event) => JSON.stringify(event))],
   });
-  return rowCount === 0 ? null : { revision, scores: merged.map(view) };
+  if (rowCount === 0) return null;
+  const rewrites = changed.map(({ score }) => ({ before: stored.get(cellKey(score))?.score, after: score }));
+  await noteScoreChanges(db, { roundId, editorId: user.id, players: touched.players, rewrites });
+  return { revision, scores: merged.map(view) };
 }
 
 export async function writeScores(
