@@ -23,6 +23,7 @@ await generateSW({
   navigateFallbackDenylist: [/^\/(openapi\.json|health)$/, /\/callback\b/],
   dontCacheBustURLsMatching: /^(_expo|assets)\//,
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+  importScripts: ['/notification-taps.js'],
   inlineWorkboxRuntime: true,
   clientsClaim: true,
   sourcemap: false,

@@ -2,7 +2,7 @@ import type { Player } from '@parlark/rules/round/types';
 
 type Named = Pick<Player, 'userId' | 'name'>;
 
-const firstWord = ({ name }: Named): string => name.split(' ')[0] || name;
+export const firstWord = ({ name }: Pick<Named, 'name'>): string => name.split(' ')[0] || name;
 
 /** What a group calls a player: "You", or a first name unless two share it. */
 export function shortName(player: Named, group: readonly Named[], userId: string): string {

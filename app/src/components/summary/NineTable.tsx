@@ -11,6 +11,8 @@ import { CARD_TEXT, cardStyles } from '../Scorecard/cardStyles';
 import type { Nine } from '../Scorecard/nines';
 import type { Column } from '../Scorecard/useColumns';
 
+type Scored = Pick<Column, 'name' | 'holes'> & { player: { id: string } };
+
 interface LineProps {
   label: string;
   cells: ReactNode[];
@@ -43,7 +45,7 @@ function Line({ label, cells, total, fill = 'surface' }: LineProps): ReactNode {
 }
 
 /** One nine of the group's card with its holes running across, as on paper. */
-export function NineTable({ nine, columns }: { nine: Nine; columns: Column[] }): ReactNode {
+export function NineTable({ nine, columns }: { nine: Nine; columns: Scored[] }): ReactNode {
   const rows = columns[0]?.holes.filter(nine.includes) ?? [];
   const pars = rows.map(({ par }) => par);
   return (

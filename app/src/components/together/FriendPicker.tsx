@@ -1,8 +1,25 @@
+import { formatHandicap } from '@parlark/rules/format';
 import type { ReactNode } from 'react';
+import { FriendList } from '../friends/FriendList';
+import { PersonRow } from '../friends/PersonRow';
 
-export function FriendPicker(_props: {
+interface Props {
   takenUserIds: string[];
   onPick: (friend: { userId: string; name: string; handicapIndex: number | null }) => void;
-}): ReactNode {
-  return null;
+}
+
+export function FriendPicker({ takenUserIds, onPick }: Props): ReactNode {
+  return (
+    <FriendList
+      leaveOut={takenUserIds}
+      renderFriend={({ id, name, estimate }) => (
+        <PersonRow
+          key={id}
+          name={name}
+          detail={estimate === null ? 'Friend' : `Friend · ${formatHandicap(estimate)}`}
+          onPress={() => onPick({ userId: id, name, handicapIndex: estimate })}
+        />
+      )}
+    />
+  );
 }

@@ -69,6 +69,8 @@ export function SettingsScreen(): ReactNode {
         <MenuRow icon="watch" title="Watch" onPress={() => go.to('Watch')} />
       </Menu>
       <Menu title="Account">
+        <MenuRow icon="bell-outline" title="Notifications" onPress={() => go.to('Notifications')} />
+        <MenuRow icon="account-cancel" title="Blocked golfers" onPress={() => go.to('Blocked')} />
         <MenuRow icon="key-variant" title="Change password" onPress={() => go.to('ChangePassword')} />
         <MenuRow icon="cellphone" title="Signed-in devices" onPress={() => go.to('Devices')} />
         <MenuRow icon="logout" title="Sign out" end={false} onPress={signOut} />

@@ -2,6 +2,10 @@ import type { ScreenTable } from '../../navigation/screenTable';
 
 export interface ChatParams {
   Chats: undefined;
+  NewChat: undefined;
+  Chat: { threadId: string };
+  SharedCard: { threadId: string; messageId: string };
+  Notifications: undefined;
 }
 
 export const chatScreens: ScreenTable<ChatParams> = {
@@ -10,5 +14,29 @@ export const chatScreens: ScreenTable<ChatParams> = {
     title: 'Chats',
     footer: 'home',
     load: async () => (await import('./ChatsScreen')).ChatsScreen,
+  },
+  NewChat: {
+    path: 'my/chats/new',
+    title: 'New chat',
+    footer: 'home',
+    load: async () => (await import('./NewChatScreen')).NewChatScreen,
+  },
+  Chat: {
+    path: 'chat/:threadId',
+    title: 'Chat',
+    footer: 'none',
+    load: async () => (await import('./ChatScreen')).ChatScreen,
+  },
+  SharedCard: {
+    path: 'chat/:threadId/card/:messageId',
+    title: 'Scorecard',
+    footer: 'home',
+    load: async () => (await import('./SharedCardScreen')).SharedCardScreen,
+  },
+  Notifications: {
+    path: 'my/notifications',
+    title: 'Notifications',
+    footer: 'me',
+    load: async () => (await import('./NotificationsScreen')).NotificationsScreen,
   },
 };

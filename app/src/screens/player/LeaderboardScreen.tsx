@@ -1,7 +1,47 @@
+import { requireOwnCard } from '@parlark/rules/round/access';
+import type { RoundRecord } from '@parlark/rules/round/types';
+import { boardOf } from '@parlark/rules/together/board';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
-import { PageHeader } from '../../components/common/PageHeader';
+import { Panel } from '../../components/common/Panel';
+import { RoundTabs } from '../../components/common/SectionTabs';
+import { GameStandings } from '../../components/games/GameStandings';
+import { Leaderboard } from '../../components/leaderboard/Leaderboard';
+import { WithRound } from '../../components/round/WithRound';
+import { CardOffer } from '../../components/together/CardOffer';
+import { LinkRows } from '../../components/together/LinkRows';
+import { ScoreChangeNotice } from '../../components/together/ScoreChangeNotice';
+import { useAccount } from '../../contexts/appContexts';
+import { useRoundAction } from '../../hooks/useRoundAction';
+import { go } from '../../navigation/go';
+import { liveState } from '../../services/realtime/liveState';
 
-export function LeaderboardScreen(): ReactNode {
-  return <Page header={<PageHeader title="Leaderboard" />} />;
+function LiveBoard({ record }: { record: RoundRecord }): ReactNode {
+  const roundId = record.round.id;
+  const own = requireOwnCard(record.players, useAccount().userId);
+  const isLive = useStore(liveState, (state) => state.isConnected);
+  useRoundAction(record);
+  return (
+    <Page header={<RoundTabs current="Leaderboard" roundId={roundId} />}>
+      <CardOffer roundId={roundId} />
+      <Leaderboard board={boardOf(record)} isLive={isLive} ownPlayerId={own.id} />
+      <ScoreChangeNotice roundId={roundId} />
+      <GameStandings record={record} />
+      <Panel flush>
+        <MenuRow
+          icon="account-group"
+          title="Players"
+          detail="Tees, handicaps and who keeps the card"
+          onPress={() => go.to('RoundGroup', { roundId })}
+        />
+        <LinkRows round={record.round} />
+      </Panel>
+    </Page>
+  );
+}
+
+export function LeaderboardScreen({ roundId }: { roundId: string }): ReactNode {
+  return <WithRound roundId={roundId} title="Leaderboard" Screen={LiveBoard} />;
 }

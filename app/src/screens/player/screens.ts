@@ -2,8 +2,12 @@ import type { ScreenTable } from '../../navigation/screenTable';
 
 export interface PlayerParams {
   Friends: undefined;
+  Golfer: { golferId: string };
+  Blocked: undefined;
   Leaderboard: { roundId: string };
+  SharedLeaderboard: { token: string };
   RoundGroup: { roundId: string };
+  Join: { code?: string } | undefined;
 }
 
 export const playerScreens: ScreenTable<PlayerParams> = {
@@ -13,14 +17,39 @@ export const playerScreens: ScreenTable<PlayerParams> = {
     footer: 'lists',
     load: async () => (await import('./FriendsScreen')).FriendsScreen,
   },
+  Golfer: {
+    path: 'golfer/:golferId',
+    title: 'Golfer',
+    footer: 'lists',
+    load: async () => (await import('./GolferScreen')).GolferScreen,
+  },
+  Blocked: {
+    path: 'my/blocked',
+    title: 'Blocked golfers',
+    footer: 'me',
+    load: async () => (await import('./BlockedScreen')).BlockedScreen,
+  },
   Leaderboard: {
     path: 'round/:roundId/leaderboard',
     title: 'Leaderboard',
     load: async () => (await import('./LeaderboardScreen')).LeaderboardScreen,
   },
+  SharedLeaderboard: {
+    path: 'live/:token',
+    title: 'Leaderboard',
+    audience: 'anyone',
+    load: async () => (await import('./SharedLeaderboardScreen')).SharedLeaderboardScreen,
+  },
   RoundGroup: {
     path: 'round/:roundId/group',
     title: 'Players',
     load: async () => (await import('./RoundGroupScreen')).RoundGroupScreen,
+  },
+  Join: {
+    path: 'join/:code?',
+    title: 'Join a round',
+    audience: 'anyone',
+    footer: 'none',
+    load: async () => (await import('./JoinScreen')).JoinScreen,
   },
 };

@@ -1,5 +1,6 @@
 // Sends an account's queued writes in order, until each is accepted or refused for good.
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { backoffDelay } from '../../utils/backoff';
 import type { Api } from '../api/client';
 import { isFinalRefusal, type ApiError } from '../api/errors';
 import type { AccountStorage } from '../storage/accountStorage';
@@ -33,7 +34,6 @@ interface OutboxParts {
   device: Device;
 }
 
-const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 
 export function createOutbox({ queue, storage, api, device }: OutboxParts): Outbox {
@@ -73,7 +73,7 @@ export function createOutbox({ queue, storage, api, device }: OutboxParts): Outb
       failures = 0;
     } catch {
       // No signal, a struggling server or a full disk: the write stays queued, and the screen shows it as waiting.
-      const delay = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++) * (0.5 + Math.random() / 2);
+      const delay = backoffDelay(failures++, LONGEST_RETRY_MS);
       if (!isClosed) retryTimer = setTimeout(() => void flush(), delay);
     }
     status.setState({ isStalled: failures > 0 });

@@ -1,0 +1,37 @@
+import type { Tee } from '@parlark/rules/course/types';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MenuRow } from '../common/MenuRow';
+import { Tap } from '../common/Tap';
+
+interface ListOption {
+  id: string;
+  title: string;
+  detail?: string;
+}
+
+interface Props {
+  label: string;
+  options: readonly ListOption[];
+  chosenId: string | undefined;
+  onChoose: (id: string) => void;
+}
+
+const RATED_FOR = { male: 'Rated for men', female: 'Rated for women' };
+
+export function teeOption({ id, name, gender }: Pick<Tee, 'id' | 'name' | 'gender'>): ListOption {
+  return { id, title: name, detail: gender ? RATED_FOR[gender] : undefined };
+}
+
+/** One of several, a row each. */
+export function OptionList({ label, options, chosenId, onChoose }: Props): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      {options.map(({ id, ...words }) => (
+        <Tap key={id} role="radio" aria-checked={id === chosenId} onPress={() => onChoose(id)}>
+          <MenuRow icon={id === chosenId ? 'radiobox-marked' : 'radiobox-blank'} {...words} />
+        </Tap>
+      ))}
+    </View>
+  );
+}
