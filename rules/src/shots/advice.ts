@@ -5,14 +5,16 @@ import type { ClubLine } from './clubTable';
 import { isAroundGreen } from './played';
 import type { Ground, Lie } from './types';
 
-export const LEAST_SHOTS_TO_TRUST = 3;
+const LEAST_SHOTS_TO_TRUST = 3;
 
-/** The bag, with each club's tracked median in place of the golfer's own figure once there are shots enough. */
+/** A club's median, once it has shots enough. */
+export function trackedDistance(club: ClubId, table: readonly ClubLine[]): number | null {
+  return table.find((line) => line.club === club && line.count >= LEAST_SHOTS_TO_TRUST)?.figures?.median ?? null;
+}
+
+/** The bag, with tracked distances in place of the golfer's own figures. */
 export function withTrackedDistances(bag: readonly BagClub[], table: readonly ClubLine[]): BagClub[] {
-  return bag.map(({ club, metres }) => {
-    const tracked = table.find((line) => line.club === club && line.count >= LEAST_SHOTS_TO_TRUST);
-    return { club, metres: tracked?.figures?.median ?? metres };
-  });
+  return bag.map(({ club, metres }) => ({ club, metres: trackedDistance(club, table) ?? metres }));
 }
 
 /** A driver is only ever hit from a tee. */

@@ -74,3 +74,11 @@ export function clubTable(career: readonly PlayedRound[]): ClubLine[] {
   });
   return lines;
 }
+
+const USEFUL_GAP_METRES = { min: 4, max: 25 };
+
+/** Null for a gap between two clubs that needs no remark. */
+export function gapVerdict(metres: number): 'overlap' | 'wide' | null {
+  if (metres < USEFUL_GAP_METRES.min) return 'overlap';
+  return metres > USEFUL_GAP_METRES.max ? 'wide' : null;
+}

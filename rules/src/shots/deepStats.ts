@@ -1,10 +1,11 @@
 import { inUnits, toMetres, UNIT_SYMBOL } from '../distance/units';
 import type { Units } from '../golfer';
 import { sum } from '../numbers';
+import type { CardHole } from '../round/card';
 import type { PlayedRound } from '../round/played';
 import { typicalToPar } from '../stats/benchmarks';
 import { roundsShortOf } from '../stats/holes';
-import { gainedOnHole, SHOT_CATEGORIES, type GainedShot, type ShotCategory } from './gained';
+import { gainedOnHole, SHOT_CATEGORIES, type GainedShot, type HoleGained, type ShotCategory } from './gained';
 
 type ShotTest = (shot: GainedShot) => boolean;
 
@@ -30,15 +31,20 @@ interface PricedHole {
   shots: GainedShot[];
 }
 
-function pricedHoles({ holes, shots }: PlayedRound): PricedHole[] {
-  if (shots.length === 0) return [];
+function trackedHoles({ holes, shots }: PlayedRound): (CardHole & HoleGained)[] {
   return holes.flatMap((hole) => {
-    const gained = gainedOnHole(
-      hole,
-      shots.filter((shot) => shot.hole === hole.hole),
-    );
-    return gained.shots && hole.par !== null ? { par: hole.par, shots: gained.shots } : [];
+    const marked = shots.filter((shot) => shot.hole === hole.hole);
+    return marked.length > 0 ? { ...hole, ...gainedOnHole(hole, marked) } : [];
   });
+}
+
+function pricedHoles(round: PlayedRound): PricedHole[] {
+  return trackedHoles(round).flatMap(({ par, shots }) => (shots && par !== null ? { par, shots } : []));
+}
+
+/** Holed-out rows whose shots the golfer could still complete. */
+export function unpricedHoles(round: PlayedRound): number[] {
+  return trackedHoles(round).flatMap(({ hole, gap }) => (gap === null || gap === 'score' || gap === 'map' ? [] : hole));
 }
 
 /** An estimate: no amateur table is published, so each shot is credited its even share of that handicap's gap to the Tour. */

@@ -223,6 +223,12 @@ const putting = {
     times((hole) => hole.putts === 1, hasPutts),
     'The share of holes finished with one putt.',
   ),
+  twoPuttPct: neither(
+    'Two-putts',
+    'percent',
+    times((hole) => hole.putts === 2, hasPutts),
+    'The share of holes finished with two putts.',
+  ),
   threePuttPct: lower(
     'Three-putt rate',
     'percent',

@@ -1,7 +1,77 @@
-import type { ReactNode } from 'react';
+import { countOf } from '@parlark/rules/format';
+import type { PlayedRound } from '@parlark/rules/round/played';
+import { STATS, STAT_GROUPS, STAT_GROUP_IDS, type StatId } from '@parlark/rules/stats/definitions';
+import { reportOn } from '@parlark/rules/stats/report';
+import { formatStat } from '@parlark/rules/stats/units';
+import { useMemo, type ReactNode } from 'react';
+import { AdSlot } from '../../components/account/AdSlot';
 import { Page } from '../../components/common/Page';
-import { PageHeader } from '../../components/common/PageHeader';
+import { Section } from '../../components/common/Section';
+import { ProgressTabs } from '../../components/common/SectionTabs';
+import { formatChange } from '../../components/stats/Change';
+import { Figures } from '../../components/stats/Figures';
+import { Headline } from '../../components/stats/Headline';
+import { periodBefore, usePeriod } from '../../components/stats/period';
+import { PeriodChoice } from '../../components/stats/PeriodChoice';
+import { GroupPicture } from '../../components/stats/pictures';
+import { WithCareer } from '../../components/stats/WithCareer';
+import { go } from '../../navigation/go';
+import { GoDeeper } from './GoDeeper';
+import { LinkedPanel } from './LinkedPanel';
+import { StatTrend } from './StatTrend';
+import { WhereToImprove } from './WhereToImprove';
+
+function Overview({ career }: { career: PlayedRound[] }): ReactNode {
+  const period = usePeriod();
+  const { rounds, lines } = useMemo(() => reportOn(career, period), [career, period]);
+  const figureOf = (id: StatId): string => formatStat(lines[id].value, STATS[id].unit);
+  const { change, holes } = lines.scoringAverage;
+  return (
+    <>
+      <PeriodChoice career={career} />
+      <Headline
+        label={`Scoring average · ${countOf(rounds.length, 'round')}`}
+        figure={figureOf('scoringAverage')}
+        remark={
+          change === null
+            ? `For 18 holes, from the ${holes} you played`
+            : `${formatChange('scoringAverage', change)} against ${periodBefore(period)}`
+        }
+      >
+        <StatTrend id="scoringAverage" rounds={rounds} onHero />
+        <Figures
+          onHero
+          figures={[
+            ['Fairways', figureOf('fairwayPct')],
+            ['Greens', figureOf('girPct')],
+            ['Putts', figureOf('puttsPerRound')],
+          ]}
+        />
+      </Headline>
+      <WhereToImprove rounds={rounds} />
+      <GoDeeper rounds={rounds} />
+      {STAT_GROUP_IDS.map((group) => {
+        const { title, ids } = STAT_GROUPS[group];
+        return (
+          <Section key={group} title={title}>
+            <LinkedPanel
+              link={`All ${ids.length} ${title.toLowerCase()} stats`}
+              onPress={() => go.to('StatTable', { group })}
+            >
+              <GroupPicture group={group} rounds={rounds} />
+            </LinkedPanel>
+          </Section>
+        );
+      })}
+      <AdSlot />
+    </>
+  );
+}
 
 export function StatsScreen(): ReactNode {
-  return <Page header={<PageHeader title="Stats" />} />;
+  return (
+    <Page header={<ProgressTabs current="Stats" />}>
+      <WithCareer>{(career) => <Overview career={career} />}</WithCareer>
+    </Page>
+  );
 }
