@@ -1,18 +1,16 @@
 // From one card to its differential. Unfinished rounds follow the 2020 Rules of Handicapping, which define them fully.
 import type { Rating } from '../course/types';
-import { roundHalfUp, span, sum } from '../numbers';
+import { roundHalfUp, sum } from '../numbers';
 import { isEntered } from '../round/card';
 import { nineOf, ratingFor, teeHole } from '../round/layout';
 import type { PlayedRound } from '../round/played';
+import { ALL_ROWS, ninesInPlayOrder } from '../round/rows';
 import { CARD_ROWS } from '../round/types';
 import { exactDifferential } from './differential';
 import { courseHandicapOn, holeCap, strokesReceived } from './strokes';
 
 const FEWEST_HOLES_FOR_EIGHTEEN = 14;
 const FEWEST_HOLES_FOR_NINE = 7;
-
-const EIGHTEEN = span(1, CARD_ROWS);
-const [FRONT, BACK] = [EIGHTEEN.slice(0, 9), EIGHTEEN.slice(9)];
 
 export type Omission = 'unrated' | 'too_few_holes' | 'gaps_without_handicap';
 
@@ -45,13 +43,13 @@ function rowsThatCount({ tee, holes, playOrder, totalOnly }: Scored, hasIndex: b
     return rows.length === CARD_ROWS || nineOf(rows) !== null ? rows : 'too_few_holes';
   }
   const entered = new Set(holes.filter(isEntered).map(({ hole }) => hole));
-  if (entered.size === CARD_ROWS) return EIGHTEEN;
+  if (entered.size === CARD_ROWS) return ALL_ROWS;
 
   const enteredOn = (rows: number[]): number => rows.filter((row) => entered.has(row)).length;
-  const nines = (BACK.includes(playOrder[0] ?? 1) ? [BACK, FRONT] : [FRONT, BACK])
+  const nines = ninesInPlayOrder(playOrder)
     .filter((rows) => enteredOn(rows) >= FEWEST_HOLES_FOR_NINE)
     .sort((a, b) => enteredOn(b) - enteredOn(a));
-  const candidates = entered.size >= FEWEST_HOLES_FOR_EIGHTEEN ? [EIGHTEEN, ...nines] : nines;
+  const candidates = entered.size >= FEWEST_HOLES_FOR_EIGHTEEN ? [ALL_ROWS, ...nines] : nines;
   const canCount = (row: number): boolean => entered.has(row) || (hasIndex && teeHole(tee, row).par !== null);
   const fallback = candidates.length > 0 && !hasIndex ? 'gaps_without_handicap' : 'too_few_holes';
   return candidates.find((rows) => rows.every(canCount)) ?? fallback;

@@ -1,3 +1,7 @@
+import type { Rating } from '../course/types';
+import type { Point } from '../distance/point';
+import type { Gender } from '../golfer';
+
 export const HANDICAP_SYSTEMS = ['national', 'international'] as const;
 export const LINK_STATUSES = ['pending', 'linked', 'failed', 'revoked'] as const;
 
@@ -22,4 +26,23 @@ export interface HandicapLink {
 export interface Marker {
   name: string;
   memberId: string;
+}
+
+export interface OfficialCourse {
+  id: string;
+  name: string;
+  place: string | null;
+  point: Point | null;
+}
+
+/** Something a platform takes scores for: a tee's 18 holes, or one of its nines. */
+export interface OfficialTee extends Rating {
+  id: string;
+  name: string;
+  /** Which of a club's courses it is on, where the platform lists them together. */
+  layout: string | null;
+  gender: Gender | null;
+  /** Counted from 0; null for 18 holes. */
+  nine: number | null;
+  par: number | null;
 }

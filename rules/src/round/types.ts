@@ -6,7 +6,7 @@ import type { Stamp } from './stamp';
 export const ROUND_SOURCES = ['live', 'manual', 'photo'] as const;
 export const CARD_STATUSES = ['in_progress', 'completed', 'posted', 'deleted'] as const;
 export const FAIRWAY_RESULTS = ['hit', 'left', 'right', 'n/a'] as const;
-export const OFFICIAL_STATES = ['queued', 'needs_tee', 'needs_marker', 'accepted', 'refused'] as const;
+export const OFFICIAL_STATES = ['queued', 'needs_tee', 'needs_marker', 'unconfirmed', 'accepted', 'refused'] as const;
 export const CARD_ROWS = 18;
 
 export type CardStatus = (typeof CARD_STATUSES)[number];

@@ -1,7 +1,8 @@
-import type { HandicapLink } from '@parlark/rules/official/types';
-import { eq } from 'drizzle-orm';
+import type { HandicapLink, Marker } from '@parlark/rules/official/types';
+import { and, desc, eq, isNotNull, max } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import { handicapLinks } from './tables';
+import { rounds } from '../rounds/tables';
+import { handicapLinks, officialPosts } from './tables';
 
 export type StoredLink = typeof handicapLinks.$inferSelect;
 
@@ -19,4 +20,19 @@ export function viewOfLink(link: StoredLink | null): HandicapLink | null {
   if (!link) return null;
   const { system, memberId, status, index, lastSyncAt, problem, approvalUrl } = link;
   return { system, memberId, status, index, lastSyncAt, problem, approvalUrl };
+}
+
+const MARKERS_OFFERED = 5;
+
+export async function findLatestMarkers(db: Database, userId: string): Promise<Marker[]> {
+  const { marker } = officialPosts;
+  const rows = await db
+    .select({ marker })
+    .from(officialPosts)
+    .innerJoin(rounds, eq(rounds.id, officialPosts.roundId))
+    .where(and(eq(officialPosts.userId, userId), isNotNull(marker)))
+    .groupBy(marker)
+    .orderBy(desc(max(rounds.date)))
+    .limit(MARKERS_OFFERED);
+  return rows.flatMap((row) => row.marker ?? []);
 }

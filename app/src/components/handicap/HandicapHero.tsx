@@ -1,8 +1,7 @@
 import { scoreToLower, usualTees } from '@parlark/rules/handicap/outlook';
 import type { HandicapRecord } from '@parlark/rules/handicap/replay';
-import { span } from '@parlark/rules/numbers';
 import { ratingFor } from '@parlark/rules/round/layout';
-import { CARD_ROWS } from '@parlark/rules/round/types';
+import { ALL_ROWS } from '@parlark/rules/round/rows';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHandicapRecord } from '../../hooks/useHandicapRecord';
@@ -19,7 +18,7 @@ function Target({ record }: { record: HandicapRecord }): ReactNode {
   const borderColor = useColors().headerRule;
   const [usual] = usualTees(record, useMe().homeCourseId);
   const lowers = typeof useActiveLink()?.index === 'number' ? 'lowers your estimate' : 'lowers it';
-  const rated = usual && ratingFor(usual.tee, span(1, CARD_ROWS));
+  const rated = usual && ratingFor(usual.tee, ALL_ROWS);
   const target = rated && scoreToLower(record, rated);
   if (!usual || !target) return null;
   return (

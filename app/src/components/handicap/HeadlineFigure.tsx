@@ -9,13 +9,13 @@ import { StyleSheet, View } from 'react-native';
 import { useActiveLink } from '../../hooks/useOfficialLink';
 import { useToday } from '../../hooks/useToday';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
+import { TrendChart } from '../charts/TrendChart';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Fill, Row } from '../common/Row';
-import { Sparkline } from './Sparkline';
 
 const RECENT_DAYS = 90;
-const SPARKLINE_POINTS = 12;
+const RECENT_POINTS = 12;
 
 function Pending({ record: { scores, waitingNine } }: { record: HandicapRecord }): ReactNode {
   const colors = useColors();
@@ -70,9 +70,10 @@ export function HeadlineFigure({ record }: { record: HandicapRecord }): ReactNod
   const figure = link?.index ?? record.estimate;
   if (figure === null) return <Pending record={record} />;
 
+  const recent = trend.slice(-RECENT_POINTS).map(({ estimate }) => estimate);
   const isOfficial = link !== null && link.index !== null;
   return (
-    <Row>
+    <Row gap={SPACE.xl}>
       <View>
         <AppText type="detail" tone="onHeader">
           {isOfficial ? `Official index · ${PLATFORMS[link.system].name}` : 'Handicap estimate'}
@@ -89,7 +90,7 @@ export function HeadlineFigure({ record }: { record: HandicapRecord }): ReactNod
         )}
       </View>
       <Fill>
-        <Sparkline values={trend.slice(-SPARKLINE_POINTS).map(({ estimate }) => estimate)} />
+        {recent.length > 1 && <TrendChart onHero label="Recent trend of your estimate" values={recent} />}
       </Fill>
     </Row>
   );
