@@ -168,14 +168,38 @@ CREATE TABLE "rate_limits" (
 );
 --> statement-breakpoint
 CREATE TABLE "handicap_links" (
-	"user_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
 	"system" text NOT NULL,
 	"member_id" text NOT NULL,
 	"status" text NOT NULL,
+	"requested_at" timestamp with time zone NOT NULL,
 	"index" smallint,
 	"last_sync_at" timestamp with time zone,
 	"problem" text,
-	"approval_url" text
+	"approval_url" text,
+	"secret" text,
+	"busy_until" timestamp with time zone,
+	CONSTRAINT "handicap_links_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "official_posts" (
+	"user_id" uuid NOT NULL,
+	"round_id" uuid NOT NULL,
+	"marker" jsonb,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"sent" jsonb,
+	"official_score_id" text,
+	CONSTRAINT "official_posts_user_id_round_id_pk" PRIMARY KEY("user_id","round_id")
+);
+--> statement-breakpoint
+CREATE TABLE "official_tees" (
+	"user_id" uuid NOT NULL,
+	"system" text NOT NULL,
+	"course" text NOT NULL,
+	"tee" text NOT NULL,
+	"official_course_id" text NOT NULL,
+	"official_tee_id" text NOT NULL,
+	CONSTRAINT "official_tees_user_id_system_course_tee_pk" PRIMARY KEY("user_id","system","course","tee")
 );
 --> statement-breakpoint
 CREATE TABLE "cards" (
@@ -275,6 +299,9 @@ ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_user_id_users_id_fk" F
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handicap_links" ADD CONSTRAINT "handicap_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "official_posts" ADD CONSTRAINT "official_posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "official_posts" ADD CONSTRAINT "official_posts_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "official_tees" ADD CONSTRAINT "official_tees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hole_scores" ADD CONSTRAINT "hole_scores_round_id_player_id_cards_round_id_id_fk" FOREIGN KEY ("round_id","player_id") REFERENCES "public"."cards"("round_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -300,6 +327,8 @@ CREATE INDEX "paid_debts_marked_by_index" ON "paid_debts" USING btree ("marked_b
 CREATE INDEX "score_changes_user_id_index" ON "score_changes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "score_changes_editor_id_index" ON "score_changes" USING btree ("editor_id");--> statement-breakpoint
 CREATE INDEX "score_changes_round_id_index" ON "score_changes" USING btree ("round_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "handicap_links_member" ON "handicap_links" USING btree ("system","member_id") WHERE status = 'linked' or (status = 'pending' and approval_url is null);--> statement-breakpoint
+CREATE INDEX "official_posts_round_id_index" ON "official_posts" USING btree ("round_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cards_user_id_round_id_index" ON "cards" USING btree ("user_id","round_id");--> statement-breakpoint
 CREATE INDEX "rounds_owner_id_index" ON "rounds" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "rounds_course_id_index" ON "rounds" USING btree ("course_id");--> statement-breakpoint

@@ -157,7 +157,9 @@ describe('posting', () => {
 
     const { courses } = await golfer.api('GET /official/courses', { query: { q: 'Twin Lakes Country Club' } });
     const { tees } = await golfer.api('GET /official/tees', { query: { courseId: courses[1].id, date: '2026-06-01' } });
-    await answer(golfer, first, { tee: { courseId: courses[1].id, teeId: tees.find(({ name }) => name === 'Blue').id } });
+    await answer(golfer, first, {
+      tee: { courseId: courses[1].id, teeId: tees.find(({ name }) => name === 'Blue').id },
+    });
     await settled(golfer, first);
     await settled(golfer, await post(golfer, await startRoundOn(twinLakes, golfer, { adjustedGross: 91 })));
     expect(ghin.scoresOf(golfer.number)).toMatchObject(Array(2).fill({ course_id: '22', tee_set_id: '903' }));

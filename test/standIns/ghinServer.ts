@@ -80,7 +80,9 @@ export async function startGhinServer() {
   // Only one client was seen to filter by golfer_id, so this lists everyone.
   api.get('/users/accesses.json', (_request, response) => {
     const asked = [...ghin.golfers].filter(([, { consent }]) => consent);
-    response.json({ golfers: asked.map(([id, { consent }]) => ({ golfer: { id }, user_access: { gpa_status: consent } })) });
+    response.json({
+      golfers: asked.map(([id, { consent }]) => ({ golfer: { id }, user_access: { gpa_status: consent } })),
+    });
   });
   api.get('/golfers/search.json', ({ query: { golfer_id } }, response) => {
     const golfer = ghin.golfers.get(golfer_id);
@@ -89,7 +91,9 @@ export async function startGhinServer() {
   });
 
   api.get('/crsCourseMethods.asmx/SearchCourses.json', ({ query }, response) => {
-    response.json({ courses: COURSES.filter(({ FullName }) => FullName.includes(query.name)) });
+    response.json({
+      courses: COURSES.filter(({ FullName }) => FullName.toLowerCase().includes(query.name.toLowerCase())),
+    });
   });
   api.get('/crsCourseMethods.asmx/GetCourseDetails.json', ({ query }, response) => {
     response.json({ CourseId: Number(query.course_id), TeeSets: TEE_SETS });
@@ -105,7 +109,9 @@ export async function startGhinServer() {
     const problems = problemsWith(body);
     if (path.includes('hbh') !== 'hole_details' in body) problems.push('hole_details');
     if (problems.length > 0) {
-      return response.status(400).json({ errors: Object.fromEntries(problems.map((field) => [field, ['is invalid']])) });
+      return response
+        .status(400)
+        .json({ errors: Object.fromEntries(problems.map((field) => [field, ['is invalid']])) });
     }
     const accept = () => {
       const gross = body.hole_details?.reduce((total, { raw_score }) => total + Math.min(raw_score, 7), 0);

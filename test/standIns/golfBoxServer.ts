@@ -61,9 +61,13 @@ export async function startGolfBoxServer() {
     response.json({ access_token, expires_in: 31536000, token_type: 'Bearer' });
   });
 
-  const api = express.Router().use(express.json(), ({ headers }, response, next) =>
-    headers.authorization === `Basic ${btoa(`${ACCOUNT.username}:${golfBox.password}`)}` ? next() : response.sendStatus(401),
-  );
+  const api = express
+    .Router()
+    .use(express.json(), ({ headers }, response, next) =>
+      headers.authorization === `Basic ${btoa(`${ACCOUNT.username}:${golfBox.password}`)}`
+        ? next()
+        : response.sendStatus(401),
+    );
   api.get('/Clubs', (_request, response) =>
     response.json([
       { ID: 'club-1', Name: 'Test Links Golf Klub', City: 'Nimtofte' },

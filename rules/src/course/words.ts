@@ -23,7 +23,7 @@ const UNSPACED_FILLER =
   /(ゴルフ場|ゴルフ|カントリー|カンツリー|クラブ|倶楽部|コース|골프장|골프|컨트리|클럽|코스|高尔夫球?[场会]?|高爾夫球?[場會]?|俱乐部|俱樂部|สนามกอล์ฟ)/g;
 
 const FILLER = new Set(
-  `golf golfe club clube course courses country links gc cc gk the and at of de del di da do du la le el
+  `golf golfe club klub clube course courses country links gc cc gk the and at of de del di da do du la le el
   golfclub golfplatz golfanlage golfpark golfklubb golfklub golfbana golfbane golfbaan campo circolo гольф клуб`.split(
     /\s+/,
   ),

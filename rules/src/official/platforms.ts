@@ -2,7 +2,7 @@ import type { HandicapSystem } from './types';
 
 interface PlatformFacts {
   name: string;
-  runBy: string;
+  serves: string;
   memberId: { label: string; pattern: RegExp; example: string };
   needsMarker: boolean;
   takesTotals: boolean;
@@ -11,14 +11,14 @@ interface PlatformFacts {
 export const PLATFORMS: Record<HandicapSystem, PlatformFacts> = {
   national: {
     name: 'GHIN',
-    runBy: 'the USGA',
+    serves: 'United States, run by the USGA',
     memberId: { label: 'GHIN number', pattern: /^\d{1,10}$/, example: '1234567' },
     needsMarker: false,
     takesTotals: true,
   },
   international: {
     name: 'GolfBox',
-    runBy: 'the Danish Golf Union',
+    serves: 'Members of the Danish Golf Union',
     memberId: { label: 'DGU number', pattern: /^\d{1,4}-\d{1,7}$/, example: '12-3456' },
     needsMarker: true,
     takesTotals: false,

@@ -5,7 +5,7 @@ import { CARD_ROWS } from './types';
 export const UNKNOWN_HOLE: TeeHole = { par: null, strokeIndex: null, metres: null };
 
 /** No nine is rated this high, so such a figure on a nine-hole tee is for going round twice. */
-const TWICE_ROUND_RATING = 47;
+export const TWICE_ROUND_RATING = 47;
 
 /** Rows 1 to 18 on a course played in its own order; a short course goes round again. */
 export function usualGroundHoles(holeCount: number): number[] {

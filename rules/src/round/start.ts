@@ -1,11 +1,11 @@
-import type { TeeFigures } from '../course/types';
+import type { Rating, TeeFigures } from '../course/types';
 import { withLineUp } from '../games/lineUp';
 import type { Game } from '../games/types';
 import { courseHandicapOn } from '../handicap/strokes';
 import { LIMITS } from '../limits';
 import { span } from '../numbers';
 import { invalidField } from '../refusal';
-import { teeForCard, usualGroundHoles } from './layout';
+import { ratingFor, teeForCard, usualGroundHoles } from './layout';
 import { finishRound } from './lifecycle';
 import { CARD_ROWS, type Actor, type Player, type Round, type RoundRecord } from './types';
 
@@ -96,8 +96,10 @@ function requireSoundGroup(players: readonly NewPlayer[], userId: string): void 
 const FEWEST_STROKES_A_HOLE = 2;
 
 /** Why an adjusted total cannot be right for this many holes, or null when it can. */
-export function totalProblem(total: number, holeCount: number): string | null {
-  const [least, most] = [holeCount * FEWEST_STROKES_A_HOLE, holeCount * LIMITS.strokes.max];
+export function totalProblem(total: number, holeCount: number, rated: Rating | null): string | null {
+  // Nobody beats a rating by a stroke a hole: such a total is a nine's, and would wreck the estimate.
+  const least = Math.max(holeCount * FEWEST_STROKES_A_HOLE, Math.floor((rated?.rating ?? 0) - holeCount));
+  const most = holeCount * LIMITS.strokes.max;
   const isPossible = Number.isInteger(total) && total >= least && total <= most;
   return isPossible ? null : `A total for ${holeCount} holes is a whole number from ${least} to ${most}.`;
 }
@@ -123,12 +125,12 @@ export function startRound(request: NewRound, actor: Actor, known: Known = {}): 
   };
 
   const totalOnly = request.adjustedGross ?? null;
-  const problem = totalOnly === null ? null : totalProblem(totalOnly, round.holes.length);
-  if (problem) throw invalidField('adjustedGross', problem);
-
   const players = request.players.map((entry) => {
     const card = newCard({ ...entry, teeId: entry.teeId ?? request.teeId }, round, actor.userId, known);
-    return card.userId === actor.userId ? { ...card, isScorer: true, totalOnly } : card;
+    if (card.userId !== actor.userId) return card;
+    const problem = totalOnly !== null && totalProblem(totalOnly, round.holes.length, ratingFor(card.tee, round.holes));
+    if (problem) throw invalidField('adjustedGross', problem);
+    return { ...card, isScorer: true, totalOnly };
   });
   const games = (request.games ?? []).map((game) => withLineUp(game, players));
   const record: RoundRecord = { round, players, scores: [], games };

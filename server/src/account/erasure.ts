@@ -7,6 +7,7 @@ import { mailedCodes, sessions } from '../auth/tables';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { enqueueJob } from '../jobs/queue';
+import { endLink } from '../official/links';
 import { changeRound } from '../rounds/save';
 import { cards } from '../rounds/tables';
 import { erasures, users } from './tables';
@@ -27,7 +28,9 @@ export function closeAccount(db: Database, { id, email }: User): Promise<void> {
 }
 
 /** Safe to run again after stopping part-way. Foreign keys carry the last step to every other table. */
-export async function eraseAccount({ db }: Context, userId: string): Promise<void> {
+export async function eraseAccount(context: Context, userId: string): Promise<void> {
+  const { db } = context;
+  await endLink(context, userId);
   const actor = { userId, at: new Date().toISOString() };
   for (const { roundId } of await db.select({ roundId: cards.roundId }).from(cards).where(eq(cards.userId, userId))) {
     await changeRound(db, roundId, (record) => leaveNameless(record, actor));

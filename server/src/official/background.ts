@@ -20,7 +20,10 @@ export function officialBackground(context: Context): Background {
       async syncStaleLinks() {
         const { userId, status, lastSyncAt } = handicapLinks;
         const isStale = and(eq(status, 'linked'), lt(lastSyncAt, new Date(Date.now() - FRESH_MS).toISOString()));
-        for (const link of await db.select({ userId }).from(handicapLinks).where(or(eq(status, 'pending'), isStale))) {
+        for (const link of await db
+          .select({ userId })
+          .from(handicapLinks)
+          .where(or(eq(status, 'pending'), isStale))) {
           // Spread over the hour, so that neither the platform nor a golfer's posting waits behind them all.
           const runAt = new Date(Date.now() + Math.random() * 50 * 60 * 1000);
           await enqueueJob(db, 'syncLink', link, { key: `syncLink/${link.userId}`, runAt, maxAttempts: 1 });

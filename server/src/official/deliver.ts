@@ -66,7 +66,8 @@ async function send(db: Database, posting: Posting, post: StoredPost, lease: Lea
   try {
     return { state: 'accepted', reason: null, officialScoreId: await platform.postScore(link, score) };
   } catch (error) {
-    if (error instanceof PlatformRefusal || error instanceof PlatformUnreached) await changePost(db, post, { sent: null });
+    if (error instanceof PlatformRefusal || error instanceof PlatformUnreached)
+      await changePost(db, post, { sent: null });
     throw error;
   }
 }
@@ -76,10 +77,12 @@ async function attempt(context: Context, { record, card, post }: Queued, lease: 
   const link = stored && (await syncLink(context, stored));
   const platform = link && context.services.platforms[link.system];
   if (!platform || link.status !== 'linked') return refused('Your official handicap is no longer linked.');
-  return send(context.db, { platform, link, record, card, marker: post.marker }, post, lease).catch((error: unknown) => {
-    if (error instanceof PlatformRefusal) return refused(error.message);
-    throw error;
-  });
+  return send(context.db, { platform, link, record, card, marker: post.marker }, post, lease).catch(
+    (error: unknown) => {
+      if (error instanceof PlatformRefusal) return refused(error.message);
+      throw error;
+    },
+  );
 }
 
 async function settle(db: Database, key: PostKey, { officialScoreId, ...official }: Outcome): Promise<void> {

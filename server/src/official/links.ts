@@ -30,7 +30,11 @@ async function changeLink(db: Database, link: StoredLink, changes: Partial<Store
   return { ...link, ...changes };
 }
 
-export async function startLink(context: Context, user: User, { system, returnTo, ...request }: LinkRequest): Promise<void> {
+export async function startLink(
+  context: Context,
+  user: User,
+  { system, returnTo, ...request }: LinkRequest,
+): Promise<void> {
   const { db } = context;
   const problem = memberIdProblem(system, request.memberId);
   if (problem) throw invalidField('memberId', problem);
@@ -66,7 +70,9 @@ function changesFor(link: StoredLink, standing: Standing): Partial<StoredLink> {
     return { ...ENDED, status: link.status === 'pending' ? 'failed' : 'revoked', problem: standing.problem };
   }
   const hasLapsed = Date.now() - Date.parse(link.requestedAt) > APPROVAL_MS;
-  return hasLapsed ? { ...ENDED, status: 'failed', problem: 'It was not approved within three days.' } : { problem: null };
+  return hasLapsed
+    ? { ...ENDED, status: 'failed', problem: 'It was not approved within three days.' }
+    : { problem: null };
 }
 
 /** Brings a pending or active link's state and index up to date. */

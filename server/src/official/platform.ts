@@ -8,9 +8,7 @@ export interface Member {
 }
 
 export type Standing =
-  | { status: 'linked'; index: number | null }
-  | { status: 'pending' }
-  | { status: 'ended'; problem: string };
+  { status: 'linked'; index: number | null } | { status: 'pending' } | { status: 'ended'; problem: string };
 
 export interface OfficialHole {
   /** For a pick-up, the most the hole can count for. Null when the hole was not played. */

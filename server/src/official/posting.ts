@@ -57,7 +57,8 @@ export async function postAndQueue(tx: Database, record: RoundRecord, actor: Act
 function checkedMarker({ name, memberId }: Marker, link: StoredLink): Marker {
   const problem = memberIdProblem(link.system, memberId);
   if (problem) throw invalidField('marker.memberId', problem);
-  if (plainMemberId(memberId) === link.memberId) throw invalidField('marker.memberId', 'You cannot mark your own card.');
+  if (plainMemberId(memberId) === link.memberId)
+    throw invalidField('marker.memberId', 'You cannot mark your own card.');
   return { name, memberId: plainMemberId(memberId) };
 }
 

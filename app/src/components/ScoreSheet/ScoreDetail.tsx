@@ -1,6 +1,6 @@
 import { LIMITS } from '@parlark/rules/limits';
 import { span } from '@parlark/rules/numbers';
-import { isDetailPossible } from '@parlark/rules/round/card';
+import { isDetailPossible, type CardHole } from '@parlark/rules/round/card';
 import type { FairwayResult } from '@parlark/rules/round/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,6 @@ import { Choice, type Option } from '../common/Choice';
 import { Fill, Row } from '../common/Row';
 import { Counter } from './Counter';
 import type { Change } from './sitting';
-import type { HoleEntry } from './useHoleEntries';
 
 const FAIRWAYS: Option<FairwayResult>[] = [
   { value: 'left', label: 'Left' },
@@ -47,7 +46,7 @@ function Line({ label, children }: { label: string; children: ReactNode }): Reac
 }
 
 /** A score's optional parts. Tapping what is already chosen blanks it again. */
-export function ScoreDetail({ entry, onChange }: { entry: HoleEntry; onChange: (change: Change) => void }): ReactNode {
+export function ScoreDetail({ entry, onChange }: { entry: CardHole; onChange: (change: Change) => void }): ReactNode {
   const { putts, par } = entry;
   const puttKeys = span(0, MANY_PUTTS - 1).map((value) => ({ value, label: String(value) }));
   const manyKey = { value: MANY_PUTTS, label: putts !== null && putts >= MANY_PUTTS ? String(putts) : '+' };

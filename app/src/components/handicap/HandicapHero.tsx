@@ -3,40 +3,37 @@ import type { HandicapRecord } from '@parlark/rules/handicap/replay';
 import { ratingFor } from '@parlark/rules/round/layout';
 import { ALL_ROWS } from '@parlark/rules/round/rows';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useHandicapRecord } from '../../hooks/useHandicapRecord';
 import { useMe } from '../../hooks/useMe';
 import { useActiveLink } from '../../hooks/useOfficialLink';
 import { go } from '../../navigation/go';
-import { SPACE, useColors } from '../../theme/theme';
+import { SPACE } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { HeroPanel } from '../common/HeroPanel';
 import { Tap } from '../common/Tap';
-import { HeadlineFigure } from './HeadlineFigure';
+import { HeadlineFigure, HeadlineNote } from './HeadlineFigure';
 
 function Target({ record }: { record: HandicapRecord }): ReactNode {
-  const borderColor = useColors().headerRule;
   const [usual] = usualTees(record, useMe().homeCourseId);
   const lowers = typeof useActiveLink()?.index === 'number' ? 'lowers your estimate' : 'lowers it';
   const rated = usual && ratingFor(usual.tee, ALL_ROWS);
   const target = rated && scoreToLower(record, rated);
   if (!usual || !target) return null;
   return (
-    <View style={[styles.target, { borderColor }]}>
-      <AppText type="detail" tone="onHeader">
-        {target === 'any' ? (
-          `Your next round ${lowers}, whatever you score`
-        ) : (
-          <>
-            {String(target).startsWith('8') ? 'An ' : 'A '}
-            <AppText type="detail" tone="onHeader" weight="bold">
-              {target} or better
-            </AppText>
-            {` at ${usual.courseName} ${lowers}`}
-          </>
-        )}
-      </AppText>
-    </View>
+    <HeadlineNote>
+      {target === 'any' ? (
+        `Your next round ${lowers}, whatever you score`
+      ) : (
+        <>
+          {String(target).startsWith('8') ? 'An ' : 'A '}
+          <AppText type="detail" tone="onHeader" weight="bold">
+            {target} or better
+          </AppText>
+          {` at ${usual.courseName} ${lowers}`}
+        </>
+      )}
+    </HeadlineNote>
   );
 }
 
@@ -61,6 +58,5 @@ export function HandicapHero(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { marginTop: SPACE.md, paddingTop: SPACE.md, borderTopWidth: 1 },
   waiting: { paddingVertical: SPACE.xxl },
 });

@@ -89,14 +89,24 @@ export function HeadlineFigure({ record }: { record: HandicapRecord }): ReactNod
           change !== null && <Change change={change} />
         )}
       </View>
-      <Fill>
-        {recent.length > 1 && <TrendChart onHero label="Recent trend of your estimate" values={recent} />}
-      </Fill>
+      <Fill>{recent.length > 1 && <TrendChart onHero label="Recent trend of your estimate" values={recent} />}</Fill>
     </Row>
   );
 }
 
+/** A line of small print under the headline figure. */
+export function HeadlineNote({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={[styles.note, { borderColor: useColors().headerRule }]}>
+      <AppText type="detail" tone="onHeader">
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  note: { marginTop: SPACE.md, paddingTop: SPACE.md, borderTopWidth: 1 },
   pending: { gap: SPACE.sm },
   step: { flex: 1, height: 6, borderRadius: RADIUS.pill },
   arrow: { marginLeft: -SPACE.sm, marginRight: -SPACE.xs, marginVertical: -SPACE.xs },

@@ -1,6 +1,37 @@
+import { requireOwnCard } from '@parlark/rules/round/access';
+import { playedRoundOf } from '@parlark/rules/round/played';
 import type { RoundRecord } from '@parlark/rules/round/types';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../contexts/appContexts';
+import { useHandicapRecord } from '../../hooks/useHandicapRecord';
+import { MenuRow } from '../common/MenuRow';
+import { Panel } from '../common/Panel';
+import { PostingStatus } from '../official/PostingStatus';
+import { describeCounting } from './describeCounting';
+import { WorkingSheet } from './WorkingSheet';
 
-export function PostingPanel(_props: { record: RoundRecord }): ReactNode {
-  return null;
+/** A finished round's posting status, and its differential or why it has none. */
+export function PostingPanel({ record }: { record: RoundRecord }): ReactNode {
+  const round = playedRoundOf(record, requireOwnCard(record.players, useAccount().userId));
+  const handicap = useHandicapRecord().data;
+  const [isOpen, setIsOpen] = useState(false);
+  if (!handicap || round.status === 'in_progress') return null;
+
+  const working = handicap.rounds.get(round.id);
+  const score =
+    handicap.scores.find(({ roundIds }) => roundIds.includes(round.id)) ??
+    (typeof working === 'object' ? { parts: [{ round, working }] } : undefined);
+  return (
+    <>
+      <PostingStatus round={round} />
+      <Panel flush>
+        <MenuRow
+          icon="chart-line"
+          {...describeCounting(handicap, round.id)}
+          onPress={score && (() => setIsOpen(true))}
+        />
+      </Panel>
+      {isOpen && score && <WorkingSheet {...score} onClose={() => setIsOpen(false)} />}
+    </>
+  );
 }

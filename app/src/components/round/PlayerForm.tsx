@@ -28,7 +28,7 @@ interface Props {
 
 const FOR_GENDER = { male: 'Men', female: 'Women' };
 
-function describeTee({ gender, rating, slope, holes, confirmed }: Tee, units: Units): string {
+export function describeTee({ gender, rating, slope, holes, confirmed }: Tee, units: Units): string {
   const metres = sumIfKnown(holes.map((hole) => hole.metres));
   const parts = [
     gender && FOR_GENDER[gender],

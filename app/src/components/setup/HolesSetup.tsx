@@ -58,10 +58,14 @@ function ClubNines({ holeCount, round, onChange }: Props): ReactNode {
   );
 }
 
+export function RoutingChoice(props: Props): ReactNode {
+  return nineCount(props.holeCount) > 2 ? <ClubNines {...props} /> : <WaysRound {...props} />;
+}
+
 const HOLES_A_LINE = 6;
 
 export function HolesSetup(props: Props): ReactNode {
-  const { holeCount, round, onChange } = props;
+  const { round, onChange } = props;
   const [isChoosing, setIsChoosing] = useState(false);
   const rows = inCardOrder(round.holes);
   const perLine = rows.length === 9 ? 3 : HOLES_A_LINE;
@@ -71,7 +75,7 @@ export function HolesSetup(props: Props): ReactNode {
 
   return (
     <>
-      {nineCount(holeCount) > 2 ? <ClubNines {...props} /> : <WaysRound {...props} />}
+      <RoutingChoice {...props} />
       <Panel flush>
         <MenuRow icon="golf-tee" title={`Start on hole ${round.holes[0]}`} onPress={() => setIsChoosing(true)} />
       </Panel>

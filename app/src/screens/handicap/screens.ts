@@ -2,8 +2,9 @@ import type { ScreenTable } from '../../navigation/screenTable';
 
 export interface HandicapParams {
   Handicap: undefined;
-  PostScore: undefined;
-  OfficialLink: undefined;
+  PostScore: { courseId?: string } | undefined;
+  /** With what a platform's approval page sends back. */
+  OfficialLink: { code?: string; state?: string } | undefined;
   ImportHistory: undefined;
 }
 

@@ -1,5 +1,5 @@
 // The USGA's GHIN, under a Golfer Product Access agreement: we log in as the vendor, and the golfer consents by e-mail.
-import { tellingWords } from '@parlark/rules/course/nameKey';
+import { tellingWords } from '@parlark/rules/course/words';
 import { GENDERS } from '@parlark/rules/golfer';
 import type { OfficialCourse, OfficialTee } from '@parlark/rules/official/types';
 import { z } from 'zod';

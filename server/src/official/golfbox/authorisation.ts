@@ -41,7 +41,10 @@ export function createAuthorisation(settings: GolfBoxSettings): Authorisation {
         prompt: 'login',
         state: request.state,
       });
-      return { approvalUrl: `${settings.GOLFBOX_AUTH_URL}/connect/authorize?${query}`, secret: await seal({ request }) };
+      return {
+        approvalUrl: `${settings.GOLFBOX_AUTH_URL}/connect/authorize?${query}`,
+        secret: await seal({ request }),
+      };
     },
 
     async redeem(member, { code, state }) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-const address = (what: string): z.ZodType<string> => z.url(`must be ${what}`).transform((url) => url.replace(/\/$/, ''));
+const address = (what: string): z.ZodType<string> =>
+  z.url(`must be ${what}`).transform((url) => url.replace(/\/$/, ''));
 const issued = (what: string): z.ZodString => z.string(`must be the ${what} that the union issued`);
 
 export const golfBoxSettings = z.object({

@@ -1,0 +1,93 @@
+import { countOf, formatToPar } from '@parlark/rules/format';
+import { isEntered } from '@parlark/rules/round/card';
+import { BLANK_VALUES } from '@parlark/rules/round/merge';
+import type { PlayedRound } from '@parlark/rules/round/played';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../theme/theme';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { Panel } from '../common/Panel';
+import { Row } from '../common/Row';
+import { Sheet } from '../common/Sheet';
+import { Keypad } from '../ScoreSheet/Keypad';
+import { ScoreDetail } from '../ScoreSheet/ScoreDetail';
+import type { Change } from '../ScoreSheet/sitting';
+import { HoleGrid } from './HoleGrid';
+
+const USUAL_PAR = 4;
+
+interface Props {
+  card: PlayedRound;
+  onChange: (hole: number, change: Change) => void;
+}
+
+/** A tap a hole. Putts and the rest belong to the hole tapped last, so they never cost a tap to those who skip them. */
+function KeyingSheet({ card, onChange, first, onClose }: Props & { first: number; onClose: () => void }): ReactNode {
+  const { holes } = card;
+  const [turn, setTurn] = useState<{ next?: number; last: number }>({ next: first, last: first });
+  const [next, last] = [turn.next, turn.last].map((row) => holes.find(({ hole }) => hole === row));
+  const title = next
+    ? `Hole ${next.hole}${next.par === null ? '' : ` · Par ${next.par}`}`
+    : `${card.totals.gross} in all`;
+  const clear = next && isEntered(next) && (
+    <ActionButton kind="quiet" label="Clear" onPress={() => onChange(next.hole, () => BLANK_VALUES)} />
+  );
+
+  return (
+    <Sheet title={title} actions={clear} onClose={onClose}>
+      <HoleGrid holes={holes} current={turn.next} onPick={(hole) => setTurn({ next: hole, last: hole })} />
+      <AppText type="detail" tone="onSurfaceVariant">
+        <AppText type="label">Hole {turn.last}</AppText> · optional detail
+      </AppText>
+      {last && <ScoreDetail entry={last} onChange={(change) => onChange(last.hole, change)} />}
+      {next ? (
+        <Keypad
+          centre={next.par ?? USUAL_PAR}
+          par={next.par}
+          onScore={(changes) => {
+            onChange(next.hole, () => ({ strokes: null, pickedUp: false, ...changes }));
+            setTurn({
+              last: next.hole,
+              next: holes.find((later) => later.hole > next.hole && !isEntered(later))?.hole,
+            });
+          }}
+        />
+      ) : (
+        <ActionButton label="Done" onPress={onClose} style={styles.done} />
+      )}
+    </Sheet>
+  );
+}
+
+export function HoleByHole({ card, onChange }: Props): ReactNode {
+  const { holes, totals } = card;
+  const firstBlank = holes.find((hole) => !isEntered(hole))?.hole;
+  const [opensOn, setOpensOn] = useState(totals.holesPlayed === 0 ? firstBlank : undefined);
+  return (
+    <Panel style={styles.panel}>
+      <HoleGrid holes={holes} onPick={setOpensOn} />
+      <Row spread style={styles.sum}>
+        <AppText type="detail" tone="onSurfaceVariant">
+          {firstBlank === undefined
+            ? 'Tap a hole to change it'
+            : `${countOf(holes.length - totals.holesPlayed, 'hole')} to go`}
+        </AppText>
+        <AppText type="figure">
+          {totals.gross ?? '–'}
+          {totals.toPar !== null && <AppText type="detail">{` ${formatToPar(totals.toPar)}`}</AppText>}
+        </AppText>
+      </Row>
+      {opensOn !== undefined && (
+        <KeyingSheet card={card} onChange={onChange} first={opensOn} onClose={() => setOpensOn(undefined)} />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.sm },
+  sum: { paddingHorizontal: SPACE.sm },
+  // As tall as the keypad, so that nothing moves under the thumb after the last hole.
+  done: { marginVertical: 44 },
+});
