@@ -3,6 +3,7 @@ import { metresBetween } from '../distance/point';
 import { LIMITS, isWithin, type Range } from '../limits';
 import { Refusal, invalidField, type FieldProblems } from '../refusal';
 import { numberable, type ChangeOf } from './changes';
+import { isPlaced } from './position';
 import type { CourseChange, CourseDetail, Hole, TeeFigures, TeeHole } from './types';
 
 const NINE_RATING: Range = { min: LIMITS.rating.min, max: 46 };
@@ -72,8 +73,7 @@ export function isOpenToNumbering({ numberedFrom, line, green }: Hole): boolean 
 
 function checkGreen({ course, holes }: CourseDetail, { hole, front, centre, back }: ChangeOf<'green'>): void {
   if (hole > holes.length) throw invalidField('hole', `This course has ${holes.length} holes.`);
-  // A golfer may add a course from home, so its position says nothing until it is confirmed.
-  if (course.confirmed && metresBetween(course, centre) > FARTHEST_GREEN_METRES) {
+  if (isPlaced(course) && metresBetween(course, centre) > FARTHEST_GREEN_METRES) {
     throw invalidField('centre', `That spot is too far from ${course.name}. Stand on the green to map it.`);
   }
   if ([front, back].some((edge) => edge && metresBetween(edge, centre) > FARTHEST_EDGE_METRES)) {

@@ -1,6 +1,6 @@
 import type { Gender } from '../golfer';
 import { span } from '../numbers';
-import type { Course, CourseLayout, TeeFigures } from './types';
+import type { Course, CourseChange, CourseLayout, TeeFigures } from './types';
 
 export const GENDER_LABELS: Record<Gender, string> = { male: 'Men', female: 'Women' };
 
@@ -18,4 +18,17 @@ export function nineNames({ holes, loops }: { holes: readonly unknown[] } & Pick
 
 export function placeOf({ city, region, country }: Course): string {
   return [...new Set([city, region, country])].filter(Boolean).join(', ');
+}
+
+export function describeChange(change: CourseChange): string {
+  switch (change.kind) {
+    case 'course':
+      return 'A new course';
+    case 'tee':
+      return `The ${teeLabel(change.figures)} tee`;
+    case 'green':
+      return `The green of hole ${change.hole}`;
+    case 'numbers':
+      return 'Hole numbers';
+  }
 }

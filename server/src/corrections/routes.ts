@@ -5,6 +5,7 @@ import type { CourseChange } from '@parlark/rules/course/types';
 import { Refusal } from '@parlark/rules/refusal';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../context';
+import { placeCourse } from '../courses/addCourse';
 import { requireCourse } from '../courses/queries';
 import type { Database } from '../database/connect';
 import type { Handlers } from '../http/handlers';
@@ -41,6 +42,7 @@ export function correctionHandlers({ db }: Context): Handlers<typeof correctionR
     async 'POST /courses/:id/corrections'({ params: { id: courseId }, body, caller: { user } }) {
       checkChange(await requireCourse(db, courseId, user.id), body.change);
       await record(db, { ...body, courseId, userId: user.id });
+      if (body.change.kind === 'green') await placeCourse(db, courseId, user.id, body.change.centre);
       await confirmAgreed(db, courseId);
       return requireCourse(db, courseId, user.id);
     },

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { ProfileFields, profileValuesOf } from '../../components/account/ProfileFields';
@@ -7,11 +6,12 @@ import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { useMainAction } from '../../components/Footer/mainAction';
 import { useAccount } from '../../contexts/appContexts';
+import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
 import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 
 export function ProfileScreen(): ReactNode {
-  const [{ profile }, navigation] = [useAccount(), useNavigation()];
+  const { profile } = useAccount();
   const { control, formState, handleSubmit } = useForm({ defaultValues: profileValuesOf(useMe()) });
   const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
 
@@ -22,15 +22,7 @@ export function ProfileScreen(): ReactNode {
   });
   useMainAction({ label: 'Save', icon: 'check', onPress: () => void save().catch(reportFailure) });
 
-  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, ({ data }) => {
-    void askToConfirm({
-      title: 'Leave without saving?',
-      message: 'Your changes to your profile will be lost.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      danger: true,
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+  useConfirmLeaving(isDirty && !isSubmitting && !isSubmitSuccessful, 'Your changes to your profile will be lost.');
 
   return (
     <Page header={<PageHeader title="Profile" />}>

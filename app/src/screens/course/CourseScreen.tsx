@@ -1,7 +1,91 @@
-import type { ReactNode } from 'react';
+import { isStandInTee, isStrangersTee } from '@parlark/rules/course/detail';
+import { teeLabel } from '@parlark/rules/course/labels';
+import type { CourseDetail, Tee } from '@parlark/rules/course/types';
+import { likelyTee } from '@parlark/rules/round/plan';
+import { useState, type ReactNode } from 'react';
+import { ActionButton } from '../../components/common/ActionButton';
+import { AppText } from '../../components/common/AppText';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
+import { Section } from '../../components/common/Section';
+import { CourseFixes } from '../../components/course/CourseFixes';
+import { CourseGaps } from '../../components/course/CourseGaps';
+import { CoursePicture } from '../../components/course/CoursePicture';
+import { CourseTags, describeCourse } from '../../components/course/CourseTile';
+import { DataCredit } from '../../components/course/DataCredit';
+import { DownloadButton } from '../../components/course/DownloadButton';
+import { HoleTable } from '../../components/course/HoleTable';
+import { TeeList } from '../../components/course/TeeList';
+import { useMainAction } from '../../components/Footer/mainAction';
+import { RoundTile } from '../../components/round/RoundTile';
+import { useMe } from '../../hooks/useMe';
+import { useFinishedRounds } from '../../hooks/useRounds';
+import { go } from '../../navigation/go';
+import { WithCourse } from './WithCourse';
 
-export function CourseScreen(): ReactNode {
-  return <Page header={<PageHeader title="Course" />} />;
+const ROUNDS_SHOWN = 3;
+
+function Tees({ detail }: { detail: CourseDetail }): ReactNode {
+  const { tees, course } = detail;
+  const [{ gender }, [teeId, setTeeId]] = [useMe(), useState<Tee['id']>()];
+  const tee = tees.find(({ id }) => id === teeId) ?? tees.find(({ isOwn }) => isOwn) ?? likelyTee(tees, gender);
+  if (!tee) return null;
+
+  const edit = (
+    <ActionButton
+      kind="quiet"
+      icon="pencil"
+      label={isStrangersTee(tee) ? 'Check' : 'Correct'}
+      onPress={() => go.to('TeeEditor', { courseId: course.id, teeId: tee.id })}
+    />
+  );
+  const isBlank = tee.holes.every(({ par, metres }) => par === null && metres === null);
+  return (
+    <>
+      {!tees.every(isStandInTee) && (
+        <Section title="Tees">
+          <TeeList tees={tees} chosen={tee} onChoose={({ id }) => setTeeId(id)} />
+        </Section>
+      )}
+      {!(isBlank && isStandInTee(tee)) && (
+        <Section title={isStandInTee(tee) ? 'Holes' : `Holes · ${teeLabel(tee)}`} action={!isStandInTee(tee) && edit}>
+          <HoleTable detail={detail} tee={tee} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+function CoursePage({ detail }: { detail: CourseDetail }): ReactNode {
+  const { course } = detail;
+  const played = useFinishedRounds().data?.filter(({ courseId }) => courseId === course.id) ?? [];
+  useMainAction({ label: 'Start round', icon: 'golf', onPress: () => go.to('RoundSetup', { courseId: course.id }) });
+
+  return (
+    <Page header={<PageHeader title={course.name} />}>
+      <CoursePicture detail={detail} />
+      <AppText tone="onSurfaceVariant">{describeCourse(course)}</AppText>
+      <CourseTags course={course} />
+      <DownloadButton courseId={course.id} />
+      <CourseGaps detail={detail} />
+      <Tees detail={detail} />
+      {played.length > 0 && (
+        <Section title="Your last rounds here">
+          {played.slice(0, ROUNDS_SHOWN).map((round) => (
+            <RoundTile key={round.id} round={round} />
+          ))}
+        </Section>
+      )}
+      <CourseFixes detail={detail} />
+      <DataCredit />
+    </Page>
+  );
+}
+
+export function CourseScreen({ courseId }: { courseId: string }): ReactNode {
+  return (
+    <WithCourse courseId={courseId} title="Course">
+      {(detail) => <CoursePage detail={detail} />}
+    </WithCourse>
+  );
 }

@@ -4,6 +4,8 @@ export interface CourseParams {
   CourseSearch: undefined;
   Course: { courseId: string };
   TeeEditor: { courseId: string; teeId?: string };
+  NumberHoles: { courseId: string };
+  Downloads: undefined;
 }
 
 export const courseScreens: ScreenTable<CourseParams> = {
@@ -24,5 +26,17 @@ export const courseScreens: ScreenTable<CourseParams> = {
     title: 'Tee',
     footer: 'lists',
     load: async () => (await import('./TeeEditorScreen')).TeeEditorScreen,
+  },
+  NumberHoles: {
+    path: 'course/:courseId/numbers',
+    title: 'Number the holes',
+    footer: 'lists',
+    load: async () => (await import('./NumberHolesScreen')).NumberHolesScreen,
+  },
+  Downloads: {
+    path: 'my/downloads',
+    title: 'Downloads',
+    footer: 'lists',
+    load: async () => (await import('./DownloadsScreen')).DownloadsScreen,
   },
 };

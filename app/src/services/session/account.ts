@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApi, type Api } from '../api/client';
 import { createQueries, type Queries } from '../api/queryClient';
 import type { Transport } from '../api/transport';
+import { openCourseBook, type CourseBook } from '../courses/courseBook';
 import { openRoundBook, type RoundBook } from '../rounds/roundBook';
 import type { AccountStorage } from '../storage/accountStorage';
 import type { Device } from '../sync/device';
@@ -27,6 +28,7 @@ export interface Account {
   storage: AccountStorage;
   outbox: Outbox;
   rounds: RoundBook;
+  courses: CourseBook;
   profile: Profile;
   queries: Queries;
   syncState: StoreApi<SyncState>;
@@ -62,6 +64,7 @@ export async function openAccount({
   const api = createApi(transport, { token, onSignedOut, onServerTime });
   const outbox = createOutbox({ queue: await openWriteQueue(storage, tab, onError), storage, api, device });
   const rounds = await openRoundBook({ userId: user.id, api, storage, outbox, device, onError });
+  const courses = await openCourseBook({ api, storage, outbox, device, onError });
   const profile = createProfile(user, storage, outbox);
   const queries = createQueries(storage);
 
@@ -85,6 +88,7 @@ export async function openAccount({
   function close(): void {
     outbox.close();
     rounds.close();
+    courses.close();
     queries.client.clear();
   }
 
@@ -97,6 +101,7 @@ export async function openAccount({
     storage,
     outbox,
     rounds,
+    courses,
     profile,
     queries,
     syncState,

@@ -1,0 +1,57 @@
+// A whole course laid out on the screen, in metres from its top left corner.
+import { isMapped } from '@parlark/rules/course/detail';
+import type { CourseDetail, HoleShapes } from '@parlark/rules/course/types';
+import { planeAt, type XY } from '@parlark/rules/distance/plane';
+import type { Point } from '@parlark/rules/distance/point';
+import { boxAround, dotted, gap } from '@parlark/rules/distance/shapes';
+import { span } from '@parlark/rules/numbers';
+
+export interface Overview {
+  width: number;
+  height: number;
+  toXY: (point: Point) => XY;
+  holes: HoleShapes[];
+}
+
+const MARGIN_METRES = 60;
+const TURNS_TRIED = 12;
+
+const trackOf = ({ line, greenCentre }: HoleShapes): Point[] => (greenCentre ? [...line, greenCentre] : line);
+
+/** With an `aspect`, the course is turned to fill a frame of that shape; without, north is up. Null when nothing is mapped. */
+export function overviewOf(detail: CourseDetail, aspect?: number): Overview | null {
+  const holes = [...detail.holes, ...detail.unnumbered.map(({ shapes }) => shapes)].filter(isMapped);
+  const points = holes.flatMap(trackOf);
+  const [origin] = points;
+  if (!origin) return null;
+
+  const frames = span(0, aspect ? TURNS_TRIED - 1 : 0).map((turn) => {
+    const angle = (turn / TURNS_TRIED) * Math.PI;
+    const plane = planeAt(origin, planeAt(origin).toPoint({ x: Math.sin(angle), y: Math.cos(angle) }));
+    const { min, max } = boxAround(points.map(plane.toXY), MARGIN_METRES);
+    const width = Math.max(max.x - min.x, (max.y - min.y) * (aspect ?? 0));
+    const height = aspect ? width / aspect : max.y - min.y;
+    const toXY = (point: Point): XY => {
+      const { x, y } = plane.toXY(point);
+      return { x: x - (min.x + max.x - width) / 2, y: (min.y + max.y + height) / 2 - y };
+    };
+    return { width, height, toXY, holes };
+  });
+  return frames.reduce((best, frame) => (frame.width < best.width ? frame : best));
+}
+
+/** A spot on each hole for its number: as near the middle as keeps it `apart` metres from the others. */
+export function markerSpots(holes: readonly HoleShapes[], { toXY }: Overview, apart: number): XY[] {
+  const choices = holes.map((hole) => {
+    const along = dotted(trackOf(hole).map(toXY), 20);
+    const middle = along[Math.floor(along.length / 2)] ?? { x: 0, y: 0 };
+    return { middle, along: along.sort((a, b) => gap(a, middle) - gap(b, middle)) };
+  });
+  const spots = choices.map(({ middle }) => middle);
+  for (const [at, { middle, along }] of [...choices.entries(), ...choices.entries()]) {
+    const room = (spot: XY): number =>
+      Math.min(apart, ...spots.map((other, otherAt) => (otherAt === at ? apart : gap(spot, other))));
+    spots[at] = along.reduce((best, spot) => (room(spot) > room(best) ? spot : best), middle);
+  }
+  return spots;
+}
