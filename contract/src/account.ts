@@ -5,6 +5,7 @@ import { done, id, isoTime, text } from './common';
 import { roundView } from './roundShapes';
 import type { RouteTable } from './route';
 import { bag } from './shotShapes';
+import { careerStat, trophy } from './stats';
 
 export const user = z.object({
   id,
@@ -30,6 +31,8 @@ export const accountExport = z.object({
   exportedAt: isoTime,
   user,
   rounds: z.array(roundView),
+  stats: z.array(careerStat),
+  trophies: z.array(trophy),
   records: z
     .record(z.string(), z.array(z.record(z.string(), z.unknown())))
     .describe('Every other row held on the golfer, by table'),

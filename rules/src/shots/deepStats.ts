@@ -51,9 +51,11 @@ export function unpricedHoles(round: PlayedRound): number[] {
 function againstHandicap(holes: PricedHole[], handicap: number): GainedShot[] {
   const gap = sum(holes.map(({ par, shots }) => par + typicalToPar(handicap) / 18 - (shots[0]?.expected ?? par)));
   const all = holes.flatMap(({ shots }) => shots);
-  return GAP_SHARES.flatMap(([isInPart, share]) => {
+  const played = GAP_SHARES.filter(([isInPart]) => all.some(isInPart));
+  const whole = sum(played.map(([, share]) => share));
+  return played.flatMap(([isInPart, share]) => {
     const part = all.filter(isInPart);
-    return part.map((shot) => ({ ...shot, gained: shot.gained + (gap * share) / part.length }));
+    return part.map((shot) => ({ ...shot, gained: shot.gained + (gap * share) / whole / part.length }));
   });
 }
 

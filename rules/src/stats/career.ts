@@ -52,8 +52,6 @@ export interface HoleRecord {
   /** Its number on the ground, whichever row of the card it filled. */
   number: number;
   par: number | null;
-  played: number;
-  average: number;
   toPar: number;
 }
 
@@ -73,8 +71,6 @@ function holeRecord(plays: [StatHole, ...StatHole[]]): HoleRecord {
   return {
     number: groundHole,
     par,
-    played: plays.length,
-    average: mean(plays.map(({ gross }) => gross)),
     toPar: mean(plays.flatMap(({ toPar }) => toPar ?? [])),
   };
 }

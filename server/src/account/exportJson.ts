@@ -5,6 +5,7 @@ import { oldestFirst } from '@parlark/rules/round/played';
 import type { Database } from '../database/connect';
 import { findRecords, listRevisions } from '../rounds/queries';
 import { viewsOfRounds } from '../rounds/view';
+import { exportStats } from '../stats/queries';
 import { findHeldRecords } from './heldRecords';
 
 export async function exportRounds(db: Database, userId: string): Promise<RoundView[]> {
@@ -22,6 +23,7 @@ export function exportAccount(db: Database, user: User): Promise<AccountExport> 
       exportedAt: new Date().toISOString(),
       user,
       rounds: await exportRounds(tx, user.id),
+      ...(await exportStats(tx, user.id)),
       records: await findHeldRecords(tx, user.id),
     }),
     { isolationLevel: 'repeatable read' },

@@ -7,8 +7,10 @@ import { useStore } from 'zustand';
 import { useAccount } from '../../contexts/appContexts';
 import { AppText } from '../common/AppText';
 import { IconAction } from '../common/IconAction';
+import { Fill, Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
 import { ScoreSheetCalls } from '../games/ScoreSheetCalls';
+import { ShotsLink } from '../shots/ShotsLink';
 import { Keypad } from './Keypad';
 import { PlayerTiles } from './PlayerTiles';
 import { ScoreDetail } from './ScoreDetail';
@@ -31,7 +33,7 @@ const COMMONEST_PAR = 4;
 
 /** Scores the whole group on one hole, with a tap for each player. */
 export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleScored }: Props): ReactNode {
-  const { rounds } = useAccount();
+  const { rounds, userId } = useAccount();
   const entries = useHoleEntries(record, hole);
   const kept = entries.filter(({ isEditable }) => isEditable);
   const [sitting] = useState(() => {
@@ -73,9 +75,14 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
       <PlayerTiles entries={entries} turnId={turnId} onChoose={sitting.choose} />
       {detail && (
         <>
-          <AppText type="detail" tone="onSurfaceVariant" numberOfLines={1}>
-            <AppText type="label">{whoseScore(detail)}</AppText> · optional detail
-          </AppText>
+          <Row>
+            <Fill>
+              <AppText type="detail" tone="onSurfaceVariant" numberOfLines={1}>
+                <AppText type="label">{whoseScore(detail)}</AppText> · optional detail
+              </AppText>
+            </Fill>
+            {detail.player.userId === userId && <ShotsLink record={record} hole={hole} />}
+          </Row>
           <ScoreDetail entry={detail} onChange={sitting.changeDetail} />
         </>
       )}

@@ -1,5 +1,6 @@
 import type { CourseDetail } from '@parlark/rules/course/types';
 import type { Point } from '@parlark/rules/distance/point';
+import { holeOnGround } from '@parlark/rules/distance/whereabouts';
 import { proCoversRound } from '@parlark/rules/pro';
 import { requireOwnCard } from '@parlark/rules/round/access';
 import { teeHole } from '@parlark/rules/round/layout';
@@ -39,7 +40,7 @@ export function useHoleShots({ record: { round, players }, row, course }: HoleIn
   const [{ userId, device }, { newId }, bag, editShots] = [useAccount(), useServices(), useBag(), useEditShots()];
   const { shots: held, tee } = requireOwnCard(players, userId);
   const shots = useShotsOn(row, held);
-  const layout = course && course.holes.find(({ number }) => number === round.groundHoles[row - 1]);
+  const layout = course && holeOnGround(course.holes, round, row);
   const save = (edits: ShotEdit[]): Promise<void> => editShots(round.id, edits).catch(reportFailure);
   return {
     ...teeHole(tee, row),
