@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { createStore } from 'zustand/vanilla';
+import { useSession } from '../contexts/appContexts';
 
 interface EntranceValues {
   email: string;
@@ -25,5 +26,8 @@ export function useEntranceForm(): UseFormReturn<EntranceValues> {
       });
     }, [setValue, subscribe]),
   );
+  // Forgotten at sign-in, so that whoever uses the device next does not find it.
+  const session = useSession();
+  useEffect(() => session.state.subscribe(() => typedEmail.setState('')), [session]);
   return form;
 }

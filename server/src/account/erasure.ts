@@ -1,6 +1,6 @@
 import { FORMER_GOLFER, type User } from '@parlark/rules/golfer';
 import { leaveNameless } from '@parlark/rules/round/nameless';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { codesSentTo } from '../auth/codes';
 import { endSessions } from '../auth/sessions';
 import { mailedCodes, sessions } from '../auth/tables';
@@ -36,4 +36,8 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
     await changeRound(db, roundId, (record) => leaveNameless(record, actor));
   }
   await db.delete(users).where(eq(users.id, userId));
+  // A job that concerns a golfer has their id in its key.
+  await db.execute(sql`
+    select graphile_worker.remove_job(key) from graphile_worker.jobs
+    where strpos(key, ${userId}) > 0 and locked_at is null`);
 }

@@ -4,7 +4,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 
 /** Keys to the account or to outside services. In a file on someone's desktop they would only be a risk. */
-const SECRET_COLUMN = /hash|token|secret|sealed|verifier|provider_ref/;
+const SECRET_COLUMN = /hash|token|secret|provider_ref|approval_url/;
 
 /** Rows of a table that are left out, given the golfer's id. */
 const LEFT_OUT: Record<string, (userId: string) => SQL> = {
@@ -27,7 +27,7 @@ async function findPointersToUsers(db: Database): Promise<{ table: string; colum
 }
 
 async function selectWithoutSecrets(db: Database, query: SQL): Promise<Record<string, unknown>[]> {
-  const { rows } = await db.execute<{ row: object }>(sql`select to_json(held) as row from (${query}) held`);
+  const { rows } = await db.execute<{ row: object }>(sql`select to_json(found.*) as row from (${query}) found`);
   return rows.map(({ row }) => Object.fromEntries(Object.entries(row).filter(([name]) => !SECRET_COLUMN.test(name))));
 }
 

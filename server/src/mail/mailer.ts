@@ -32,5 +32,12 @@ export function createMailer(environment: Environment): Mailer {
   const { SMTP_URL: url, MAIL_FROM: from } = parseSettings(mailSettings, environment);
   const requireTLS = !THIS_MACHINE.includes(new URL(url).hostname);
   const transport = createTransport({ url, requireTLS, ...TIMEOUTS }, { from });
-  return { send: async (mail) => void (await transport.sendMail(mail)) };
+  return {
+    async send(mail) {
+      // A mail server's refusal quotes the address, which must not reach the log.
+      await transport.sendMail(mail).catch(({ code, responseCode }: { code?: string; responseCode?: number }) => {
+        throw new Error(`SMTP failed: ${code} ${responseCode ?? ''}`);
+      });
+    },
+  };
 }
