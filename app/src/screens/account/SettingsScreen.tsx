@@ -9,6 +9,7 @@ import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
 import { Section } from '../../components/common/Section';
+import { ClubAdviceSwitch } from '../../components/stats/ClubAdviceSwitch';
 import { useAccount, useServices } from '../../contexts/appContexts';
 import { useIsPro, useMe } from '../../hooks/useMe';
 import { useSignOut } from '../../hooks/useSignOut';
@@ -66,6 +67,7 @@ export function SettingsScreen(): ReactNode {
       <Menu title="Your golf">
         <MenuRow icon="link-variant" title="Official handicap" onPress={() => go.to('OfficialLink')} />
         <MenuRow icon="bag-personal-outline" title="Your bag" onPress={() => go.to('Bag')} />
+        <ClubAdviceSwitch />
         <MenuRow icon="watch" title="Watch" onPress={() => go.to('Watch')} />
       </Menu>
       <Menu title="Account">
