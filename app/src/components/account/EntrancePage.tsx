@@ -12,8 +12,8 @@ import { Row } from '../common/Row';
 import { DawnHills } from './DawnHills';
 
 /** The scene takes what a form of this height leaves of the screen. */
-const FORM_HEIGHT = 500;
-const SCENE_HEIGHT = { least: 240, most: 344 };
+const FORM_HEIGHT = 444;
+const SCENE_HEIGHT = { least: 240, most: 400 };
 
 function Scene(): ReactNode {
   const room = useWindowDimensions().height - useSafeAreaInsets().top - FORM_HEIGHT;
@@ -53,7 +53,7 @@ export function EntrancePage({
       <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
         {!isKeyboardOpen && <Scene />}
         <View style={[styles.form, { paddingBottom: bottom + SPACE.xl }]}>
-          <View>
+          <View style={styles.heading}>
             <AppText type="pageTitle" role="heading">
               {title}
             </AppText>
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
   // The hills scale with the width, and so does a percentage of padding.
   scene: { alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, paddingBottom: '38%' },
   name: { fontSize: 44, lineHeight: 52, letterSpacing: -1, marginTop: SPACE.sm },
+  heading: { gap: SPACE.xs },
   form: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.md, gap: SPACE.md },
 });

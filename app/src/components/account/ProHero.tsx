@@ -36,7 +36,7 @@ export function ProHero({
         <Fill style={styles.words}>
           {standing && <Tag kind={isPro ? 'leader' : 'notice'} label={standing.label} />}
           <AppText type="pageTitle" tone="onHeader">
-            {isPro ? 'You’re a Pro' : 'Find the shots you leave out there'}
+            {isPro ? 'You have Pro' : 'Know your game'}
           </AppText>
           {standing && day ? (
             <AppText type="detail" tone="onHeaderAccent">
@@ -52,7 +52,7 @@ export function ProHero({
             </AppText>
           )}
         </Fill>
-        <Logo size={80} />
+        <Logo size={72} />
       </Row>
     </HeroPanel>
   );

@@ -1,5 +1,4 @@
 import type { SignedInDevice } from '@parlark/contract/auth';
-import { localDate } from '@parlark/rules/round/layout';
 import type { ReactNode } from 'react';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
@@ -13,10 +12,10 @@ import { Panel } from '../../components/common/Panel';
 import { useAccount } from '../../contexts/appContexts';
 import { useAction } from '../../hooks/useAction';
 import { useServer } from '../../hooks/useServer';
-import { formatDay } from '../../utils/dates';
+import { formatDayOf } from '../../utils/clockTime';
 
 function describeUse({ isCurrent, lastSeenAt }: SignedInDevice): string {
-  return isCurrent ? 'This device' : `Last used ${formatDay(localDate(Date.parse(lastSeenAt), null))}`;
+  return isCurrent ? 'This device' : `Last used: ${formatDayOf(lastSeenAt)}`;
 }
 
 export function DevicesScreen(): ReactNode {

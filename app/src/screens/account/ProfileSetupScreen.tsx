@@ -37,7 +37,7 @@ export function ProfileSetupScreen(): ReactNode {
         <MenuRow
           icon="link-variant"
           title="Link an official handicap"
-          detail="Optional. You get an estimate without one."
+          detail="Optional"
           onPress={() => go.to('OfficialLink')}
         />
       </Panel>

@@ -68,6 +68,7 @@ export function SettingsScreen(): ReactNode {
         <MenuRow icon="link-variant" title="Official handicap" onPress={() => go.to('OfficialLink')} />
         <MenuRow icon="bag-personal-outline" title="Your bag" onPress={() => go.to('Bag')} />
         <ClubAdviceSwitch />
+        <MenuRow icon="map-outline" title="Downloaded courses" onPress={() => go.to('Downloads')} />
         <MenuRow icon="watch" title="Watch" onPress={() => go.to('Watch')} />
       </Menu>
       <Menu title="Account">

@@ -27,7 +27,7 @@ export function SignInScreen(): ReactNode {
         <ActionButton kind="quiet" label="Forgot password?" onPress={() => go.to('ResetPassword')} />
       </Row>
       <AppText type="detail" tone="onSurfaceVariant" align="center">
-        New here? Yardages, scoring and your handicap are free.
+        New here? GPS and scoring are free.
       </AppText>
       <ActionButton kind="tonal" label="Create account" onPress={() => go.to('SignUp')} />
     </EntrancePage>
