@@ -43,6 +43,10 @@ test.each(['real', 'in-memory'])('the %s server takes a golfer from sign-up to a
   await sendScores(golfer, view, [PARS, PARS]);
   await api('POST /rounds/:id/complete', { params });
   expect((await api('POST /rounds/:id/post', { params })).round).toMatchObject({ status: 'posted', grossScore: 72 });
+  expect(await api('GET /stats', { query: { period: 'last5' } })).toMatchObject({
+    rounds: 1,
+    stats: { scoringAverage: 72 },
+  });
 
   await api('DELETE /rounds/:id', { params });
   await expect(api('GET /rounds/:id', { params })).rejects.toMatchObject({ status: 404 });

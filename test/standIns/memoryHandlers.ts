@@ -2,7 +2,11 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { invalidField, Refusal } from '@parlark/rules/refusal';
 import { findOwnCard, roundNotFound } from '@parlark/rules/round/access';
 import { postCard } from '@parlark/rules/round/lifecycle';
+import { digestOf } from '@parlark/rules/round/played';
 import { startRound } from '@parlark/rules/round/start';
+import { careerOf } from '@parlark/rules/stats/holes';
+import { whereToImprove } from '@parlark/rules/stats/improve';
+import { forEachStat, reportOn } from '@parlark/rules/stats/report';
 import { HttpError } from '@parlark/server/http/errors';
 import { viewOf } from '@parlark/server/rounds/viewOf';
 import { cardEffects } from '../../app/src/services/rounds/effects/cardEffects';
@@ -37,7 +41,7 @@ function accountHandlers({ users, sessions, codes }) {
     },
     'POST /auth/login'({ body }) {
       if (users.get(body.email)?.password !== body.password)
-        throw new HttpError(401, 'wrong_password', 'Wrong password.');
+        throw new HttpError(401, 'wrong_credentials', 'Wrong password.');
       return signIn(body);
     },
     'POST /auth/code/request': ({ body }) => codes.set(body.email, String(randomInt(100_000, 1_000_000))) && ok,
@@ -89,6 +93,20 @@ function roundHandlers({ courses, rounds }) {
     'GET /rounds/batch': ({ user, query }) => ({
       rounds: roundsOf(user).flatMap((record) => (query.ids.includes(record.round.id) ? viewOf(record, user.id) : [])),
     }),
+    'GET /stats'({ user, query }) {
+      const { rounds: counted, lines } = reportOn(
+        careerOf(roundsOf(user).map((record) => digestOf(record, user.id))),
+        query.period,
+      );
+      const each = (field) => forEachStat((id) => lines[id][field]);
+      return {
+        rounds: counted.length,
+        stats: each('value'),
+        holes: each('holes'),
+        changes: each('change'),
+        improve: whereToImprove(counted),
+      };
+    },
     'GET /rounds/:id': ({ user, params }) => viewOf(find(params.id), user.id),
     'POST /rounds'({ user, body }) {
       const { course, tees = [] } = courses.find(({ course }) => course.id === body.courseId) ?? {};

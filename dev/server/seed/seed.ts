@@ -1,13 +1,57 @@
 import { hash } from '@node-rs/argon2';
-import { users } from '@parlark/server/account/tables';
-import { openDatabase } from '@parlark/server/database/connect';
+import { users, type UserRow } from '@parlark/server/account/tables';
+import { openDatabase, type Database } from '@parlark/server/database/connect';
+import { friendships } from '@parlark/server/friends/tables';
 import { createLog } from '@parlark/server/log';
+import { insertRound } from '@parlark/server/rounds/save';
+import { subscriptions } from '@parlark/server/subscriptions/tables';
+import { randomLcg } from 'd3-random';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../shared/testLogins';
+import { seedCourses, type DemoCourses } from './demoCourses';
+import { seasonOf } from './season';
 
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
+async function seedLogins(db: Database, courses: DemoCourses): Promise<void> {
+  const passwordHash = await hash(TEST_PASSWORD);
+  async function addLogin(login: keyof typeof TEST_LOGINS, profile: Partial<UserRow>): Promise<UserRow | undefined> {
+    const { email, label } = TEST_LOGINS[login];
+    const values = { email, passwordHash, displayName: label, emailConfirmed: true, ...profile };
+    return (await db.insert(users).values(values).onConflictDoNothing().returning())[0];
+  }
+
+  const homeCourseId = courses.heronPoint.course.id;
+  const renewsAt = new Date(Date.now() + YEAR_MS).toISOString();
+  await addLogin('new', { gender: 'male' });
+  const free = await addLogin('free', { gender: 'female', homeCourseId });
+  const pro = await addLogin('pro', { gender: 'male', homeCourseId, isPro: true, proExpiresAt: renewsAt });
+  if (!free || !pro) return;
+
+  await db.insert(friendships).values({ a: free.id, b: pro.id, status: 'accepted' });
+  await db.insert(subscriptions).values({
+    store: 'apple',
+    providerRef: 'test-seed',
+    userId: pro.id,
+    status: 'active',
+    renewsAt,
+    isReplaced: false,
+    checkedAt: new Date().toISOString(),
+  });
+
+  const random = randomLcg(0.72);
+  const freeGolfer = { user: free, handicap: 19 };
+  const proGolfer = { user: pro, handicap: 11 };
+  const rounds = [
+    ...seasonOf(freeGolfer, proGolfer, courses, random),
+    ...seasonOf(proGolfer, freeGolfer, courses, random),
+  ];
+  for (const record of rounds) await insertRound(db, record);
+}
+
+/** Adds the demo courses and test logins, unless they are there already. */
 export async function seed(databaseUrl: string): Promise<void> {
   const { db, pool } = await openDatabase(databaseUrl, createLog('warn'));
-  const passwordHash = await hash(TEST_PASSWORD);
-  const logins = Object.values(TEST_LOGINS).map(({ label, email }) => ({ email, passwordHash, displayName: label }));
-  await db.insert(users).values(logins).onConflictDoNothing();
+  const courses = await seedCourses(db);
+  await db.transaction((tx) => seedLogins(tx, courses));
   await pool.end();
 }

@@ -1,4 +1,5 @@
 // A round that is being set up. It holds only what the golfer has chosen, and the rest follows from the course.
+import { isStrangersTee } from '../course/detail';
 import type { CourseDetail, Tee, TeeFigures } from '../course/types';
 import { repeatGames } from '../games/setup';
 import type { Game } from '../games/types';
@@ -41,10 +42,10 @@ export function planRepeating(record: RoundRecord, userId: string): Plan {
 /** The tee a golfer most likely plays: the middle one of those that are rated, and rated for them. */
 export function likelyTee(tees: readonly Tee[], gender: Gender | null): Tee | undefined {
   const wishes: ((tee: Tee) => boolean)[] = [
+    (tee) => !isStrangersTee(tee),
     (tee) => tee.gender === null || tee.gender === gender,
     (tee) => tee.rating !== null,
     (tee) => tee.par !== null,
-    (tee) => tee.confirmed,
   ];
   const fitting = wishes.reduce((left, wish) => (left.some(wish) ? left.filter(wish) : left), tees);
   return fitting[Math.floor(fitting.length / 2)];

@@ -40,11 +40,14 @@ interface Props {
   centre: number;
   /** The par of the player whose turn it is, which names the keys. */
   par: number | null;
+  /** Shows every number all the time, and no pick-up. */
+  numbersOnly?: boolean;
   onScore: (changes: ScoreChanges) => void;
 }
 
-export function Keypad({ centre, par, onScore }: Props): ReactNode {
-  const [showsAll, setShowsAll] = useState(false);
+export function Keypad({ centre, par, numbersOnly, onScore }: Props): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const showsAll = numbersOnly || isExpanded;
   const offered = showsAll ? span(LIMITS.strokes.min, LIMITS.strokes.max) : span(centre - 2, centre + 3);
   return (
     <Row wrap role="group" aria-label="Strokes" style={styles.keys}>
@@ -56,13 +59,13 @@ export function Keypad({ centre, par, onScore }: Props): ReactNode {
           isPar={strokes === par}
           isSmall={showsAll}
           onPress={() => {
-            setShowsAll(false);
+            setIsExpanded(false);
             onScore({ strokes });
           }}
         />
       ))}
       {!showsAll && <Key figure="X" caption="Pick up" onPress={() => onScore({ pickedUp: true })} />}
-      {!showsAll && <Key figure="…" caption={`1 to ${LIMITS.strokes.max}`} onPress={() => setShowsAll(true)} />}
+      {!showsAll && <Key figure="…" caption={`1 to ${LIMITS.strokes.max}`} onPress={() => setIsExpanded(true)} />}
     </Row>
   );
 }

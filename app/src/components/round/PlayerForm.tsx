@@ -1,3 +1,4 @@
+import { GENDER_LABELS } from '@parlark/rules/course/labels';
 import type { Tee } from '@parlark/rules/course/types';
 import { UNIT_SYMBOL, inUnits } from '@parlark/rules/distance/units';
 import { HANDICAP_PROBLEM, formatHandicap, parseHandicap } from '@parlark/rules/format';
@@ -26,12 +27,10 @@ interface Props {
   onClose: () => void;
 }
 
-const FOR_GENDER = { male: 'Men', female: 'Women' };
-
 export function describeTee({ gender, rating, slope, holes, confirmed }: Tee, units: Units): string {
   const metres = sumIfKnown(holes.map((hole) => hole.metres));
   const parts = [
-    gender && FOR_GENDER[gender],
+    gender && GENDER_LABELS[gender],
     metres && `${inUnits(metres, units).toLocaleString()} ${UNIT_SYMBOL[units]}`,
     rating === null ? 'Unrated' : `${rating.toFixed(1)} / ${slope}`,
     !confirmed && 'A golfer’s entry, unconfirmed',

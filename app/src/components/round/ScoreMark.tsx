@@ -1,7 +1,7 @@
 import { countOf } from '@parlark/rules/format';
 import type { CardHole } from '@parlark/rules/round/card';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useColors } from '../../theme/theme';
 import { TYPE } from '../../theme/type';
 
@@ -13,20 +13,21 @@ export function ScoreMark({ strokes, pickedUp, par }: Pick<CardHole, 'strokes' |
   if (strokes === null && !pickedUp) return null;
   const toPar = strokes === null || par === null ? 0 : strokes - par;
   const edge = toPar < 0 ? colors.gold : colors.outline;
-  return (
+  const mark = (
     <Text
       allowFontScaling={false}
       style={[
         styles.mark,
         { color: colors.onSurface, borderColor: toPar === 0 ? 'transparent' : edge },
         toPar < 0 && { borderRadius: SIZE / 2, backgroundColor: colors.gold, color: colors.onGold },
-        Math.abs(toPar) > 1 && [styles.ring, { outlineColor: edge }],
         (strokes ?? 0) > 9 && styles.twoDigits,
       ]}
     >
       {strokes ?? 'X'}
     </Text>
   );
+  if (Math.abs(toPar) < 2) return mark;
+  return <View style={[styles.ring, { borderColor: edge }, toPar < 0 && { borderRadius: SIZE }]}>{mark}</View>;
 }
 
 /** A dot for each handicap stroke on a hole, or a plus where a stroke is given back. */
@@ -55,6 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: 3,
     textAlign: 'center',
   },
-  ring: { outlineWidth: 1, outlineStyle: 'solid', outlineOffset: 1 },
+  ring: { padding: 1, borderWidth: 1, borderRadius: 5 },
   twoDigits: { fontSize: 13 },
 });

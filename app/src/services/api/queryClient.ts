@@ -29,8 +29,20 @@ export function createQueries(storage: AccountStorage): Queries {
     serialize: (query) => query,
     deserialize: (query) => query,
     maxAge: Infinity,
-    refetchOnRestore: 'always',
+    refetchOnRestore: false,
   });
 
-  return { client: createQueryClient(), keep: persisterFn };
+  // The persister's own refetch leaves its failure unhandled, which would be an uncaught error whenever there is no signal.
+  const client = createQueryClient();
+  const keep: Queries['keep'] = async (ask, context, query) => {
+    let wasAsked = false;
+    const askNoting: typeof ask = (asked) => {
+      wasAsked = true;
+      return ask(asked);
+    };
+    const answer = await persisterFn(askNoting, context, query);
+    if (!wasAsked) setTimeout(() => void client.refetchQueries({ queryKey: query.queryKey, exact: true }));
+    return answer;
+  };
+  return { client, keep };
 }
