@@ -3,6 +3,7 @@ import type { HolePlan } from '@parlark/rules/distance/holePlan';
 import type { Point } from '@parlark/rules/distance/point';
 import { createStore } from 'zustand/vanilla';
 import type { LocationListener, LocationService } from '../../app/src/services/location/types';
+import { COURSE_PLANS } from '../server/seed/coursePlans';
 
 export type Signal = 'good' | 'weak' | 'offCourse' | 'denied' | 'device';
 
@@ -18,7 +19,7 @@ interface Walker {
 export const walker = createStore<Walker>(() => ({ signal: 'good', plan: null, progress: 0, isWalking: true }));
 
 /** Beside the demo courses, for searching near me before any hole is open. */
-const CLUBHOUSE: Point = { lat: 0, lng: 0 };
+const CLUBHOUSE = COURSE_PLANS.heronPoint.clubhouse;
 const TICK_MS = 1000;
 const METRES_A_TICK = 3;
 /** The walk ends with a putt left. */

@@ -3,7 +3,7 @@ import type { Units } from '../golfer';
 import type { HazardInPlay, HolePlan } from './holePlan';
 import type { XY } from './plane';
 import { metresBetween } from './point';
-import { gap, leastBy } from './shapes';
+import { crossingsOf, gap, leastBy } from './shapes';
 import { toMetres } from './units';
 
 const LAY_UPS = [100, 150, 200];
@@ -27,24 +27,25 @@ export function routeAhead({ route, flag }: HolePlan, golfer: XY): XY[] {
   return route.filter((spot) => gap(spot, flag) < left);
 }
 
-export interface HazardAhead extends HazardInPlay {
+export interface HazardAhead extends Pick<HazardInPlay, 'type' | 'edge'> {
   /** Its place among the plan's hazards. */
   id: number;
-  /** Metres to its nearest and farthest points, so that a shot short of one or past the other is safe on any line. */
+  /** Metres to the nearest and farthest points of `edge`. */
   reach: number;
   carry: number;
 }
 
-/** Nearest first. */
-export function hazardsAhead(plan: HolePlan, golfer: XY): HazardAhead[] {
+/** Nearest first. Water that the way by the target crosses is measured at the crossing, and the rest from end to end. */
+export function hazardsAhead(plan: HolePlan, golfer: XY, target: XY): HazardAhead[] {
   const { flag } = plan;
   const left = gap(golfer, flag);
   if (left < UNDERFOOT_METRES * 2) return [];
   const forward = ({ x, y }: XY): number =>
     ((x - golfer.x) * (flag.x - golfer.x) + (y - golfer.y) * (flag.y - golfer.y)) / left;
 
-  const ahead = plan.hazards.flatMap(({ type, edge: whole }, id) => {
-    const edge = whole.filter((spot) => forward(spot) > 0);
+  const ahead = plan.hazards.flatMap(({ type, shore, edge: whole }, id) => {
+    const crossed = type === 'bunker' ? [] : crossingsOf([golfer, target, flag], shore);
+    const edge = (crossed.length > 0 ? crossed : whole).filter((spot) => forward(spot) > 0);
     const nearest = leastBy(edge, (spot) => gap(golfer, spot));
     const farthest = leastBy(edge, (spot) => -gap(golfer, spot));
     if (!nearest || !farthest || edge.every((spot) => forward(spot) < UNDERFOOT_METRES)) return [];

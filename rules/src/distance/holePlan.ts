@@ -2,10 +2,12 @@
 import type { Hazard, Hole } from '../course/types';
 import { planeAt, type Plane, type XY } from './plane';
 import type { Point } from './point';
-import { closed, dotted, gapToLine, stretchesOf } from './shapes';
+import { closed, dotted, gapToArea, gapToLine, stretchesOf } from './shapes';
 
 export interface HazardInPlay {
   type: Hazard['type'];
+  /** All of it, as a line. */
+  shore: XY[];
   /** Points close together along the part of it that a shot could find. */
   edge: XY[];
 }
@@ -23,14 +25,26 @@ export interface HolePlan {
 
 /** A lake may run on for miles; only this much of it, either side of the line of play, is measured. */
 const IN_PLAY_METRES = 45;
+const SHORTEST_STREAM_METRES = 15;
 
-function partsInPlay(type: Hazard['type'], spots: XY[], line: XY[]): XY[][] {
+function hazardsInPlay(hole: Hole, { toXY }: Plane, line: XY[]): HazardInPlay[] {
   const isInPlay = (spot: XY): boolean => gapToLine(spot, line) <= IN_PLAY_METRES;
-  if (type === 'stream') return stretchesOf(dotted(spots, 1), isInPlay);
-  const edge = dotted(closed(spots), 1);
-  const near = edge.filter(isInPlay);
-  if (near.length === 0) return [];
-  return [type === 'bunker' ? edge : near];
+  const hazards = hole.hazards.map(({ type, points }) => ({ type, spots: points.map(toXY) }));
+  // A creek is often mapped twice, as a line inside an outline.
+  const isInPond = (spot: XY): boolean =>
+    hazards.some(({ type, spots }) => type === 'water' && gapToArea(spot, spots) < 3);
+
+  return hazards.flatMap(({ type, spots }): HazardInPlay[] => {
+    if (type === 'stream') {
+      const stretches = stretchesOf(dotted(spots, 1), (spot) => isInPlay(spot) && !isInPond(spot));
+      return stretches
+        .filter(({ length }) => length > SHORTEST_STREAM_METRES)
+        .map((edge) => ({ type, shore: edge, edge }));
+    }
+    const shore = closed(spots);
+    const edge = dotted(shore, 1);
+    return edge.some(isInPlay) ? [{ type, shore, edge: type === 'bunker' ? edge : edge.filter(isInPlay) }] : [];
+  });
 }
 
 /** Null for a hole with nothing mapped. One with a green but no line is laid out from `viewpoint`. */
@@ -47,8 +61,6 @@ export function planHole(hole: Hole, viewpoint: Point | null = null): HolePlan |
     flag: plane.toXY(end),
     route: dotted(line, 1),
     green: hole.green.map(plane.toXY),
-    hazards: hole.hazards.flatMap(({ type, points }) =>
-      partsInPlay(type, points.map(plane.toXY), line).map((edge) => ({ type, edge })),
-    ),
+    hazards: hazardsInPlay(hole, plane, line),
   };
 }

@@ -52,6 +52,16 @@ export function gapToArea(spot: XY, outline: readonly XY[]): number {
   return isInside(spot, outline) ? 0 : gapToLine(spot, closed(outline));
 }
 
+export function crossingsOf(line: readonly XY[], other: readonly XY[]): XY[] {
+  const sideOf = ([a, b]: [XY, XY], { x, y }: XY): number => (b.x - a.x) * (y - a.y) - (b.y - a.y) * (x - a.x);
+  const straddles = (leg: [XY, XY], [a, b]: [XY, XY]): boolean => sideOf(leg, a) > 0 !== sideOf(leg, b) > 0;
+  return legsOf(line).flatMap((leg) =>
+    legsOf(other)
+      .filter((each) => straddles(leg, each) && straddles(each, leg))
+      .map(([a, b]) => partWay(a, b, sideOf(leg, a) / (sideOf(leg, a) - sideOf(leg, b)))),
+  );
+}
+
 /** The same line, with no two neighbouring points more than `step` apart. */
 export function dotted(line: readonly XY[], step: number): XY[] {
   const between = legsOf(line).flatMap(([a, b]) => {

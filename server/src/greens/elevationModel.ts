@@ -1,4 +1,5 @@
 // Reads heights from a GeoTIFF a green at a time, so that a tile of any size fits in memory.
+import { stat } from 'node:fs/promises';
 import type { XY } from '@parlark/rules/distance/plane';
 import { metresBetween, type Point } from '@parlark/rules/distance/point';
 import { boxAround, isInBox } from '@parlark/rules/distance/shapes';
@@ -53,7 +54,17 @@ async function metresPerValue(image: GeoTIFFImage, unit: HeightUnit): Promise<nu
   return metres;
 }
 
-async function modelOf(image: GeoTIFFImage, assumedUnit?: HeightUnit): Promise<ElevationModel> {
+/** The reader fills in the missing part of an unfinished download with zeros, which would pass for sea level. */
+async function requireWhole(file: string, { fileDirectory, isTiled }: GeoTIFFImage): Promise<void> {
+  const { size } = await stat(file);
+  const starts = Array.from((await fileDirectory.loadValue(isTiled ? 'TileOffsets' : 'StripOffsets')) ?? [], Number);
+  const lengths = await fileDirectory.loadValue(isTiled ? 'TileByteCounts' : 'StripByteCounts');
+  if (starts.some((start, at) => start + Number(lengths?.[at]) > size))
+    throw new OperatorError('it is cut short. Download it again.');
+}
+
+async function modelOf(file: string, image: GeoTIFFImage, assumedUnit?: HeightUnit): Promise<ElevationModel> {
+  await requireWhole(file, image);
   if (image.getSamplesPerPixel() > 2) throw new OperatorError('it is a picture, not an elevation model.');
   const keys: GeoKeys = image.getGeoKeys() ?? {};
   const { toCell, toPoint } = gridOf(image, keys);
@@ -111,7 +122,7 @@ export async function withElevationModel(
   try {
     const { corners, heightsAt } = await tiff
       .getImage()
-      .then((image) => modelOf(image, assumedUnit))
+      .then((image) => modelOf(file, image, assumedUnit))
       .catch(refuse);
     await work({ corners, heightsAt: (points) => heightsAt(points).catch(refuse) });
   } finally {

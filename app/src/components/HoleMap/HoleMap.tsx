@@ -9,6 +9,7 @@ import { inUnits } from '@parlark/rules/distance/units';
 import { isOnTeeOf } from '@parlark/rules/distance/whereabouts';
 import { useMemo, type ReactNode } from 'react';
 import { useMe } from '../../hooks/useMe';
+import type { ShotTracking } from '../shots/useShotTracking';
 import { heldWithin, toGround, toScreen } from './camera';
 import { Canvas } from './Canvas';
 import { framingGreen, framingHole, type Viewport } from './framing';
@@ -21,7 +22,7 @@ import { MapGestures } from './MapGestures';
 import { MapLabel } from './MapLabel';
 import { AimLines, Flag, GolferDot, Leaders } from './Marks';
 import { useImagery } from './satellite/useImagery';
-import { ShotTrail, type Trail } from './ShotTrail';
+import { ShotTrail } from './ShotTrail';
 import { useAim } from './useAim';
 import { useCamera } from './useCamera';
 
@@ -34,7 +35,7 @@ interface Props {
   viewpoint: Point | null;
   /** Where the figures on the map are measured from; null hides them. */
   measureFrom: 'golfer' | 'tee' | null;
-  shots: Trail;
+  shots: ShotTracking;
   adviseClub: (metres: number, isOnTee: boolean) => string | null;
   onSwipe: (step: 1 | -1) => void;
   /** More buttons, above the map's own. */
@@ -69,6 +70,7 @@ export function HoleMap(props: Props): ReactNode {
   const labels = labelHole({ plan, aim, trail: shots.trail }, camera, viewport, {
     distance: (metres) => String(inUnits(metres, units)),
     doubt: measureFrom === 'golfer' && fix && isRough(fix) ? '~' : '',
+    isFromTee: measureFrom === 'tee',
     club: (metres) => adviseClub(metres, isOnTee),
   });
 

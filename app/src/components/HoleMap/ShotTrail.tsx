@@ -6,18 +6,13 @@ import { Path } from 'react-native-svg';
 import { MARKS } from '../../theme/mapColors';
 import { RADIUS, SHADOW } from '../../theme/theme';
 import { AppText } from '../common/AppText';
+import type { ShotTracking } from '../shots/useShotTracking';
 import { Canvas } from './Canvas';
 import { linesPath } from './drawing/paths';
 import { Handle } from './Handle';
 
-export interface Trail {
-  trail: readonly { id: string; point: Point; number: number; caption: string | null; label: string }[];
-  onPressShot: (id: string) => void;
-  onMoveShot: (id: string, point: Point) => void;
-}
-
 interface Props {
-  shots: Trail;
+  shots: ShotTracking;
   screenOf: (point: Point) => XY;
   pointAt: (screen: XY) => Point;
 }

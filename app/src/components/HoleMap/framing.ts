@@ -2,7 +2,7 @@
 import { routeAhead } from '@parlark/rules/distance/ahead';
 import type { HolePlan } from '@parlark/rules/distance/holePlan';
 import type { XY } from '@parlark/rules/distance/plane';
-import { boxAround, type Box } from '@parlark/rules/distance/shapes';
+import { boxAround, gap, type Box } from '@parlark/rules/distance/shapes';
 import { fitting, toScreen, type Camera, type Size } from './camera';
 
 export interface Viewport extends Size {
@@ -14,18 +14,23 @@ export const YARDAGE_CARD: Box = { min: { x: 0, y: 0 }, max: { x: 148, y: 158 } 
 
 const CLOSEST_UNASKED = 4.2;
 const CLOSEST_ON_GREEN = 9;
+const GREENSIDE_METRES = 35;
 
 /** The rest of the hole, from `start` at the bottom to the green at the top. */
 export function framingHole(plan: HolePlan, start: XY, { width, floor }: Viewport): Camera {
   const green = [plan.flag, ...plan.green];
-  const frame = { min: { x: 60, y: 48 }, max: { x: width - 60, y: floor - 76 } };
-  const camera = fitting(boxAround([start, ...routeAhead(plan, start), ...green], 6), frame, CLOSEST_UNASKED);
+  const greenside = plan.hazards
+    .flatMap(({ type, edge }) => (type === 'bunker' ? edge : []))
+    .filter((spot) => gap(spot, plan.flag) < GREENSIDE_METRES);
+  const surrounds = boxAround([...green, ...greenside], 2);
+  const besideCard = (width - YARDAGE_CARD.max.x) / (surrounds.max.x - surrounds.min.x);
 
-  const { min } = boxAround(
-    green.map((spot) => toScreen(camera, spot)),
-    12,
-  );
-  const hidden = min.y < YARDAGE_CARD.max.y ? Math.max(0, YARDAGE_CARD.max.x - min.x) : 0;
+  const frame = { min: { x: 80, y: 52 }, max: { x: width - 50, y: floor - 84 } };
+  const ahead = boxAround([start, ...routeAhead(plan, start), ...green], 6);
+  const camera = fitting(ahead, frame, Math.min(CLOSEST_UNASKED, besideCard));
+
+  const corner = toScreen(camera, { x: surrounds.min.x, y: surrounds.max.y });
+  const hidden = corner.y < YARDAGE_CARD.max.y ? Math.max(0, YARDAGE_CARD.max.x - corner.x) : 0;
   return { ...camera, x: camera.x + hidden };
 }
 

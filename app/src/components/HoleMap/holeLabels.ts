@@ -2,19 +2,20 @@
 import { metresOn, type HazardAhead, type LayUp } from '@parlark/rules/distance/ahead';
 import type { HolePlan } from '@parlark/rules/distance/holePlan';
 import type { XY } from '@parlark/rules/distance/plane';
-import { boxAround, dotted, gap, isInBox, leastBy, partWay, type Box } from '@parlark/rules/distance/shapes';
+import { boxAround, dotted, gap, isInBox, leastBy, overlaps, partWay, type Box } from '@parlark/rules/distance/shapes';
 import { span } from '@parlark/rules/numbers';
+import type { TrailMark } from '../shots/useShotTracking';
 import { middleOf, toScreen, type Camera } from './camera';
 import { controlAreas, type Viewport } from './framing';
 import { HANDLE_SIZE } from './Handle';
 import { placeLabels, type Label, type PlacedLabel } from './labels';
-import type { Trail } from './ShotTrail';
 import type { Aim } from './useAim';
 
 export interface Wording {
   distance: (metres: number) => string;
   /** "~" while the fix is rough. */
   doubt: string;
+  isFromTee: boolean;
   club: (metres: number) => string | null;
 }
 
@@ -27,7 +28,9 @@ interface Scene {
 
 const HAZARD_NAMES = { bunker: 'Bunker', water: 'Water', stream: 'Stream' };
 const ALONG_A_LEG = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
-const NUDGES = [0, ...span(1, 12).flatMap((step) => [step * 13, step * -13])];
+const NUDGES = [0, ...span(1, 8).flatMap((step) => [step * 13, step * -13])];
+const OUT_OF_RANGE_METRES = 290;
+const CROWDED_POINTS = 14;
 const ARC_HALF_WIDTH_METRES = 30;
 
 /** A lay-up's arc round the green, from left to right. */
@@ -61,8 +64,23 @@ function aimLabels(scene: Scene, { from, target }: Aim): Label[] {
   const [shot, left] = [metresOn(plan, from, target), metresOn(plan, target, plan.flag)];
   const advice = [wording.doubt + wording.distance(shot), wording.club(shot)].filter(Boolean).join(' · ');
   const toTarget = label('To the target', advice, [from, target]);
-  if (left < 1 || !plan.hole.greenCentre) return [toTarget];
-  return [toTarget, label('Target to green', wording.distance(left), [target, plan.flag])];
+  const toGreen = label('Target to green', wording.distance(left), [target, plan.flag]);
+  return [
+    ...(left >= 1 && plan.hole.greenCentre ? [toTarget, toGreen] : [toTarget]),
+    ...noteBeside(scene, from, 'origin', wording.isFromTee ? 'From the tee' : null),
+  ];
+}
+
+/** Bunkers that are out of range and crowd each other share one label, until the golfer nears them or zooms in. */
+function gathered(hazards: HazardAhead[], { scale }: Camera): HazardAhead[] {
+  const roomOf = ({ edge }: HazardAhead): Box => boxAround(edge, CROWDED_POINTS / scale);
+  const isFarSand = ({ type, reach }: HazardAhead): boolean => type === 'bunker' && reach > OUT_OF_RANGE_METRES;
+  return hazards.reduce<HazardAhead[]>((groups, next) => {
+    const group = groups.find((each) => isFarSand(each) && isFarSand(next) && overlaps(roomOf(each), roomOf(next)));
+    if (!group) return [...groups, next];
+    const joined = { ...group, edge: [...group.edge, ...next.edge], carry: Math.max(group.carry, next.carry) };
+    return groups.map((each) => (each === group ? joined : each));
+  }, []);
 }
 
 function hazardLabel(scene: Scene, { id, type, edge, reach, carry }: HazardAhead): Label {
@@ -83,7 +101,7 @@ function hazardLabel(scene: Scene, { id, type, edge, reach, carry }: HazardAhead
   return {
     key: `hazard ${id}`,
     kind: type === 'bunker' ? 'sand' : 'water',
-    text: `${doubt}${distance(reach)} / ${distance(carry)}`,
+    text: doubt + [...new Set([reach, carry].map(distance))].join(' / '),
     spoken: `${HAZARD_NAMES[type]}: ${doubt}${distance(reach)} to reach, ${doubt}${distance(carry)} to carry`,
     places,
     subject,
@@ -108,17 +126,17 @@ function layUpLabel(scene: Scene, layUp: LayUp): Label {
   };
 }
 
-function shotLabel(scene: Scene, { id, point, caption }: Trail['trail'][number]): Label[] {
-  const [at] = inSight(scene, [scene.plan.plane.toXY(point)]);
-  if (!at || !caption) return [];
+function noteBeside(scene: Scene, spot: XY, key: string, text: string | null): Label[] {
+  const [at] = inSight(scene, [spot]);
+  if (!at || !text) return [];
   const places = (width: number): XY[] => [1, -1].map((side) => ({ x: at.x + side * (width / 2 + 16), y: at.y }));
-  return [{ key: id, kind: 'note', text: caption, spoken: caption, places }];
+  return [{ key, kind: 'note', text, spoken: text, places }];
 }
 
 interface Shown {
   plan: HolePlan;
   aim: Aim | null;
-  trail: Trail['trail'];
+  trail: TrailMark[];
 }
 
 export function labelHole(
@@ -142,9 +160,9 @@ export function labelHole(
   ];
   const labels = [
     ...(aim ? aimLabels(scene, aim) : []),
-    ...hazards.map((hazard) => hazardLabel(scene, hazard)),
+    ...gathered(hazards, camera).map((hazard) => hazardLabel(scene, hazard)),
     ...layUps.map((layUp) => layUpLabel(scene, layUp)),
-    ...trail.flatMap((shot) => shotLabel(scene, shot)),
+    ...trail.flatMap(({ id, point, caption }) => noteBeside(scene, plan.plane.toXY(point), id, caption)),
   ];
   return placeLabels(labels, keepClear, viewport);
 }

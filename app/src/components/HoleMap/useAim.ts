@@ -24,16 +24,14 @@ export function useAim(plan: HolePlan, from: XY | null, units: Units): [Aim | nu
   const [choice, setChoice] = useState<{ target: Point; from: Point } | null>(null);
   const { toXY, toPoint } = plan.plane;
 
-  const suggested = useMemo(() => {
-    if (!from) return null;
-    const layUps = plan.hole.greenCentre && plan.hole.par !== 3 ? layUpsAhead(plan, from, units) : [];
-    return { from, target: suggestedTarget(plan, from), hazards: hazardsAhead(plan, from), layUps };
-  }, [plan, from, units]);
-
   if (choice && from && hasReached(plan, from, toXY(choice.target), toXY(choice.from))) setChoice(null);
 
-  return [
-    suggested && choice ? { ...suggested, target: toXY(choice.target) } : suggested,
-    (target) => from && setChoice({ target: toPoint(target), from: toPoint(from) }),
-  ];
+  const aim = useMemo(() => {
+    if (!from) return null;
+    const target = choice ? plan.plane.toXY(choice.target) : suggestedTarget(plan, from);
+    const layUps = plan.hole.greenCentre && plan.hole.par !== 3 ? layUpsAhead(plan, from, units) : [];
+    return { from, target, hazards: hazardsAhead(plan, from, target), layUps };
+  }, [plan, from, choice, units]);
+
+  return [aim, (target) => from && setChoice({ target: toPoint(target), from: toPoint(from) })];
 }

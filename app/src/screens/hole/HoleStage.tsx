@@ -1,6 +1,7 @@
-import type { CourseDetail } from '@parlark/rules/course/types';
+import type { CourseDetail, Hole } from '@parlark/rules/course/types';
 import { isRough } from '@parlark/rules/distance/fix';
 import { planHole } from '@parlark/rules/distance/holePlan';
+import { metresBetween, type Point } from '@parlark/rules/distance/point';
 import { holeOnGround, otherTeeUnderfoot } from '@parlark/rules/distance/whereabouts';
 import { requireOwnCard } from '@parlark/rules/round/access';
 import { teeHole } from '@parlark/rules/round/layout';
@@ -10,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/common/ActionButton';
 import type { Loadable } from '../../components/common/Loaded';
 import { Row } from '../../components/common/Row';
+import { MapGreenButton } from '../../components/course/MapGreenButton';
 import type { Viewport } from '../../components/HoleMap/framing';
 import { MAP_BUTTON_SIZE, MapButton } from '../../components/HoleMap/MapButton';
 import { CREDITS_HEIGHT, MapControls } from '../../components/HoleMap/MapControls';
@@ -33,6 +35,14 @@ interface Props {
   children: ReactNode;
 }
 
+const BY_THE_GREEN_METRES = 40;
+
+/** A green that a golfer marked can be adjusted, but only from beside it. */
+function needsMapping({ green, greenCentre }: Hole, golfer: Point | null): boolean {
+  if (!greenCentre) return true;
+  return green.length === 0 && golfer !== null && metresBetween(golfer, greenCentre) < BY_THE_GREEN_METRES;
+}
+
 /** Everything under the header that depends on where the golfer is. */
 export function HoleStage({ record, row, course, viewport, isPlaying, onStep, onOpen, children }: Props): ReactNode {
   const { round, players, games } = record;
@@ -51,7 +61,10 @@ export function HoleStage({ record, row, course, viewport, isPlaying, onStep, on
   const prompts = (
     <>
       {offered !== null && (
-        <ActionButton icon="golf-tee" label={`Go to hole ${offered}`} onPress={() => onOpen(offered)} />
+        <ActionButton kind="tonal" icon="golf-tee" label={`Go to hole ${offered}`} onPress={() => onOpen(offered)} />
+      )}
+      {isPlaying && round.courseId && hole && needsMapping(hole, fix) && (
+        <MapGreenButton courseId={round.courseId} hole={hole.number} />
       )}
       {shots.chip}
       {children}
@@ -67,7 +80,12 @@ export function HoleStage({ record, row, course, viewport, isPlaying, onStep, on
   return (
     <>
       {course.data && plan ? (
-        <MappedHole key={row} course={course.data} {...{ plan, viewport, whereabouts, viewpoint, shots }} onSwipe={onStep}>
+        <MappedHole
+          key={row}
+          course={course.data}
+          {...{ plan, viewport, whereabouts, viewpoint, shots }}
+          onSwipe={onStep}
+        >
           <View style={[styles.prompts, styles.overMap, { bottom: viewport.height - viewport.floor + CREDITS_HEIGHT }]}>
             {prompts}
           </View>

@@ -5,19 +5,16 @@ import type { HolePlan } from '@parlark/rules/distance/holePlan';
 import type { Point } from '@parlark/rules/distance/point';
 import { covers } from '@parlark/rules/greens/slope';
 import { useState, type ReactNode } from 'react';
-import { Tag } from '../../components/common/Tag';
 import { GreenView } from '../../components/GreenView/GreenView';
 import type { Viewport } from '../../components/HoleMap/framing';
 import { HoleMap } from '../../components/HoleMap/HoleMap';
-import type { Trail } from '../../components/HoleMap/ShotTrail';
 import { useClubAdvice } from '../../components/shots/useClubAdvice';
+import type { ShotTracking } from '../../components/shots/useShotTracking';
 import { useGreenMaps } from '../../hooks/useGreenMaps';
 import { GreenMapButton } from './GreenMapButton';
 import { NoYardage } from './NoYardage';
 import type { Whereabouts } from './useWhereabouts';
 import { YardageCard } from './YardageCard';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../theme/theme';
 
 interface Props {
   course: CourseDetail;
@@ -25,7 +22,7 @@ interface Props {
   viewport: Viewport;
   whereabouts: Whereabouts;
   viewpoint: Point | null;
-  shots: Trail;
+  shots: ShotTracking;
   onSwipe: (step: 1 | -1) => void;
   /** The round's controls, which make way for a green map. */
   children: ReactNode;
@@ -61,16 +58,7 @@ export function MappedHole({ whereabouts, viewpoint, shots, onSwipe, children, .
       </HoleMap>
       {distances && <YardageCard distances={distances} fix={fix} />}
       {!distances && status !== 'reviewing' && <NoYardage reason={status === 'found' ? 'noGreen' : status} />}
-      {measureFrom === 'tee' && (
-        <View style={styles.note}>
-          <Tag kind="notice" icon="golf-tee" label="Map from the tee" />
-        </View>
-      )}
       {children}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, pointerEvents: 'none' },
-});

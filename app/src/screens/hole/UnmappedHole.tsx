@@ -22,7 +22,11 @@ function WhyNoMap({ course }: Pick<Props, 'course'>): ReactNode {
   const title = 'Distances unavailable';
   if (!course || course.data)
     return (
-      <StateMessage icon="map-marker-off" title={title} detail="This hole isn’t mapped yet. Scoring still works." />
+      <StateMessage
+        icon="map-marker-off"
+        title={title}
+        detail="This hole isn’t mapped yet. Scoring still works, and you can map the green when you reach it."
+      />
     );
   if (!course.error) return <Spinner />;
   return (
@@ -38,27 +42,35 @@ function WhyNoMap({ course }: Pick<Props, 'course'>): ReactNode {
 /** A hole with no map to show: what the card says of it, and the round's controls. */
 export function UnmappedHole({ figures: { par, metres, strokeIndex }, course, children }: Props): ReactNode {
   const { units } = useMe();
-  const facts = {
+  const facts = Object.entries({
     Par: par,
     [units === 'yards' ? 'Yards' : 'Metres']: metres && inUnits(metres, units),
     Index: strokeIndex,
-  };
+  }).filter(([, figure]) => figure !== null);
   return (
     <ScrollView tabIndex={0} contentContainerStyle={[styles.page, { paddingBottom: useFooterClearance() + SPACE.lg }]}>
-      <HeroPanel>
-        <Row gap={0}>
-          {Object.entries(facts).map(([label, figure]) => (
-            <Fill key={label} accessible>
-              <AppText type="figureHero" tone="onHeader" align="center" maxFontSizeMultiplier={1} style={styles.figure}>
-                {figure ?? '–'}
-              </AppText>
-              <AppText type="label" tone="onHeaderAccent" align="center">
-                {label}
-              </AppText>
-            </Fill>
-          ))}
-        </Row>
-      </HeroPanel>
+      {facts.length > 0 && (
+        <HeroPanel>
+          <Row gap={0}>
+            {facts.map(([label, figure]) => (
+              <Fill key={label} accessible>
+                <AppText
+                  type="figureHero"
+                  tone="onHeader"
+                  align="center"
+                  maxFontSizeMultiplier={1}
+                  style={styles.figure}
+                >
+                  {figure}
+                </AppText>
+                <AppText type="label" tone="onHeaderAccent" align="center">
+                  {label}
+                </AppText>
+              </Fill>
+            ))}
+          </Row>
+        </HeroPanel>
+      )}
       <Fill style={styles.middle}>
         <WhyNoMap course={course} />
       </Fill>

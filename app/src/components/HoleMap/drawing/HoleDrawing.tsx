@@ -13,9 +13,13 @@ interface LayerProps {
 }
 
 /** Nested, faint strokes fade a band out at its edges without a blur filter. */
-const CORRIDOR_WIDTHS = [84, 76, 68, 60, 52, 44, 36];
+const CORRIDOR_WIDTHS = [76, 68, 61, 55, 49, 44, 39, 34, 28];
 
 function Rough({ sketch, colors }: LayerProps): ReactNode {
+  // Where no fairway is mapped, a brighter band shows the way without claiming an edge.
+  const corridor = sketch.own('fairway')
+    ? { stroke: colors.firstCut, strokeOpacity: 0.06 }
+    : { stroke: colors.fairway, strokeOpacity: 0.1 };
   return (
     <>
       <Path d={sketch.all('grounds')} fill={colors.rough} fillOpacity={0.45} />
@@ -27,7 +31,7 @@ function Rough({ sketch, colors }: LayerProps): ReactNode {
         <Path key={layer} d={path} stroke={colors.mottle} strokeOpacity={0.06} strokeWidth={54 - layer * 18} />
       ))}
       {CORRIDOR_WIDTHS.map((width) => (
-        <Path key={width} d={sketch.ownLineOfPlay} stroke={colors.firstCut} strokeOpacity={0.08} strokeWidth={width} />
+        <Path key={width} d={sketch.ownLineOfPlay} {...corridor} strokeWidth={width} />
       ))}
       <Path d={sketch.all('wood')} fill={colors.wood} />
     </>
