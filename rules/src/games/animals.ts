@@ -2,7 +2,7 @@ import { latestCall, type Entry, type GameCard, type GameHole } from './gameCard
 import { needsTwoPlayers, type GameRules, type Outcome, type Prompt, type Step } from './gameRules';
 import { allPayAll } from './money';
 import type { Animal } from './types';
-import { listOf } from './words';
+import { listOf, type Namer } from './words';
 
 interface AnimalsOutcome extends Outcome {
   holders: Map<Animal, string>;
@@ -41,20 +41,29 @@ function offendersOn({ entries, calls }: GameHole, animal: Animal): string[] {
   return last ? [...offenders.filter((id) => id !== last), last] : offenders;
 }
 
-function answersFor(gameHole: GameHole, animal: Animal, playerId: string): Prompt['answers'] {
+function promptsFor(gameHole: GameHole, animal: Animal, names: Namer): (Prompt | null)[] {
+  const { name: title, mishap, countOn } = MISHAPS[animal];
   const offenders = offendersOn(gameHole, animal);
-  const about = { hole: gameHole.hole, playerId, animal };
-  const answers: Prompt['answers'] = [];
-  if (!MISHAPS[animal].countOn) {
-    answers.push({
-      label: animalLabel(animal),
-      call: { ...about, kind: 'mishap', isOn: offenders.includes(playerId) },
-    });
-  }
-  if (offenders.length > 1 && offenders.includes(playerId)) {
-    answers.push({ label: `Last ${animal}`, call: { ...about, kind: 'last', isOn: offenders.at(-1) === playerId } });
-  }
-  return answers;
+  const answers = (kind: 'mishap' | 'last', playerIds: string[], chosen: string[]): Prompt['answers'] =>
+    playerIds.map((playerId) => ({
+      label: names(playerId),
+      call: { kind, hole: gameHole.hole, playerId, animal, isOn: chosen.includes(playerId) },
+    }));
+  const everyone = gameHole.entries.map(({ playerId }) => playerId);
+  return [
+    countOn ? null : { title, detail: mishap, answers: answers('mishap', everyone, offenders) },
+    offenders.length > 1
+      ? {
+          title,
+          detail: 'who was last?',
+          answers: answers(
+            'last',
+            everyone.filter((id) => offenders.includes(id)),
+            offenders.slice(-1),
+          ),
+        }
+      : null,
+  ];
 }
 
 function play({ settings: { players, animals }, stake, holes, names }: GameCard): AnimalsOutcome {
@@ -85,15 +94,8 @@ function play({ settings: { players, animals }, stake, holes, names }: GameCard)
     holders,
     steps,
     status,
-    tallies: Object.fromEntries(players.map((id) => [id, heldBy(id)])),
     riding: () => (holders.size > 1 ? `${holders.size} animals out` : status),
-    scorePrompt(hole, playerId) {
-      if (hole.isAfterLeaving || !players.includes(playerId)) return null;
-      return {
-        title: `${names(playerId)}’s animals`,
-        answers: animals.flatMap((animal) => answersFor(hole, animal, playerId)),
-      };
-    },
+    scorePrompts: (hole) => (hole.isAfterLeaving ? [] : animals.flatMap((animal) => promptsFor(hole, animal, names))),
   };
 }
 

@@ -12,7 +12,9 @@ export interface Step {
 
 /** A question that one tap answers. A call's `isOn` says whether it stands now. */
 export interface Prompt {
+  /** A word, and a few more to go under it. */
   title: string;
+  detail: string;
   answers: { label: string; call: Call }[];
 }
 
@@ -33,7 +35,7 @@ export interface Outcome {
   /** What a hole is played for, in a few words. */
   riding: (hole: GameHole) => string | null;
   teePrompt?: (hole: GameHole) => Prompt | null;
-  scorePrompt?: (hole: GameHole, playerId: string) => Prompt | null;
+  scorePrompts?: (hole: GameHole) => (Prompt | null)[];
   /** Given by a game that runs its own presses. In any other, a press is the same game again. */
   pressChances?: (hole: GameHole) => PressChance[];
 }

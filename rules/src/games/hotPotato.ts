@@ -54,11 +54,14 @@ function play({ settings: { players, trigger, cap }, stake, holes, names, amount
     steps,
     status,
     riding: () => status,
-    scorePrompt(gameHole, playerId) {
-      if (trigger !== 'hand' || gameHole.isAfterLeaving || !players.includes(playerId)) return null;
-      const isOn = offendersOn(gameHole, trigger).includes(playerId);
-      const call = { kind: 'potato', hole: gameHole.hole, playerId, isOn } as const;
-      return { title: 'Hot Potato', answers: [{ label: `Pass it to ${names(playerId)}`, call }] };
+    scorePrompts(gameHole) {
+      if (trigger !== 'hand' || gameHole.isAfterLeaving) return [];
+      const [taker] = offendersOn(gameHole, trigger);
+      const answers = players.map((playerId) => ({
+        label: names(playerId),
+        call: { kind: 'potato', hole: gameHole.hole, playerId, isOn: playerId === taker } as const,
+      }));
+      return [{ title: 'Potato', detail: 'goes to', answers }];
     },
   };
 }

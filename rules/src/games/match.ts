@@ -28,6 +28,8 @@ interface Stretch {
   pressesItself: boolean;
 }
 
+export const BET_NAMES: Record<Segment, string> = { front: 'Front', back: 'Back', overall: 'Overall' };
+
 const AUTOMATIC = 'automatic';
 const AUTO_PRESS_DOWN = 2;
 
@@ -41,9 +43,9 @@ function stretchesOf(card: GameCard): Stretch[] {
   const { autoPress } = card.settings;
   if (!hasThreeBets(card)) return [{ segment: 'overall', name: 'Match', holes, pressesItself: autoPress }];
   return [
-    { segment: 'front', name: 'Front', holes: holes.filter(({ hole }) => hole <= 9), pressesItself: autoPress },
-    { segment: 'back', name: 'Back', holes: holes.filter(({ hole }) => hole > 9), pressesItself: autoPress },
-    { segment: 'overall', name: 'Overall', holes, pressesItself: false },
+    { segment: 'front', name: BET_NAMES.front, holes: holes.filter(({ hole }) => hole <= 9), pressesItself: autoPress },
+    { segment: 'back', name: BET_NAMES.back, holes: holes.filter(({ hole }) => hole > 9), pressesItself: autoPress },
+    { segment: 'overall', name: BET_NAMES.overall, holes, pressesItself: false },
   ];
 }
 
@@ -145,10 +147,12 @@ function play(card: GameCard): MatchOutcome {
   const parts = bets.map((bet) => ({ name: bet.name, status: statusOf(bet, card, isStopped) }));
   const stretchesOver = (hole: GameHole): Stretch[] => stretches.filter(({ holes }) => holes.includes(hole));
   const betsIn = ({ segment }: Stretch): Bet[] => bets.filter((bet) => bet.segment === segment);
+  const overall = parts[bets.findIndex(({ segment }) => segment === 'overall')]?.status ?? '';
+  const status = hasThreeBets(card) ? `Overall: ${overall}` : overall;
 
   return {
     bets,
-    status: parts[bets.findIndex(({ segment }) => segment === 'overall')]?.status ?? '',
+    status,
     parts: parts.length > 1 ? parts : [],
     steps: [
       ...told.flatMap(({ opening }) => opening),
@@ -159,7 +163,8 @@ function play(card: GameCard): MatchOutcome {
       const [main, ...others] = stretchesOver(hole)
         .flatMap(betsIn)
         .filter(({ decidedOn }) => decidedOn === null);
-      if (!main || isStopped) return null;
+      if (isStopped) return null;
+      if (!main) return status;
       const which = main.pressedBy ? ' in the press' : stretches.length > 1 ? ` ${main.name.toLowerCase()}` : '';
       return `${leadText(card, main.lead)}${which}${others.length > 0 ? `, ${others.length + 1} bets on` : ''}`;
     },

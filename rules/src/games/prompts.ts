@@ -2,9 +2,10 @@
 import type { RoundRecord } from '../round/types';
 import type { GameHole } from './gameCard';
 import type { Prompt } from './gameRules';
-import { hasThreeBets } from './match';
+import { BET_NAMES, hasThreeBets } from './match';
 import type { GameResult } from './results';
 import { gamesOn } from './teeLine';
+import { SEGMENTS } from './types';
 
 export interface GamePrompt extends Prompt {
   gameId: string;
@@ -13,9 +14,11 @@ export interface GamePrompt extends Prompt {
 /** The players for whom a golfer may call, their own card first. */
 export type CallableIds = readonly string[];
 
-function offered({ game }: GameResult, prompt: Prompt | null | undefined, callable: CallableIds): GamePrompt[] {
-  const answers = prompt?.answers.filter(({ call }) => callable.includes(call.playerId)) ?? [];
-  return prompt && answers.length > 0 ? [{ gameId: game.id, title: prompt.title, answers }] : [];
+function offered({ game }: GameResult, prompts: (Prompt | null | undefined)[], callable: CallableIds): GamePrompt[] {
+  return prompts.flatMap((prompt) => {
+    const answers = prompt?.answers.filter(({ call }) => callable.includes(call.playerId)) ?? [];
+    return prompt && answers.length > 0 ? { ...prompt, gameId: game.id, answers } : [];
+  });
 }
 
 /** The hole after the last one on which anyone in the game has a score. */
@@ -24,8 +27,8 @@ function nextTeeOf({ card: { holes, isOver } }: GameResult): GameHole | undefine
   return isOver ? undefined : holes[isBegun.lastIndexOf(true) + 1];
 }
 
-function pressPrompt(result: GameResult, gameHole: GameHole, callable: CallableIds): Prompt | null {
-  if (!result.game.pressesAllowed || gameHole !== nextTeeOf(result)) return null;
+function pressPrompts(result: GameResult, gameHole: GameHole, callable: CallableIds): Prompt[] {
+  if (!result.game.pressesAllowed || gameHole !== nextTeeOf(result)) return [];
   const { hole, calls } = gameHole;
   const made = calls.filter((call) => call.kind === 'press');
   const open = (result.pressChances?.(gameHole) ?? []).flatMap(({ segment, by }) => {
@@ -33,29 +36,35 @@ function pressPrompt(result: GameResult, gameHole: GameHole, callable: CallableI
     const isTaken = made.some((call) => call.segment === segment);
     return playerId && !isTaken ? ({ kind: 'press', hole, playerId, segment, isOn: false } as const) : [];
   });
-  const answers = [...made, ...open]
-    .sort((a, b) => Number(a.segment === 'overall') - Number(b.segment === 'overall'))
-    .map((call) => {
-      const bet = hasThreeBets(result.card) ? call.segment : result.name;
-      return { label: `${result.card.names(call.playerId)}: press ${bet}`, call };
-    });
-  return { title: `Presses in ${result.name}`, answers };
+  const presses = [...made, ...open].sort((a, b) => SEGMENTS.indexOf(a.segment) - SEGMENTS.indexOf(b.segment));
+  const { names } = result.card;
+  if (!hasThreeBets(result.card)) {
+    return [
+      { title: 'Press', detail: result.name, answers: presses.map((call) => ({ label: names(call.playerId), call })) },
+    ];
+  }
+  return [...new Set(presses.map(({ playerId }) => playerId))].map((id) => ({
+    title: 'Press',
+    detail: `for ${names(id)}`,
+    answers: presses
+      .filter(({ playerId }) => playerId === id)
+      .map((call) => ({ label: BET_NAMES[call.segment], call })),
+  }));
 }
 
 function onTee(result: GameResult, gameHole: GameHole, callable: CallableIds): GamePrompt[] {
-  const prompts = [pressPrompt(result, gameHole, callable), result.teePrompt?.(gameHole)];
-  return prompts.flatMap((prompt) => offered(result, prompt, callable));
+  return offered(result, [result.teePrompt?.(gameHole), ...pressPrompts(result, gameHole, callable)], callable);
 }
 
-/** Any presses, and the Wolf's pick. */
+/** The Wolf's pick, and any presses. */
 export function teePrompts(record: RoundRecord, hole: number, callable: CallableIds): GamePrompt[] {
   return gamesOn(record, hole).flatMap(({ result, gameHole }) => onTee(result, gameHole, callable));
 }
 
-/** What goes with one player's score: animals, the potato, and the Wolf's pick in case it was missed on the tee. */
-export function scorePrompts(record: RoundRecord, hole: number, playerId: string, callable: CallableIds): GamePrompt[] {
+/** What goes with a hole's scores: animals, the potato, and the Wolf's pick in case it was missed on the tee. */
+export function scorePrompts(record: RoundRecord, hole: number, callable: CallableIds): GamePrompt[] {
   return gamesOn(record, hole).flatMap(({ result, gameHole }) =>
-    offered(result, result.scorePrompt?.(gameHole, playerId), callable),
+    offered(result, result.scorePrompts?.(gameHole) ?? [], callable),
   );
 }
 
@@ -68,10 +77,9 @@ export function holesLackingCall(result: GameResult): GameHole[] {
 
 /** All that can be called in one game now: picks that were missed, and the calls of the next tee. */
 export function openPrompts(result: GameResult, callable: CallableIds): GamePrompt[] {
-  return [...holesLackingCall(result), nextTeeOf(result) ?? []].flat().flatMap((gameHole) =>
-    onTee(result, gameHole, callable).map((prompt) => ({
-      ...prompt,
-      title: `Hole ${gameHole.hole}: ${prompt.title}`,
-    })),
+  const missed = holesLackingCall(result).flatMap((gameHole) =>
+    onTee(result, gameHole, callable).map((prompt) => ({ ...prompt, title: `Hole ${gameHole.hole}` })),
   );
+  const next = nextTeeOf(result);
+  return next ? [...missed, ...onTee(result, next, callable)] : missed;
 }

@@ -35,17 +35,23 @@ function strokePhrases(record: RoundRecord, hole: number, ownId: string | undefi
   }
 
   const names = namerOf(record.players);
-  const phrases = [...groups.values()].map(({ strokes, where, playerIds }) => {
-    const who = listOf(playerIds.map((id) => (id === ownId ? 'You' : names(id))));
-    const ending = playerIds.length === 1 && playerIds[0] !== ownId ? 's' : '';
-    const count = Math.abs(strokes) === 1 ? 'a stroke' : `${Math.abs(strokes)} strokes`;
-    return `${who} ${strokes > 0 ? `get${ending}` : `give${ending} back`} ${count}${where}`;
-  });
-  return phrases.length === 0 ? ['No strokes'] : phrases;
+  const whoIs = (playerIds: string[]): string => listOf(playerIds.map((id) => (id === ownId ? 'You' : names(id))));
+  const [only, ...others] = [...groups.values()].sort((a, b) => a.where.length - b.where.length);
+  if (!only) return ['No strokes'];
+  if (others.length > 0) {
+    const counts = [only, ...others].map(({ playerIds, strokes, where }) => `${whoIs(playerIds)} ${strokes}${where}`);
+    return [`Strokes: ${counts.join(', ')}`];
+  }
+  const ending = only.playerIds.length === 1 && only.playerIds[0] !== ownId ? 's' : '';
+  const count = Math.abs(only.strokes) === 1 ? 'a stroke' : `${Math.abs(only.strokes)} strokes`;
+  return [`${whoIs(only.playerIds)} ${only.strokes > 0 ? `get${ending}` : `give${ending} back`} ${count}${only.where}`];
 }
 
 /** Who gets a stroke on a hole and what is riding on it, as told to the player `ownId`. Empty without games. */
 export function teeLineFor(record: RoundRecord, hole: number, ownId: string | undefined): string {
-  const riding = gamesOn(record, hole).flatMap(({ result, gameHole }) => result.riding(gameHole) ?? []);
+  // A game that asks something on the tee comes last, next to its answers.
+  const riding = gamesOn(record, hole)
+    .sort((a, b) => Number('teePrompt' in a.result) - Number('teePrompt' in b.result))
+    .flatMap(({ result, gameHole }) => result.riding(gameHole) ?? []);
   return [...strokePhrases(record, hole, ownId), ...riding].join(' · ');
 }

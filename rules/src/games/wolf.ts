@@ -71,7 +71,8 @@ function play(card: GameCard): WolfOutcome {
     const turn = turns.get(hole);
     if (!turn) return null;
     return {
-      title: `${names(turn.wolf)} is the Wolf`,
+      title: 'Wolf',
+      detail: `${names(turn.wolf)} picks`,
       answers: [...players.filter((id) => id !== turn.wolf), ...Object.keys(ALONE)].map((pick) => ({
         label: ALONE[pick]?.label ?? names(pick),
         call: { kind: 'wolf', hole, playerId: turn.wolf, pick, isOn: pick === turn.pick },
@@ -91,7 +92,7 @@ function play(card: GameCard): WolfOutcome {
       return `${names(turn.wolf)} is ${alone?.label ?? 'the'} Wolf${partner}${turn.worth > 1 ? `, for ${turn.worth} holes` : ''}`;
     },
     teePrompt: promptOn,
-    scorePrompt: promptOn,
+    scorePrompts: (hole) => [promptOn(hole)],
   };
 }
 

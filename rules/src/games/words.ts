@@ -29,13 +29,19 @@ export function listOf(items: readonly string[]): string {
 /** Names one player, or several as "Ann & Bo". */
 export type Namer = (...playerIds: string[]) => string;
 
-/** First names, except where two players share one. */
+/** A first name, then with an initial, then in full. */
+function formsOf(name: string): string[] {
+  const [first = name, second] = name.split(' ');
+  return [first, second ? `${first} ${[...second][0]}` : name, name];
+}
+
+/** The shortest names that tell the group apart. */
 export function namerOf(players: readonly Pick<Player, 'id' | 'name'>[]): Namer {
-  const firstNames = players.map(({ name }) => name.split(' ')[0]);
   const names = new Map(
-    players.map(({ id, name }, position) => {
-      const first = firstNames[position];
-      return [id, firstNames.indexOf(first) === firstNames.lastIndexOf(first) ? first : name];
+    players.map(({ id, name }) => {
+      const isTaken = (form: string): boolean =>
+        players.some((other) => other.id !== id && formsOf(other.name).includes(form));
+      return [id, formsOf(name).find((form) => !isTaken(form)) ?? name];
     }),
   );
   return (...playerIds) => listOf(playerIds.map((id) => names.get(id) ?? ''));

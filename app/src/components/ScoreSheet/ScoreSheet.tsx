@@ -70,7 +70,7 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
   );
   return (
     <Sheet title={par === null ? `Hole ${hole}` : `Hole ${hole} · Par ${par}`} actions={actions} onClose={onClose}>
-      {detail && <ScoreSheetCalls record={record} hole={hole} playerId={detailId} />}
+      <ScoreSheetCalls record={record} hole={hole} />
       {caution && <AppText type="detail">{caution}</AppText>}
       <PlayerTiles entries={entries} turnId={turnId} onChoose={sitting.choose} />
       {detail && (

@@ -1,6 +1,7 @@
 import { resultsOf } from '@parlark/rules/games/results';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { go } from '../../navigation/go';
 import { SPACE } from '../../theme/theme';
 import { AppText } from '../common/AppText';
@@ -14,7 +15,7 @@ import { MoneyLine } from './MoneyLine';
 /** A line or two on how each game stands. */
 export function StandingRows({ record }: { record: RoundRecord }): ReactNode {
   return resultsOf(record).map(({ game, name, status, problem, money, card }, position) => (
-    <Row key={game.id} gap={SPACE.md}>
+    <Row key={game.id} gap={SPACE.md} style={position > 0 && styles.later}>
       <GameBadge type={game.type} />
       <Fill>
         <AppText type="title">{name}</AppText>
@@ -39,3 +40,7 @@ export function GameStandings({ record }: { record: RoundRecord }): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  later: { marginTop: SPACE.xs },
+});

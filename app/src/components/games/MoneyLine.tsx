@@ -12,7 +12,7 @@ export function MoneyLine({ money, card }: { money: Money; card: GameCard }): Re
   const moved = Object.entries(money).filter(([, value]) => value !== 0);
   if (moved.length === 0) return null;
   return (
-    <Row wrap gap={0} style={styles.line}>
+    <Row wrap gap={0}>
       {moved
         .sort(([, a], [, b]) => b - a)
         .map(([id, value]) => (
@@ -25,6 +25,5 @@ export function MoneyLine({ money, card }: { money: Money; card: GameCard }): Re
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: SPACE.md },
-  player: { maxWidth: '100%' },
+  player: { maxWidth: '100%', paddingRight: SPACE.sm },
 });

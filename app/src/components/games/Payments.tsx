@@ -1,3 +1,4 @@
+import { countOf } from '@parlark/rules/format';
 import { balancesOf, hasStakes } from '@parlark/rules/games/balances';
 import { formatMoney } from '@parlark/rules/games/currencies';
 import { paymentsFor, type Payment } from '@parlark/rules/games/money';
@@ -25,7 +26,7 @@ export function Payments({ record }: { record: RoundRecord }): ReactNode {
   const payments = paymentsFor(balancesOf(record));
   const unpicked = resultsOf(record)
     .flatMap(holesLackingCall)
-    .map(({ hole }) => String(hole));
+    .map(({ hole }) => `hole ${hole}`);
   const inWords = ({ from, to }: Payment): string =>
     from === ownId ? `You pay ${names(to)}` : `${names(from)} pays ${to === ownId ? 'you' : names(to)}`;
 
@@ -48,7 +49,8 @@ export function Payments({ record }: { record: RoundRecord }): ReactNode {
       )}
       {unpicked.length > 0 && (
         <AppText type="detail" tone="error">
-          Not counted until the Wolf’s pick is in: {unpicked.length === 1 ? 'hole' : 'holes'} {listOf(unpicked)}.
+          Not counted until the Wolf’s pick is in:{' '}
+          {unpicked.length > 3 ? countOf(unpicked.length, 'hole') : listOf(unpicked)}.
         </AppText>
       )}
     </Panel>

@@ -1,53 +1,77 @@
-import { teePrompts } from '@parlark/rules/games/prompts';
+import { teePrompts, type GamePrompt } from '@parlark/rules/games/prompts';
 import { teeLineFor } from '@parlark/rules/games/teeLine';
 import { findOwnCard } from '@parlark/rules/round/access';
 import type { RoundRecord } from '@parlark/rules/round/types';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../contexts/appContexts';
 import { useCalls } from '../../hooks/useCalls';
-import { go } from '../../navigation/go';
 import { SPACE, TOUCH, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { Tap } from '../common/Tap';
-import { PromptChips, keyOfPrompt } from './PromptChips';
+import { PromptRows } from './PromptRows';
+
+/** About two lines' worth. Anything longer is set smaller, and can be folded away. */
+const SHORT_LINE = 60;
+
+const isWolfPick = ({ answers }: GamePrompt): boolean => answers.some(({ call }) => call.kind === 'wolf');
 
 /** Over the map: who gets a stroke, what is riding, and the calls that can be made on the tee. */
 export function TeeLine({ record, hole }: { record: RoundRecord; hole: number }): ReactNode {
   const { callable, make } = useCalls(record);
+  const [foldedHole, setFoldedHole] = useState<number | null>(null);
   const { hillFoot } = useColors();
   const line = teeLineFor(record, hole, findOwnCard(record.players, useAccount().userId)?.id);
-  if (!line) return null;
   // A pick that is in shows in the line, and gives its room back to the map. The score sheet can still change it.
   const prompts = teePrompts(record, hole, callable).filter(
-    ({ answers }) => !answers.some(({ call }) => call.kind === 'wolf' && call.isOn),
+    (prompt) => !isWolfPick(prompt) || prompt.answers.every(({ call }) => !call.isOn),
+  );
+  if (!line) return null;
+
+  const isFolded = foldedHole === hole;
+  const showsPrompts = prompts.length > 0 && !isFolded;
+  const text = (
+    <AppText
+      type={line.length > SHORT_LINE ? 'caption' : 'label'}
+      weight="semibold"
+      tone="onHeader"
+      align="center"
+      numberOfLines={isFolded ? 1 : undefined}
+      style={styles.text}
+    >
+      {line}
+    </AppText>
   );
   return (
-    <View style={styles.column}>
-      {prompts.map((prompt) => (
-        <PromptChips key={keyOfPrompt(prompt)} prompt={prompt} make={make} style={styles.chips} />
-      ))}
-      <Tap
-        onPress={() => go.to('RoundGames', { roundId: record.round.id })}
-        style={[styles.pill, { backgroundColor: hillFoot }]}
-      >
-        <AppText type="label" tone="onHeader" align="center">
-          {line}
-        </AppText>
-      </Tap>
+    <View style={[styles.pill, showsPrompts && styles.wide, { backgroundColor: hillFoot }]}>
+      {line.length > SHORT_LINE || prompts.length > 0 || isFolded ? (
+        <Tap aria-expanded={!isFolded} onPress={() => setFoldedHole(isFolded ? null : hole)} style={styles.line}>
+          {text}
+          <Icon name={isFolded ? 'chevron-up' : 'chevron-down'} size={18} tone="onHeaderAccent" />
+        </Tap>
+      ) : (
+        <View style={styles.line}>{text}</View>
+      )}
+      {showsPrompts && (
+        <View style={styles.prompts}>
+          <PromptRows prompts={prompts} make={make} tone="onHeader" isIntroduced={isWolfPick} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { alignItems: 'center', gap: SPACE.xs, pointerEvents: 'box-none' },
-  chips: { maxWidth: '100%', justifyContent: 'center', pointerEvents: 'box-none' },
-  pill: {
+  pill: { maxWidth: '100%', borderRadius: TOUCH / 2 },
+  wide: { alignSelf: 'stretch' },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
     minHeight: TOUCH,
-    maxWidth: '100%',
     paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
-    borderRadius: TOUCH / 2,
-    justifyContent: 'center',
+    paddingVertical: 6,
   },
+  text: { flexGrow: 1, flexShrink: 1 },
+  prompts: { gap: SPACE.xs, paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Tap } from '../common/Tap';
@@ -8,13 +8,14 @@ interface Props {
   label: string;
   isOn: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function ToggleChip({ label, isOn, onPress }: Props): ReactNode {
+export function ToggleChip({ label, isOn, onPress, style }: Props): ReactNode {
   const { selected, surface, outline } = useColors();
   const look = { backgroundColor: isOn ? selected : surface, borderColor: isOn ? surface : outline };
   return (
-    <Tap role="checkbox" aria-checked={isOn} onPress={onPress} style={[styles.chip, look]}>
+    <Tap role="checkbox" aria-checked={isOn} onPress={onPress} style={[styles.chip, look, style]}>
       <AppText type="label" tone={isOn ? 'onSelected' : 'onSurface'} numberOfLines={1}>
         {label}
       </AppText>

@@ -1,10 +1,9 @@
 import { withLineUp } from '@parlark/rules/games/lineUp';
-import { gameSetupProblems, repeatGames } from '@parlark/rules/games/setup';
+import { repeatGames, requirePlayableGames } from '@parlark/rules/games/setup';
 import type { GameTerms } from '@parlark/rules/games/types';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { useState, type ReactNode } from 'react';
 import { AppText } from '../../components/common/AppText';
-import { notify } from '../../components/common/feedback';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { useMainAction } from '../../components/Footer/mainAction';
@@ -12,20 +11,22 @@ import { GamesSetup } from '../../components/games/GamesSetup';
 import { WithRound } from '../../components/round/WithRound';
 import { useAccount } from '../../contexts/appContexts';
 import { useAction } from '../../hooks/useAction';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { go } from '../../navigation/go';
 
 function ChangeGames({ record }: { record: RoundRecord }): ReactNode {
   const { rounds } = useAccount();
   const { id: roundId, courseName } = record.round;
   const [changed, setChanged] = useState<GameTerms[] | null>(null);
+  const markSaved = useLeaveGuard(changed !== null);
   const draft = { ...record, games: changed ?? repeatGames(record) };
 
   const save = useAction(async () => {
-    const [problem] = gameSetupProblems(draft);
-    if (problem) return notify(problem);
+    requirePlayableGames(draft);
     const games = draft.games.map((game) => withLineUp(game, record.players));
     const input = { params: { id: roundId }, body: { games } };
     await rounds.change({ route: 'PUT /rounds/:id/games', input, label: `Your games at ${courseName}`, roundId });
+    markSaved();
     go.backTo('RoundGames', { roundId });
   });
   useMainAction({ label: 'Save', icon: 'check', onPress: () => save.mutate() });

@@ -17,7 +17,7 @@ import { Sheet } from '../../common/Sheet';
 import { Amount } from '../Amount';
 import { GameBadge } from '../GameBadge';
 import { HouseRules } from '../HouseRules';
-import { PromptList } from '../PromptChips';
+import { PromptRows } from '../PromptRows';
 import { LineUpNote } from '../setup/LineUpNote';
 import { HoleByHole } from './HoleByHole';
 
@@ -65,7 +65,7 @@ function Bets({ result: { parts = [] } }: { result: GameResult }): ReactNode {
       {parts.map(({ name, status }) => (
         <Row key={name} role="listitem" spread wrap gap={0}>
           <AppText type="label">{name}</AppText>
-          <AppText type="detail" align="right" style={styles.tally}>
+          <AppText type="detail" align="right" style={styles.betStatus}>
             {status}
           </AppText>
         </Row>
@@ -100,7 +100,7 @@ export function GamePanel({ record, result }: { record: RoundRecord; result: Gam
           <>
             <Bets result={result} />
             <Standings result={result} />
-            <PromptList prompts={openPrompts(result, callable)} make={make} />
+            <PromptRows prompts={openPrompts(result, callable)} make={make} />
             <ActionButton kind="tonal" label="Hole by hole" onPress={() => setSheet('holes')} />
           </>
         )}
@@ -124,7 +124,8 @@ const styles = StyleSheet.create({
   standing: { minHeight: 30 },
   shrinks: { flexShrink: 1 },
   crown: { padding: 3, borderRadius: RADIUS.pill },
-  tally: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACE.sm },
+  tally: { flexGrow: 1, flexShrink: 0 },
+  betStatus: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACE.sm },
   amount: { minWidth: 56, alignItems: 'flex-end' },
   bets: { gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.chip },
 });

@@ -5,6 +5,7 @@ import { hasPresses } from '@parlark/rules/games/paid';
 import type { GameTerms, Settings } from '@parlark/rules/games/types';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { useState, type ReactNode } from 'react';
+import { LabelledChoice } from '../../account/LabelledChoice';
 import { ActionButton } from '../../common/ActionButton';
 import { notify } from '../../common/feedback';
 import { IconAction } from '../../common/IconAction';
@@ -14,7 +15,6 @@ import { OrderEditor, SidesEditor } from './LineUpEditor';
 import { LineUpNote } from './LineUpNote';
 import { offerPro } from './offerPro';
 import { AnimalsEditor, PressEditor, StrokesEditor } from './RuleEditors';
-import { ChoiceSetting } from './Setting';
 import { StakeEditor } from './StakeEditor';
 
 interface Props {
@@ -55,9 +55,8 @@ export function GameSheet({ record, game: opened, isPro, onDone, onRemove }: Pro
         onType={setTypedStake}
         onCurrency={(currency) => onChange({ currency })}
       />
-      <HouseRules game={game} settings={settings} />
       {rules.variants.map(({ setting, label, options }) => (
-        <ChoiceSetting<unknown>
+        <LabelledChoice<unknown>
           key={setting}
           label={label}
           options={options}
@@ -79,6 +78,7 @@ export function GameSheet({ record, game: opened, isPro, onDone, onRemove }: Pro
       <LineUpEditor group={record.players} settings={settings} onChange={onChange} />
       {rules.measure(settings) && <StrokesEditor settings={settings} onChange={onChange} />}
       <LineUpNote record={record} game={game} />
+      <HouseRules game={game} settings={settings} />
       <ActionButton label="Done" onPress={close} />
     </Sheet>
   );

@@ -4,9 +4,10 @@ import { hasPresses } from '@parlark/rules/games/paid';
 import { ANIMALS, type GameTerms, type Settings } from '@parlark/rules/games/types';
 import type { ReactNode } from 'react';
 import { SPACE } from '../../../theme/theme';
+import { LabelledChoice } from '../../account/LabelledChoice';
 import { Row } from '../../common/Row';
 import { ToggleChip } from '../ToggleChip';
-import { ChoiceSetting, Setting } from './Setting';
+import { Setting } from './Setting';
 
 interface Props {
   settings: Settings;
@@ -23,7 +24,7 @@ const ALLOWANCES = [100, 95, 90, 85, 75, 50].map((value) => ({ value, label: `${
 export function StrokesEditor({ settings, onChange }: Props): ReactNode {
   return (
     <>
-      <ChoiceSetting
+      <LabelledChoice
         label="Scores"
         options={onOrOff('Net', 'Gross')}
         value={settings.net}
@@ -31,13 +32,13 @@ export function StrokesEditor({ settings, onChange }: Props): ReactNode {
       />
       {settings.net && (
         <>
-          <ChoiceSetting
+          <LabelledChoice
             label="Handicap allowance"
             options={ALLOWANCES}
             value={settings.allowancePct}
             onChange={(allowancePct) => onChange({ allowancePct })}
           />
-          <ChoiceSetting
+          <LabelledChoice
             label="Strokes"
             options={onOrOff('Off the lowest', 'Full handicaps')}
             value={settings.offLow}
@@ -67,7 +68,7 @@ export function PressEditor({ game, settings, onChange, onAllow }: PressProps): 
   );
   return (
     <>
-      <ChoiceSetting
+      <LabelledChoice
         label="Presses"
         options={modes}
         value={mode?.value ?? null}
@@ -77,7 +78,7 @@ export function PressEditor({ game, settings, onChange, onAllow }: PressProps): 
         }}
       />
       {hasPresses(game) && (
-        <ChoiceSetting
+        <LabelledChoice
           label="A press on the last hole"
           options={onOrOff('Allowed', 'Not allowed')}
           value={!settings.noLastHolePress}

@@ -1,8 +1,7 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../theme/theme';
 import { AppText } from '../../common/AppText';
-import { Choice } from '../../common/Choice';
 
 export function Setting({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
@@ -12,14 +11,6 @@ export function Setting({ label, children }: { label: string; children: ReactNod
       </AppText>
       {children}
     </View>
-  );
-}
-
-export function ChoiceSetting<Value>(props: ComponentProps<typeof Choice<Value>>): ReactNode {
-  return (
-    <Setting label={props.label}>
-      <Choice {...props} />
-    </Setting>
   );
 }
 
