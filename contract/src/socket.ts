@@ -25,6 +25,7 @@ export const serverMessage = z.discriminatedUnion('type', [
   z.object({ type: z.literal('round'), roundId: id }),
   message.extend({ type: z.literal('message') }),
   z.object({ type: z.literal('thread'), threadId: id }),
+  z.object({ type: z.literal('read'), threadId: id }),
   z.object({ type: z.literal('friends'), requestFrom: z.string().optional() }),
   z.object({ type: z.literal('scoreChanged') }),
 ]);

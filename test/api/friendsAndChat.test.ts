@@ -29,7 +29,8 @@ describe('friends', () => {
     expect(await search(ann, 'nunez ZOE')).toEqual([
       { id: zoe.id, name: 'Zoë Núñez', homeCourse: 'Test Links', relation: 'none' },
     ]);
-    for (const q of ['hidden', 'hidden@parlark.test', '%%', '__', "' or 1=1 --"])
+    expect([await search(ann, 'nu'), await search(ann, 'ez')]).toMatchObject([[{ id: zoe.id }], []]);
+    for (const q of ['hidden', 'hidden@parlark.test', '%%', '.*', '((', '__', "' or 1=1 --"])
       expect(await search(ann, q)).toEqual([]);
   });
 

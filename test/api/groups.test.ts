@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { roundLinks } from '@parlark/server/groups/tables';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { PARS } from '../support/golf';
-import { addCourse, sendScores, startRoundOn } from '../support/play';
+import { addCourse, playRound, sendScores, startRoundOn } from '../support/play';
 import { startTestServer } from '../support/server';
 import { addGolfers } from '../support/together';
 
@@ -15,10 +15,7 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
   view = await startRoundOn(course, ann, {
-    others: [
-      { userId: bo.id, handicapIndex: 12 },
-      { name: 'Guest', teeId: course.tees[1].id },
-    ],
+    others: [{ userId: bo.id, handicapIndex: 12 }, { name: 'Guest' }],
   });
   params = { id: view.round.id };
 });
@@ -110,6 +107,28 @@ test('a golfer is told who changed their score, from what to what, until they di
   expect((await bo.api('GET /score-changes')).changes).toHaveLength(1);
   await bo.api('POST /score-changes/dismiss', { body });
   expect((await bo.api('GET /score-changes')).changes).toEqual([]);
+});
+
+test('a score entered offline that loses to the scorer’s later one is reported too, once', async () => {
+  const enterEarlier = (hole) => {
+    const scores = [
+      { playerId: view.players[1].id, hole, strokes: 3, editedAt: new Date(Date.now() - 60_000).toISOString() },
+    ];
+    return bo.api('PUT /rounds/:id/scores', { params, body: { deviceId: 'offline', scores } });
+  };
+  await sendScores(ann, view, [[], [5]]);
+  await sendScores(bo, view, [[], [{ putts: 2 }, 5]]);
+  for (const hole of [1, 1, 2]) await enterEarlier(hole);
+  expect((await bo.api('GET /score-changes')).changes).toMatchObject([{ editorName: 'Ann', hole: 1, from: 3, to: 5 }]);
+});
+
+test('a block takes a golfer out of the blocker’s round in play, and leaves them a card they finished', async () => {
+  const rival = await server.addGolfer();
+  const finished = await playRound(course, ann, [[4], [5]], { others: [{ userId: rival.id }] });
+  await rival.api('POST /rounds/:id/accept', { params: { id: finished.round.id } });
+  await join(rival, await invite());
+  await ann.api('PUT /blocks/:id', { params: { id: rival.id } });
+  expect((await rival.api('GET /rounds')).rounds).toMatchObject([{ id: finished.round.id }]);
 });
 
 test('a view-only link shows names and scores and no account or round id, until it is revoked', async () => {

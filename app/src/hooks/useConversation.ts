@@ -9,7 +9,7 @@ import type { Loadable } from '../components/common/Loaded';
 import { useAccount } from '../contexts/appContexts';
 import { OfflineError } from '../services/api/errors';
 import { liveState } from '../services/realtime/liveState';
-import { messagesKey, type MessagePage } from '../services/realtime/messageCache';
+import { dropOlderPages, messagesKey, type MessagePage } from '../services/realtime/messageCache';
 import type { QueuedWrite } from '../services/sync/writes';
 
 export type UnsentMessage = QueuedWrite<'POST /threads/:id/messages'>;
@@ -58,6 +58,7 @@ export function useConversation(threadId: string): Conversation {
     persister: queries.keep as QueryPersister<MessagePage, QueryKey, number | null>,
   });
   const sent = data?.pages.flatMap(({ messages }) => messages);
+  useEffect(() => () => dropOlderPages(queries.client, threadId), [queries, threadId]);
   useReading(threadId, sent?.[0]?.seq);
 
   const unsent = useStore(outbox.queue, ({ writes }) => writes)

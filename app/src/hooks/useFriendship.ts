@@ -36,7 +36,7 @@ export function useFriendship({ id, name }: Pick<Golfer, 'id' | 'name'>): Friend
       void afterAsking(
         'PUT /blocks/:id',
         'Block',
-        'They will not be able to find, message or invite you. They are not told.',
+        'They will not be able to find, message or invite you, and leave any round of yours that is under way.',
       ),
   };
 }

@@ -3,7 +3,7 @@ import { requireOwnCard } from '@parlark/rules/round/access';
 import { teeForCard } from '@parlark/rules/round/layout';
 import type { PlannedPlayer } from '@parlark/rules/round/plan';
 import type { Player, RoundRecord } from '@parlark/rules/round/types';
-import { hasScores } from '@parlark/rules/together/group';
+import { hasScores, isInGame } from '@parlark/rules/together/group';
 import { askToConfirm } from '../components/common/feedback';
 import { useAccount } from '../contexts/appContexts';
 import type { Write } from '../services/sync/writes';
@@ -77,7 +77,7 @@ export function useGroupActions(record: RoundRecord, tees: readonly Tee[]): Grou
 
     remove(card) {
       const isScored = hasScores(record, card);
-      const keepsCard = isScored && card.userId !== null;
+      const keepsCard = card.userId !== null && (isScored || isInGame(record, card));
       const route = keepsCard ? 'POST /rounds/:id/players/:playerId/release' : 'DELETE /rounds/:id/players/:playerId';
       const message = keepsCard
         ? 'They lose sight of the round. Their scores stay on a guest’s card, which they can claim with a new invite.'

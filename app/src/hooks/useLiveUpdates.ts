@@ -5,11 +5,11 @@ import { go, navigationRef } from '../navigation/go';
 import type { Destination } from '../services/push/types';
 import { startLiveUpdates } from '../services/realtime/liveUpdates';
 
-function openWhenReady(destination: Destination): void {
+function onOpen(destination: Destination): void {
   if (navigationRef.isReady()) return navigationRef.navigate(destination.screen as string, destination.params);
   const stopWaiting = navigationRef.addListener('ready', () => {
     stopWaiting();
-    openWhenReady(destination);
+    onOpen(destination);
   });
 }
 
@@ -23,8 +23,8 @@ export function useLiveUpdates(): void {
   const { realtime, push, onWake } = useServices();
 
   useEffect(() => {
-    const live = startLiveUpdates({ account, realtime, push, onScoreChanged, onError: reportFailure });
-    const stops = [live.stop, onWake(live.wake), push.receive(openWhenReady)];
+    const live = startLiveUpdates({ account, realtime, push, onScoreChanged, onOpen, onError: reportFailure });
+    const stops = [live.stop, onWake(live.wake)];
     return () => stops.forEach((stop) => stop());
   }, [account, realtime, push, onWake]);
 }

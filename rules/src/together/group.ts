@@ -50,6 +50,10 @@ export function hasScores(record: RoundRecord, card: Player): boolean {
   return cardOf(record, card).totals.holesPlayed > 0;
 }
 
+export function isInGame({ games, players }: RoundRecord, card: Player): boolean {
+  return games.some((game) => lineUpOf(game, players).players.includes(card.id));
+}
+
 /** Takes a golfer out of the round, and keeps their card as a guest's, which they can claim again if invited. */
 export function releaseCard(record: RoundRecord, playerId: string, { userId }: Actor): RoundRecord {
   requireOwner(record, userId);
@@ -67,7 +71,7 @@ export function removePlayer(record: RoundRecord, playerId: string, { userId }: 
   if ((card.userId !== null || card.status === 'deleted') && hasScores(record, card)) {
     throw new Refusal('conflict', `${card.name} has scores on this card, so it stays in the round.`);
   }
-  if (record.games.some((game) => lineUpOf(game, record.players).players.includes(playerId))) {
+  if (isInGame(record, card)) {
     throw new Refusal('conflict', `${card.name} is in a game. Change or remove the game first.`);
   }
   return {

@@ -2,9 +2,10 @@
 import { Refusal } from '../refusal';
 import { findOwnCard, requireOwnCard } from '../round/access';
 import { deleteCard, withPlayer } from '../round/lifecycle';
+import { countsOnRecord } from '../round/played';
 import type { Known } from '../round/start';
 import type { Actor, Player, RoundRecord } from '../round/types';
-import { asGuestCard, withNewCard } from './group';
+import { asGuestCard, releaseCard, withNewCard } from './group';
 
 export function acceptCard(record: RoundRecord, { userId }: Actor): RoundRecord {
   return withPlayer(record, { ...requireOwnCard(record.players, userId), accepted: true });
@@ -15,6 +16,18 @@ export function declineCard(record: RoundRecord, actor: Actor): RoundRecord {
   const card = requireOwnCard(record.players, actor.userId);
   if (card.accepted) throw new Refusal('conflict', 'You have already accepted this card. Delete the round instead.');
   return withPlayer(deleteCard(record, actor), asGuestCard(card));
+}
+
+/**
+ * A block takes the blocked golfer out of the blocker's own round, and declines a card kept for the blocker.
+ * A card that its golfer accepted and finished is part of their record, and stays.
+ */
+export function afterBlock(record: RoundRecord, blockedId: string, actor: Actor): RoundRecord {
+  if (record.round.ownerId !== actor.userId) {
+    return findOwnCard(record.players, actor.userId)?.accepted === false ? declineCard(record, actor) : record;
+  }
+  const theirs = findOwnCard(record.players, blockedId);
+  return theirs && !countsOnRecord(theirs) ? releaseCard(record, theirs.id, actor) : record;
 }
 
 /** The card of a golfer who deleted the round. They have only one, so it is the one they come back to. */

@@ -47,7 +47,8 @@ export function chatHandlers({ db }: Context): Handlers<typeof chatRoutes> {
         .update(threadMembers)
         .set({ readSeq })
         .where(and(seatOf(params.id, user.id), lt(threadMembers.readSeq, readSeq)));
-      if (rowCount) await publish(db, { type: 'thread', threadId: params.id, userIds: [user.id] });
+      const message = { type: 'read', threadId: params.id } as const;
+      if (rowCount) await publish(db, { type: 'inbox', userIds: [user.id], message });
       return { ok: true };
     },
 

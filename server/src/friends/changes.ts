@@ -1,8 +1,7 @@
 import type { Golfer } from '@parlark/contract/friends';
 import type { User } from '@parlark/rules/golfer';
 import { Refusal } from '@parlark/rules/refusal';
-import { findOwnCard } from '@parlark/rules/round/access';
-import { declineCard } from '@parlark/rules/together/joining';
+import { afterBlock } from '@parlark/rules/together/joining';
 import { SOCIAL_LIMITS } from '@parlark/rules/together/limits';
 import { and, eq, ne, or, type SQL } from 'drizzle-orm';
 import { closeDirectThread } from '../chat/members';
@@ -64,27 +63,25 @@ export const endFriendship: PairChange = async (tx, me, other) => {
   await tell(tx, [other.id]);
 };
 
-async function declineInvites(tx: Database, hostId: string, userId: string): Promise<void> {
-  const waiting = await tx
-    .select({ roundId: rounds.id })
+/** The rounds that `hostId` owns in which the golfer's card is unanswered or still in play. */
+async function findOpenRounds(tx: Database, hostId: string, userId: string): Promise<string[]> {
+  const isOpen = or(eq(cards.accepted, false), eq(cards.status, 'in_progress'));
+  const open = await tx
+    .select({ id: rounds.id })
     .from(cards)
     .innerJoin(rounds, eq(rounds.id, cards.roundId))
-    .where(and(heldBy(userId), eq(cards.accepted, false), eq(rounds.ownerId, hostId)));
-  for (const { roundId } of waiting) {
-    await changeRound(tx, roundId, (record) => {
-      const isWaiting = findOwnCard(record.players, userId)?.accepted === false;
-      return isWaiting ? declineCard(record, { userId, at: new Date().toISOString() }) : record;
-    });
-  }
+    .where(and(heldBy(userId), isOpen, eq(rounds.ownerId, hostId)));
+  return open.map(({ id }) => id);
 }
 
-/** Ends the friendship, their chat and unanswered invites. A round that both agreed to play stays in both records. */
 export const block: PairChange = async (tx, me, other) => {
   await endFriendship(tx, me, other);
   await tx.insert(friendships).values({ a: me.id, b: other.id, status: 'blocked' }).onConflictDoNothing();
   await closeDirectThread(tx, me.id, other.id);
-  await declineInvites(tx, me.id, other.id);
-  await declineInvites(tx, other.id, me.id);
+  const actor = { userId: me.id, at: new Date().toISOString() };
+  const roundIds = [...(await findOpenRounds(tx, me.id, other.id)), ...(await findOpenRounds(tx, other.id, me.id))];
+  for (const roundId of roundIds.sort())
+    await changeRound(tx, roundId, (record) => afterBlock(record, other.id, actor));
 };
 
 export const unblock: PairChange = (tx, me, other) =>

@@ -47,11 +47,14 @@ export function listContacts(db: Database, userId: string): Promise<Golfer[]> {
 /** Names that hold every word typed, whatever the case or accents. Addresses are never searched. */
 export async function searchGolfers(db: Database, viewerId: string, typed: string): Promise<Golfer[]> {
   const name = plainName(users.displayName);
-  const patterns = typed.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const words = typed.normalize().match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
+  if (words.length === 0) return [];
+  // The index can find fewer than three letters only at the start of a word.
+  const patterns = words.map((word) => (word.length < 3 ? `\\m${word}` : word));
   const matching = db
     .select({ id: users.id })
     .from(users)
-    .where(and(...patterns.map((pattern) => sql`${name} ilike ${plainName(pattern)}`)))
+    .where(and(...patterns.map((pattern) => sql`${name} ~* ${plainName(pattern)}`)))
     .limit(MOST_RANKED);
   const closestFirst = sql`similarity(${name}, ${plainName(typed)}) desc`;
   return (await selectGolfers(db, viewerId, inArray(users.id, matching), [closestFirst])).slice(0, MOST_FOUND);

@@ -1,9 +1,10 @@
 import type { Invitation, JoinChoices } from '@parlark/contract/groups';
+import type { Tee } from '@parlark/rules/course/types';
 import { Refusal } from '@parlark/rules/refusal';
 import { findOwnCard, requireOwnCard } from '@parlark/rules/round/access';
 import { cardOf } from '@parlark/rules/round/card';
 import { membersOf } from '@parlark/rules/round/lifecycle';
-import type { RoundRecord } from '@parlark/rules/round/types';
+import type { Round, RoundRecord } from '@parlark/rules/round/types';
 import { whyNoRoom } from '@parlark/rules/together/group';
 import { claimableCards, formerCard } from '@parlark/rules/together/joining';
 import { findCourse } from '../courses/queries';
@@ -24,11 +25,17 @@ export function invitationTo({ round, players }: RoundRecord): Invitation {
   return { hostName, courseName: round.courseName, date: round.date };
 }
 
+/** The tees that the owner can see, since one that they typed in is theirs and their group's. */
+export async function groupTees(db: Database, { courseId, ownerId }: Round): Promise<Tee[]> {
+  return courseId === null ? [] : ((await findCourse(db, courseId, ownerId))?.tees ?? []);
+}
+
 export async function choicesIn(db: Database, record: RoundRecord, userId: string): Promise<JoinChoices> {
   const { round, players } = record;
-  const course = round.courseId === null ? null : await findCourse(db, round.courseId, userId);
   const inPlay = players.flatMap(({ teeId, tee }) => (teeId === null ? [] : { ...tee, id: teeId }));
-  const tees = new Map([...inPlay, ...(course?.tees ?? [])].map(({ id, name, gender }) => [id, { id, name, gender }]));
+  const tees = new Map(
+    [...inPlay, ...(await groupTees(db, round))].map(({ id, name, gender }) => [id, { id, name, gender }]),
+  );
   return {
     ...invitationTo(record),
     roundId: round.id,

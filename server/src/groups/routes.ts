@@ -12,7 +12,7 @@ import type { Handlers } from '../http/handlers';
 import { lookUpForCards } from '../rounds/create';
 import { actorOf, changeAndView } from '../rounds/routes';
 import { changeRound } from '../rounds/save';
-import { choicesIn, invitationTo, requireInvitedRound } from './invites';
+import { choicesIn, groupTees, invitationTo, requireInvitedRound } from './invites';
 import { NO_INVITE, changeLinks, findOwnLinks, findRoundByViewLink, newInvite, newViewLink, saveLinks } from './links';
 import { dismissScoreChanges, listScoreChanges } from './scoreChanges';
 
@@ -81,11 +81,12 @@ export function groupHandlers({ db }: Context): Handlers<typeof groupRoutes> {
     async 'POST /invites/:code/join'({ params, body, caller }) {
       const { id: userId, displayName: name } = caller.user;
       const { round } = await requireInvitedRound(db, params.code, userId);
-      const known = await lookUpForCards(db, round.courseId, [{ id: body.playerId, userId }], caller);
+      const { golfers } = await lookUpForCards(db, null, [{ id: body.playerId, userId }], caller);
+      const tees = new Map((await groupTees(db, round)).map((tee) => [tee.id, tee]));
       return changeAndView(db, round.id, caller, async (record, tx) => {
         // Again under the round's lock, in case the invite was revoked meanwhile.
         await requireInvitedRound(tx, params.code, userId);
-        return joinRound(record, { ...body, name }, actorOf(caller), known);
+        return joinRound(record, { ...body, name }, actorOf(caller), { golfers, tees });
       });
     },
 

@@ -1,8 +1,9 @@
 import type { ScoreChangeView } from '@parlark/contract/groups';
 import type { Seat } from '@parlark/rules/round/access';
-import type { HoleScore } from '@parlark/rules/round/types';
+import { cellKey, mergeScores, scoreFromEdit } from '@parlark/rules/round/merge';
+import type { HoleScore, ScoreEdit } from '@parlark/rules/round/types';
 import { scoreChangeOf } from '@parlark/rules/together/scoreChange';
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Database } from '../database/connect';
 import { publish } from '../events/bus';
@@ -12,26 +13,54 @@ import { scoreChanges } from './tables';
 
 const MOST_LISTED = 50;
 
-interface Rewritten {
+export interface MarkedScore {
+  score: HoleScore;
+  markedBy: string | null;
+}
+
+/** One request's edits, with the cells that they touch before and after. */
+interface Written {
   roundId: string;
-  editorId: string;
+  editor: Seat;
   players: readonly Seat[];
-  rewrites: { before: HoleScore | undefined; after: HoleScore }[];
+  edits: readonly ScoreEdit[];
+  stored: ReadonlyMap<string, MarkedScore>;
+  merged: readonly MarkedScore[];
+}
+
+type Notice = typeof scoreChanges.$inferInsert;
+
+/** Other golfers' scores that the editor has replaced. */
+function overwritten({ roundId, editor, players, stored, merged }: Written): Notice[] {
+  return merged.flatMap(({ score }) => {
+    const change = scoreChangeOf(stored.get(cellKey(score))?.score, score);
+    const userId = players.find(({ id }) => id === score.playerId)?.userId;
+    return change && userId && userId !== editor.userId ? { userId, editorId: editor.userId, roundId, change } : [];
+  });
+}
+
+/** The editor's own scores, entered with no signal, that arrive to find a scorer's later entry already there. */
+function overtaken({ roundId, editor: { id: ownId, userId }, players, edits, merged }: Written): Notice[] {
+  return merged.flatMap(({ score, markedBy }) => {
+    if (!userId || score.playerId !== ownId || markedBy === null || markedBy === ownId) return [];
+    const [entered] = mergeScores([], edits.filter((edit) => cellKey(edit) === cellKey(score)).map(scoreFromEdit));
+    const change = scoreChangeOf(entered, score);
+    return change ? { userId, editorId: players.find(({ id }) => id === markedBy)?.userId, roundId, change } : [];
+  });
 }
 
 /** Tells golfers whose scores someone else has changed. An ordinary score costs it no query. */
-export async function noteScoreChanges(
-  db: Database,
-  { roundId, editorId, players, rewrites }: Rewritten,
-): Promise<void> {
-  const rows = rewrites.flatMap(({ before, after }) => {
-    const change = scoreChangeOf(before, after);
-    const userId = players.find(({ id }) => id === after.playerId)?.userId;
-    return change && userId && userId !== editorId ? { userId, editorId, roundId, change } : [];
-  });
-  if (rows.length === 0) return;
-  await db.insert(scoreChanges).values(rows);
-  const userIds = [...new Set(rows.map(({ userId }) => userId))];
+export async function noteScoreChanges(db: Database, written: Written): Promise<void> {
+  const notices = [...overwritten(written), ...overtaken(written)];
+  if (notices.length === 0) return;
+  // The same change again, as from a retry, moves the notice to the top and does not double it.
+  const { userId, roundId, change } = scoreChanges;
+  const set = { id: sql`default`, editorId: sql`excluded.editor_id` };
+  await db
+    .insert(scoreChanges)
+    .values(notices)
+    .onConflictDoUpdate({ target: [userId, roundId, change], set });
+  const userIds = [...new Set(notices.map((notice) => notice.userId))];
   await publish(db, { type: 'inbox', userIds, message: { type: 'scoreChanged' } });
 }
 

@@ -1,5 +1,5 @@
 import type { ScoreChange } from '@parlark/rules/together/scoreChange';
-import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../account/tables';
 import { moment } from '../database/columns';
 import { rounds } from '../rounds/tables';
@@ -18,7 +18,7 @@ export const roundLinks = pgTable('round_links', {
 export const scoreChanges = pgTable(
   'score_changes',
   {
-    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    id: bigint({ mode: 'number' }).primaryKey().generatedByDefaultAsIdentity(),
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
@@ -28,5 +28,9 @@ export const scoreChanges = pgTable(
       .references(() => rounds.id, { onDelete: 'cascade' }),
     change: jsonb().$type<ScoreChange>().notNull(),
   },
-  (table) => [index().on(table.userId), index().on(table.editorId), index().on(table.roundId)],
+  (table) => [
+    uniqueIndex().on(table.userId, table.roundId, table.change),
+    index().on(table.editorId),
+    index().on(table.roundId),
+  ],
 );

@@ -80,6 +80,8 @@ export const holeScores = pgTable(
     sand: smallint(),
     stamps: jsonb().$type<HoleScore['stamps']>().notNull(),
     held: jsonb().$type<HeldTimes>().notNull().default([]),
+    /** The player who entered the strokes that stand. */
+    markedBy: uuid(),
   },
   (table) => [
     primaryKey({ columns: [table.roundId, table.playerId, table.hole] }),

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, useColors } from '../../theme/theme';
 import { formatDay } from '../../utils/dates';
+import { Legend } from '../charts/Legend';
 import { TrendChart } from '../charts/TrendChart';
 import { AppText } from '../common/AppText';
 import { HeroPanel } from '../common/HeroPanel';
@@ -37,6 +38,7 @@ function seriesOf({ trend }: GolferForm): { values: number[]; times: number[] } 
 }
 
 function Trends({ name, own, theirs }: Props): ReactNode {
+  const colors = useColors();
   const lines = [
     { label: 'You', form: own },
     { label: name, form: theirs },
@@ -52,13 +54,9 @@ function Trends({ name, own, theirs }: Props): ReactNode {
         rival={second && seriesOf(second.form)}
         axes={{ format: formatHandicap, first: formatDay(dates[0] ?? ''), last: formatDay(dates.at(-1) ?? '') }}
       />
-      <Row gap={SPACE.lg}>
-        {lines.map(({ label }, at) => (
-          <AppText key={at} type="label" tone={at === 0 ? 'secondary' : 'tertiary'}>
-            {label}
-          </AppText>
-        ))}
-      </Row>
+      <Legend
+        entries={lines.map(({ label }, at) => ({ label, color: at === 0 ? colors.secondary : colors.tertiary }))}
+      />
     </Panel>
   );
 }

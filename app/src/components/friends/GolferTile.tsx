@@ -34,7 +34,7 @@ function NextStep({ golfer }: { golfer: Golfer }): ReactNode {
       return (
         <>
           <IconAction icon="close" tone="outline" label={`Decline ${name}`} disabled={isBusy} onPress={decline} />
-          <IconAction icon="account-check" label={`Accept ${name}`} disabled={isBusy} onPress={accept} />
+          <IconAction icon="check-circle" label={`Accept ${name}`} disabled={isBusy} onPress={accept} />
         </>
       );
     case 'blocked':

@@ -67,7 +67,7 @@ export function StrokesBetween(props: Props): ReactNode {
               tee ? (
                 <>
                   <MenuRow
-                    icon="golf-tee"
+                    icon="ruler"
                     title={`${tee.name} tee`}
                     detail={teeOption(tee).detail}
                     onPress={() => setChoosing('tee')}
@@ -75,7 +75,7 @@ export function StrokesBetween(props: Props): ReactNode {
                   <Terms {...props} tee={tee} />
                 </>
               ) : (
-                <MenuRow icon="golf-tee" title="This course has no tees yet" />
+                <MenuRow icon="ruler" title="This course has no tees yet" />
               )
             }
           </Loaded>

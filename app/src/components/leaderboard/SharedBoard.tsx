@@ -4,6 +4,7 @@ import type { Board } from '@parlark/rules/together/board';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { isFinalRefusal } from '../../services/api/errors';
+import { shortName } from '../../utils/names';
 import { Loaded } from '../common/Loaded';
 import { Panel } from '../common/Panel';
 import { Section } from '../common/Section';
@@ -15,10 +16,17 @@ import { Leaderboard } from './Leaderboard';
 const REFRESH_MS = 4000;
 
 function HoleByHole({ players }: Board): ReactNode {
-  const columns = players.map(({ id, name, holes }) => ({
-    player: { id },
-    name,
-    holes: holes.map((row) => ({ ...UNKNOWN_HOLE, ...BLANK_VALUES, groundHole: row.hole, received: null, ...row })),
+  const group = players.map((player) => ({ ...player, userId: null }));
+  const columns = group.map((player) => ({
+    player,
+    name: shortName(player, group, ''),
+    holes: player.holes.map((row) => ({
+      ...UNKNOWN_HOLE,
+      ...BLANK_VALUES,
+      groundHole: row.hole,
+      received: null,
+      ...row,
+    })),
   }));
   const played = columns.flatMap(({ holes }) => holes).filter(({ gross }) => gross !== null);
   if (played.length === 0) return null;

@@ -32,7 +32,7 @@ export function PlayerMenu({ record, card, actions, onEdit, onClose }: Props): R
   return (
     <Sheet flush title={card.name} onClose={onClose}>
       <MenuRow
-        icon="golf-tee"
+        icon="scale-balance"
         title="Tee and handicap"
         detail={describeCard(card)}
         onPress={mayEditCard(own, card, device.now()) ? onEdit : undefined}

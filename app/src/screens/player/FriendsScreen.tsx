@@ -1,8 +1,10 @@
 import type { Golfer } from '@parlark/contract/friends';
 import { SOCIAL_LIMITS } from '@parlark/rules/together/limits';
 import { useState, type ReactNode } from 'react';
+import { ChatsLink } from '../../components/chat/ChatsLink';
 import { Field } from '../../components/common/Field';
 import { ListPage } from '../../components/common/Page';
+import { Fill, Row } from '../../components/common/Row';
 import { ListTabs } from '../../components/common/SectionTabs';
 import type { StateMessageProps } from '../../components/common/StateMessage';
 import { GolferTile } from '../../components/friends/GolferTile';
@@ -44,15 +46,20 @@ export function FriendsScreen(): ReactNode {
       renderItem={(golfer) => <GolferTile golfer={golfer} />}
       empty={isSearching ? NO_MATCH : NO_FRIENDS}
     >
-      <Field
-        label="Find golfers by name"
-        inputMode="search"
-        autoCapitalize="words"
-        autoCorrect={false}
-        maxLength={SOCIAL_LIMITS.searchLength.max}
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <Row>
+        <Fill>
+          <Field
+            label="Find golfers by name"
+            inputMode="search"
+            autoCapitalize="words"
+            autoCorrect={false}
+            maxLength={SOCIAL_LIMITS.searchLength.max}
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </Fill>
+        <ChatsLink />
+      </Row>
     </ListPage>
   );
 }

@@ -66,7 +66,7 @@ function Group({ record }: { record: RoundRecord }): ReactNode {
           <MenuRow
             icon="account-plus"
             title="Add a player"
-            detail={noRoom ?? 'A friend or a guest, from any hole'}
+            detail={noRoom ?? undefined}
             onPress={noRoom ? undefined : () => setSheet({ kind: 'add' })}
           />
           <LinkRows round={round} />

@@ -6,11 +6,11 @@ import { describeScoreChange } from '@parlark/rules/together/scoreChange';
 import { ApiError, OfflineError } from '../api/errors';
 import { friendRequestNews, messageNews, roundNews } from '../push/news';
 import { raiseIfWanted } from '../push/switches';
-import type { News, PushService } from '../push/types';
+import type { Destination, News, PushService } from '../push/types';
 import type { Account } from '../session/account';
 import { followRooms } from './followRooms';
 import { liveState } from './liveState';
-import { adoptMessage, refreshThread } from './messageCache';
+import { adoptMessage, refresh, refreshThread } from './messageCache';
 import type { RealtimeEvent, RealtimeService } from './types';
 
 interface LiveParts {
@@ -18,17 +18,16 @@ interface LiveParts {
   realtime: RealtimeService;
   push: PushService;
   onScoreChanged: (sentence: string, roundId: string) => void;
+  /** The golfer has tapped a notification. */
+  onOpen: (destination: Destination) => void;
   onError: (error: unknown) => void;
 }
 
-export function startLiveUpdates({ account, realtime, push, onScoreChanged, onError }: LiveParts): {
-  wake(): void;
-  stop(): void;
-} {
+export function startLiveUpdates(parts: LiveParts): { wake(): void; stop(): void } {
+  const { account, realtime, push, onScoreChanged, onOpen, onError } = parts;
   const { rounds, storage, syncState, userId } = account;
   const { client } = account.queries;
-  const refresh = (...routes: RouteName[]): Promise<unknown> =>
-    Promise.all(routes.map((route) => client.invalidateQueries({ queryKey: [route] })));
+  const refetch = (...routes: RouteName[]): Promise<unknown> => refresh(client, ...routes.map((route) => [route]));
   const raise = (news: News): void => void raiseIfWanted(storage, push, news).catch(onError);
 
   async function tellOfScoreChange(): Promise<void> {
@@ -44,7 +43,7 @@ export function startLiveUpdates({ account, realtime, push, onScoreChanged, onEr
   function catchUp({ roundId, threadId }: Room): Promise<unknown> {
     if (roundId) return rounds.pull(roundId);
     if (threadId) return refreshThread(client, threadId);
-    const lists = refresh('GET /threads', 'GET /threads/:id/messages', 'GET /friends');
+    const lists = refetch('GET /threads', 'GET /threads/:id/messages', 'GET /friends');
     return Promise.all([account.sync(), lists, tellOfScoreChange()]);
   }
 
@@ -78,9 +77,11 @@ export function startLiveUpdates({ account, realtime, push, onScoreChanged, onEr
         if (event.senderId !== userId && event.threadId !== liveState.getState().openThreadId)
           raise(messageNews(event));
         return adoptMessage(client, event);
+      case 'read':
+        return refetch('GET /threads');
       case 'friends':
         if (event.requestFrom) raise(friendRequestNews(event.requestFrom));
-        return refresh('GET /friends', 'GET /golfers', 'GET /golfers/:id', 'GET /threads/:id');
+        return refetch('GET /friends', 'GET /golfers', 'GET /golfers/:id', 'GET /threads/:id');
       case 'scoreChanged':
         return tellOfScoreChange();
     }
@@ -98,6 +99,7 @@ export function startLiveUpdates({ account, realtime, push, onScoreChanged, onEr
   const stops = [
     followed.stop,
     connection.close,
+    push.receive(onOpen),
     account.outbox.onSent((sent) => {
       if (sent.route === 'POST /threads/:id/messages') adoptMessage(client, sent.reply);
     }),

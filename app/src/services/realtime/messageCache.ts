@@ -6,7 +6,9 @@ export type MessagePage = RouteReply<'GET /threads/:id/messages'>;
 
 export const messagesKey = (threadId: string): QueryKey => ['GET /threads/:id/messages', threadId];
 
-function refresh(client: QueryClient, ...keys: QueryKey[]): Promise<unknown> {
+/** Invalidating alone would settle for a first fetch still under way, which may have been answered before the news. */
+export async function refresh(client: QueryClient, ...keys: QueryKey[]): Promise<unknown> {
+  await Promise.all(keys.map((queryKey) => client.cancelQueries({ queryKey })));
   return Promise.all(keys.map((queryKey) => client.invalidateQueries({ queryKey })));
 }
 
@@ -23,4 +25,12 @@ export function adoptMessage(client: QueryClient, message: Message): void {
     return { ...held, pages: [{ ...newest, messages }, ...older] };
   });
   void refresh(client, ['GET /threads'], messagesKey(message.threadId));
+}
+
+/** A refetch asks again for every page held, so a chat that is closed keeps only its newest. */
+export function dropOlderPages(client: QueryClient, threadId: string): void {
+  client.setQueryData<InfiniteData<MessagePage>>(
+    messagesKey(threadId),
+    (held) => held && { pages: held.pages.slice(0, 1), pageParams: held.pageParams.slice(0, 1) },
+  );
 }
