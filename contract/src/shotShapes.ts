@@ -42,6 +42,7 @@ export const shot = z.object({
   puttMetres: decimal(LIMITS.puttMetres).nullable(),
   penalties: wholeNumber(LIMITS.shotPenalties),
   isMishit: z.boolean(),
+  isGuessed: z.boolean(),
   deleted: z.boolean(),
   stamps: z.record(z.string(), stamp),
   held: z.array(z.tuple([stamp, z.number()])),

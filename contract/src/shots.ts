@@ -7,7 +7,16 @@ import type { RouteTable } from './route';
 import { shot } from './shotShapes';
 
 const shotEdit = shot
-  .pick({ club: true, lie: true, ground: true, puttMetres: true, penalties: true, isMishit: true, deleted: true })
+  .pick({
+    club: true,
+    lie: true,
+    ground: true,
+    puttMetres: true,
+    penalties: true,
+    isMishit: true,
+    isGuessed: true,
+    deleted: true,
+  })
   .extend({
     start: point,
     seq: wholeNumber({ min: 0, max: 1_000_000 }),

@@ -5,8 +5,10 @@ import type { User } from '@parlark/rules/golfer';
 import { span, toTenths } from '@parlark/rules/numbers';
 import { likelyTee, requestFor, type PlannedPlayer } from '@parlark/rules/round/plan';
 import type { RoundRecord } from '@parlark/rules/round/types';
+import { randomLcg } from 'd3-random';
 import type { DemoCourses } from './demoCourses';
 import { playOut, type Random } from './simulatedGolf';
+import { withTrackedShots } from './trackedShots';
 
 export interface SeasonGolfer {
   user: Pick<User, 'id' | 'displayName' | 'gender' | 'isPro'>;
@@ -17,6 +19,7 @@ export interface SeasonGolfer {
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DAYS_BETWEEN_ROUNDS = 9;
 const ROUNDS = 28;
+const TRACKED_ROUNDS = 16;
 const ROTA = ['heronPoint', 'oldQuarry', 'heronPoint', 'larkMeadow', 'heronPoint', 'oldQuarry', 'heronPoint'] as const;
 const GUESTS = Object.entries({ Ann: 14.2, Bo: 19.6, Cy: 22.1 });
 
@@ -56,6 +59,9 @@ export function seasonOf(
     const plan = { courseId: course.course.id, routing: null, firstHole: null, players, games };
     const now = latest - age * DAYS_BETWEEN_ROUNDS * DAY_MS;
     const request = requestFor(plan, course, { roundId: randomUUID(), gender: golfer.user.gender, now });
-    return request ? playOut({ ...request, startedAt: new Date(now).toISOString() }, golfer.user.id, random) : [];
+    if (!request) return [];
+    const played = playOut({ ...request, startedAt: new Date(now).toISOString() }, golfer.user.id, random);
+    const isTracked = golfer.user.isPro && age < TRACKED_ROUNDS;
+    return isTracked ? withTrackedShots(played, golfer.user.id, course, randomLcg(age / ROUNDS)) : played;
   });
 }

@@ -1,4 +1,5 @@
 // Shots for a round that is already scored: each is swung again and again until it finishes where the card says it did.
+import { randomUUID } from 'node:crypto';
 import type { CourseDetail } from '@parlark/rules/course/types';
 import { planeAt } from '@parlark/rules/distance/plane';
 import { metresBetween, toRadians, type Point } from '@parlark/rules/distance/point';
@@ -14,7 +15,7 @@ import { teeOf } from '@parlark/rules/shots/marking';
 import { applyShotEdits } from '@parlark/rules/shots/merge';
 import { isAroundGreen } from '@parlark/rules/shots/played';
 import type { Ground, ShotChanges } from '@parlark/rules/shots/types';
-import { randomUUID } from 'node:crypto';
+import { randomNormal } from 'd3-random';
 import type { Random } from './simulatedGolf';
 
 // prettier-ignore
@@ -37,14 +38,14 @@ interface Ball {
 
 type ReadGround = (point: Point) => Ground | null;
 
-const bell = (random: Random): number => (random() + random() + random() - 1.5) * 2;
+const reachOf = (club: ClubId | null): number => BAG.find((entry) => entry.club === club)?.metres ?? 0;
 
 function swing({ start, ground }: Ball, club: ClubId | null, pin: Point, wildness: number, random: Random): Point {
-  const full = BAG.find((entry) => entry.club === club)?.metres ?? 0;
+  const [full, bell] = [reachOf(club), randomNormal.source(random)()];
   const isPartial = ground.toPinMetres < full - 8;
-  const strike = random() < 0.05 * wildness ? 0.5 + random() * 0.3 : 0.99 + bell(random) * (isPartial ? 0.13 : 0.045);
+  const strike = random() < 0.05 * wildness ? 0.5 + random() * 0.3 : 0.99 + bell() * (isPartial ? 0.13 : 0.045);
   const length = (isPartial ? ground.toPinMetres : full) * strike;
-  const angle = toRadians(1 + bell(random) * (isPartial ? 6 : 4) * Math.sqrt(wildness));
+  const angle = toRadians(1 + bell() * (isPartial ? 6 : 4) * Math.sqrt(wildness));
   return planeAt(start, ground.toPinMetres < full + 20 ? pin : ground.aim).toPoint({
     x: length * Math.sin(angle),
     y: length * Math.cos(angle),
@@ -80,7 +81,7 @@ function shotsOn(hole: CardHole, tee: Ball, pin: Point, read: ReadGround, random
       if (ground && fitsCard(hole, ball, { start, ground }, left - 1, random)) next = { start, ground };
     }
     if (!next) return [];
-    const wanted = Math.min(ball.ground.toPinMetres, BAG.find((entry) => entry.club === club)?.metres ?? 0);
+    const wanted = Math.min(ball.ground.toPinMetres, reachOf(club));
     const isMishit = !isAroundGreen(ball.ground) && metresBetween(ball.start, next.start) < wanted * 0.75;
     shots.push({ ...ball, club, isMishit, penalties: ball === tee ? (hole.penalties ?? 0) : 0 });
     ball = next;

@@ -75,7 +75,14 @@ export function insertShot(tracked: TrackedHole, position: number): ShotEdit[] {
     const wanted = at < position ? at + 1 : at + 2;
     return seq === wanted ? [] : { id, hole, seq: wanted };
   });
-  return [...renumbered, { ...newShot(tracked, start, position === 0), seq: position + 1 }];
+  const isGuessed = position > 0 || teeOf(tracked) === null;
+  return [...renumbered, { ...newShot(tracked, start, position === 0), seq: position + 1, isGuessed }];
+}
+
+/** A first putt that was not marked on the green; null where the green is not mapped. */
+export function puttFromMemory(tracked: TrackedHole): ShotEdit | null {
+  const centre = tracked.layout?.greenCentre;
+  return centre ? { ...newShot(tracked, centre, false), lie: 'green', club: 'putter', isGuessed: true } : null;
 }
 
 /** Crossing the edge of the green takes out the putter, or puts it away. */
@@ -90,6 +97,7 @@ export function lieChangedTo(tracked: TrackedHole, shot: Shot, lie: Lie): ShotCh
 /** A moved shot takes its lie from the map again. */
 export function movedTo(tracked: TrackedHole, shot: Shot, start: Point): ShotChanges {
   const ground = tracked.groundAt(start);
-  if (!ground?.lie || shot.lie === 'tee') return { start, ground };
-  return { start, ground, lie: null, ...clubChange(tracked, shot, ground.lie, ground) };
+  const placed = { start, ground, isGuessed: false };
+  if (!ground?.lie || shot.lie === 'tee') return placed;
+  return { ...placed, lie: null, ...clubChange(tracked, shot, ground.lie, ground) };
 }

@@ -14,6 +14,7 @@ const BLANK_SHOT: ShotValues = {
   puttMetres: null,
   penalties: 0,
   isMishit: false,
+  isGuessed: false,
   deleted: false,
 };
 
@@ -53,7 +54,8 @@ function linked(shots: StampedShot[]): StampedShot[] {
       const [previous, next] = [all[at - 1], all[at + 1]].map((other) =>
         other?.hole === shot.hole ? other : undefined,
       );
-      return { ...shot, lie: lieOf(shot, previous), endLat: next?.startLat ?? null, endLng: next?.startLng ?? null };
+      const end = next?.isGuessed ? undefined : next;
+      return { ...shot, lie: lieOf(shot, previous), endLat: end?.startLat ?? null, endLng: end?.startLng ?? null };
     });
   return [...played, ...shots.filter(({ deleted }) => deleted)];
 }

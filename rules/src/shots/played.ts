@@ -15,10 +15,11 @@ export function endOf({ endLat, endLng }: Shot): Point | null {
   return endLat === null || endLng === null ? null : { lat: endLat, lng: endLng };
 }
 
-/** Null for a putt, for a hole's last shot, and after a penalty, since a drop is not where the ball finished. */
+/** Null for a putt, without both ends, and after a penalty, since a drop is not where the ball finished. */
 export function lengthOf(shot: Shot): number | null {
   const end = endOf(shot);
-  return end && shot.lie !== 'green' && shot.penalties === 0 ? metresBetween(startOf(shot), end) : null;
+  const isMeasured = !shot.isGuessed && shot.lie !== 'green' && shot.penalties === 0;
+  return end && isMeasured ? metresBetween(startOf(shot), end) : null;
 }
 
 const AROUND_GREEN_METRES = toMetres(30, 'yards');

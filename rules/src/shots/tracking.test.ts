@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { ACTOR, aRound } from '../../../test/support/golf';
-import { STRAIGHT_COURSE, STRAIGHT_HOLE, up } from '../../../test/support/shotGround';
+import { aMappedHole, at as spotAt, patch } from '../../../test/support/ground';
 import { metresBetween } from '../distance/point';
 import { span } from '../numbers';
 import { clubFor, likelyClub, withTrackedDistances } from './advice';
@@ -11,6 +11,20 @@ import { groundReader } from './ground';
 import { alreadyMarked, insertShot, markAtBall, movedTo, teeOf } from './marking';
 import { applyShotEdits } from './merge';
 import { lengthOf, playedShots } from './played';
+
+/** So many metres up the hole, and to the right of its line. */
+const up = (north, east = 0) => spotAt(east, north);
+const STRAIGHT_HOLE = aMappedHole({
+  green: patch(-12, 385, 12, 415),
+  line: [up(0), up(230), up(400)],
+  fairways: [patch(-15, 150, 15, 380)],
+  hazards: [{ type: 'bunker', name: 'Bunker', points: patch(15, 385, 25, 400) }],
+});
+const STRAIGHT_COURSE = {
+  course: up(0),
+  holes: [STRAIGHT_HOLE],
+  scenery: [{ type: 'wood', points: patch(-90, 100, -40, 300) }],
+};
 
 const groundAt = (point) => groundReader(STRAIGHT_COURSE)(1, point);
 const second = (count) => new Date(Date.parse(ACTOR.at) + count * 1000).toISOString();
@@ -89,14 +103,18 @@ describe('marking', () => {
     expect(alreadyMarked(hole.tracked(), up(399)).lie).toBe('green');
   });
 
-  test('a forgotten shot goes in between, and takes the lie it is dragged to', () => {
+  test('a forgotten shot goes in between, and is measured once dragged into place', () => {
     const hole = onTheHole();
     hole.tap(up(20), up(400));
     hole.save(insertShot(hole.tracked(), 1));
-    expect(hole.told().map(([, , metres]) => metres)).toEqual([190, 190, null]);
+    expect(hole.told().map(([, , metres]) => metres)).toEqual([null, null, null]);
     const added = hole.tracked().shots[1];
     hole.save([{ id: added.id, ...movedTo(hole.tracked(), added, up(220, -50)) }]);
-    expect(hole.told().map(([lie]) => lie)).toEqual(['tee', 'recovery', 'green']);
+    expect(hole.told().map(([lie, , metres]) => [lie, metres])).toEqual([
+      ['tee', 206],
+      ['recovery', 187],
+      ['green', null],
+    ]);
   });
 
   test('known fault: with every shot deleted, one can still be added and the score stays', () => {

@@ -32,6 +32,8 @@ export interface ShotValues {
   penalties: number;
   /** Left out of club distances. It still counts for strokes gained. */
   isMishit: boolean;
+  /** Added from memory and not yet dragged into place, so no distance is measured to it or from it. */
+  isGuessed: boolean;
   deleted: boolean;
 }
 
@@ -40,7 +42,7 @@ export interface Shot extends ShotValues {
   hole: number;
   startLat: number;
   startLng: number;
-  /** Where the next shot begins; null for the last. */
+  /** Where the next shot begins; null for the last, and while the next one's place is guessed. */
   endLat: number | null;
   endLng: number | null;
   /** The golfer's word, or else the map's; null when neither says. */

@@ -34,8 +34,8 @@ export function KeyGrid<Value>({ label, options, columns, value, onChange }: Pro
               onPress={() => onChange(option.value)}
               style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}
             >
-              <View style={[styles.key, { backgroundColor: isChosen ? colors.selected : colors.primaryContainer }]}>
-                <AppText type="title" tone={isChosen ? 'onSelected' : 'onPrimaryContainer'}>
+              <View style={[styles.key, { backgroundColor: isChosen ? colors.primary : colors.primaryContainer }]}>
+                <AppText type="title" tone={isChosen ? 'onPrimary' : 'onPrimaryContainer'}>
                   {option.label}
                 </AppText>
               </View>

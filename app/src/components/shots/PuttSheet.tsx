@@ -1,30 +1,33 @@
-import { lieChangedTo } from '@parlark/rules/shots/marking';
 import type { ReactNode } from 'react';
+import { useMe } from '../../hooks/useMe';
 import { ActionButton } from '../common/ActionButton';
 import { Sheet } from '../common/Sheet';
-import { PuttLength } from './ShotFields';
-import { useHoleShots, type HoleInRound } from './useHoleShots';
+import { PUTT_UNITS } from './describeShot';
+import { KeyGrid } from './KeyGrid';
+
+export function PuttLength(choice: { value: number | null; onChange: (puttMetres: number) => void }): ReactNode {
+  const { name, metres, usual } = PUTT_UNITS[useMe().units];
+  const options = usual.map((length) => ({ value: length * metres, label: String(length), name: `${length} ${name}` }));
+  return <KeyGrid label={`Length in ${name}`} columns={6} options={options} {...choice} />;
+}
+
+interface Props {
+  onPaced: (puttMetres: number) => void;
+  /** The way out for a golfer who is not putting after all. */
+  otherwise: { label: string; onPress: () => void };
+  onClose: () => void;
+}
 
 /** Asks what GPS cannot measure. One tap answers it. */
-export function PuttSheet({
-  shotId,
-  onClose,
-  ...where
-}: HoleInRound & { shotId?: string; onClose: () => void }): ReactNode {
-  const tracked = useHoleShots(where);
-  const shot = tracked.shots.find(({ id }) => id === shotId);
-  if (!shot) return null;
+export function PuttSheet({ onPaced, otherwise, onClose }: Props): ReactNode {
+  function answer(puttMetres: number): void {
+    onPaced(puttMetres);
+    onClose();
+  }
   return (
-    <Sheet title="How long is your first putt?" onClose={onClose}>
-      <PuttLength tracked={tracked} shot={shot} onPaced={onClose} />
-      <ActionButton
-        kind="quiet"
-        label="I’m just off the green"
-        onPress={() => {
-          tracked.change(shot, lieChangedTo(tracked, shot, 'fairway'));
-          onClose();
-        }}
-      />
+    <Sheet title="Length of your first putt" onClose={onClose}>
+      <PuttLength value={null} onChange={answer} />
+      <ActionButton kind="quiet" {...otherwise} />
     </Sheet>
   );
 }

@@ -2,9 +2,8 @@ import { CLUBS } from '@parlark/rules/shots/clubs';
 import { lieChangedTo } from '@parlark/rules/shots/marking';
 import { LIES, LIE_NAMES, type Shot } from '@parlark/rules/shots/types';
 import type { ReactNode } from 'react';
-import { useMe } from '../../hooks/useMe';
-import { PUTT_UNITS } from './describeShot';
 import { KeyGrid } from './KeyGrid';
+import { PuttLength } from './PuttSheet';
 import type { HoleShots } from './useHoleShots';
 
 const LIE_OPTIONS = LIES.map((lie) => ({ value: lie, label: LIE_NAMES[lie] }));
@@ -16,30 +15,7 @@ const OUTCOMES = [
   { label: '2 pen.', name: 'Two penalty strokes', value: { isMishit: false, penalties: 2 } },
 ];
 
-interface Props {
-  tracked: HoleShots;
-  shot: Shot;
-  /** Called once the putt has a length. */
-  onPaced?: () => void;
-}
-
-export function PuttLength({ tracked, shot, onPaced }: Props): ReactNode {
-  const { name, metres, usual } = PUTT_UNITS[useMe().units];
-  return (
-    <KeyGrid
-      label={`Length in ${name}`}
-      columns={6}
-      options={usual.map((length) => ({ value: length * metres, label: String(length), name: `${length} ${name}` }))}
-      value={shot.puttMetres}
-      onChange={(puttMetres) => {
-        tracked.change(shot, { puttMetres });
-        onPaced?.();
-      }}
-    />
-  );
-}
-
-export function ShotFields({ tracked, shot }: Props): ReactNode {
+export function ShotFields({ tracked, shot }: { tracked: HoleShots; shot: Shot }): ReactNode {
   const clubs = new Set([...tracked.bag.map(({ club }) => club), ...(shot.club ? [shot.club] : [])]);
   const outcome = OUTCOMES.find(
     ({ value }) => value.penalties === shot.penalties && (value.penalties > 0 || value.isMishit === shot.isMishit),
@@ -48,7 +24,7 @@ export function ShotFields({ tracked, shot }: Props): ReactNode {
   return (
     <>
       {isPutt ? (
-        <PuttLength tracked={tracked} shot={shot} />
+        <PuttLength value={shot.puttMetres} onChange={(puttMetres) => tracked.change(shot, { puttMetres })} />
       ) : (
         <KeyGrid
           label="Club"

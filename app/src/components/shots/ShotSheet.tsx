@@ -57,6 +57,7 @@ export function ShotSheet({ shotId, onClose, ...where }: Props): ReactNode {
   const facts = [
     shot?.ground && shot.lie !== 'green' && `From ${formatLength(shot.ground.toPinMetres, units)} out`,
     gained !== undefined && `${formatStat(gained, 'holeToPar')} against the Tour`,
+    shot?.isGuessed && 'Drag it into place on the map',
   ];
   return (
     <Sheet title={`Shots on hole ${row}`} onClose={onClose}>
@@ -85,12 +86,12 @@ export function ShotSheet({ shotId, onClose, ...where }: Props): ReactNode {
             )}
             <IconAction icon="delete-outline" label="Delete shot" tone="error" onPress={() => remove(shot)} />
           </Row>
-          {mayTrack && <ShotFields tracked={tracked} shot={shot} />}
           {priced?.gap && (
             <AppText type="label" role="status">
               {TRACKING_GAPS[priced.gap]}
             </AppText>
           )}
+          {mayTrack && <ShotFields tracked={tracked} shot={shot} />}
         </>
       ) : (
         <AppText tone="onSurfaceVariant">

@@ -1,6 +1,6 @@
 import { countOf } from '@parlark/rules/format';
 import type { RoundRecord } from '@parlark/rules/round/types';
-import { markAtBall } from '@parlark/rules/shots/marking';
+import { puttFromMemory } from '@parlark/rules/shots/marking';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCourse } from '../../hooks/useCourse';
@@ -16,28 +16,34 @@ import { useHoleShots } from './useHoleShots';
 export function ShotsLink({ record, hole }: { record: RoundRecord; hole: number }): ReactNode {
   const where = { record, row: hole, course: useCourse(record.round.courseId).data, position: null };
   const tracked = useHoleShots(where);
-  const [sheet, setSheet] = useState<{ Kind: typeof ShotSheet; shotId?: string } | null>(null);
+  const [sheet, setSheet] = useState<'shots' | 'putt' | null>(null);
   const { shots, mayTrack, layout } = tracked;
   if (!mayTrack) return null;
-  const last = shots.at(-1);
-  const puttAt = last?.puttMetres === null ? layout?.greenCentre : null;
+  const putt = shots.find(({ lie }) => lie === 'green');
+  const lacksPutt = putt ? putt.puttMetres === null : shots.length > 0 && Boolean(layout?.greenCentre);
+  const close = (): void => setSheet(null);
 
-  function open(): void {
-    if (!puttAt) return setSheet({ Kind: ShotSheet });
-    const added = last?.lie === 'green' ? [] : markAtBall(tracked, puttAt);
-    if (added.length > 0) void tracked.save(added);
-    setSheet({ Kind: PuttSheet, shotId: (added.at(-1) ?? last)?.id });
+  function pace(puttMetres: number): void {
+    const edit = putt ? { id: putt.id, hole } : puttFromMemory(tracked);
+    if (edit) void tracked.save([{ ...edit, puttMetres }]);
   }
 
   return (
     <>
-      <Tap onPress={open} style={styles.link}>
+      <Tap onPress={() => setSheet(lacksPutt ? 'putt' : 'shots')} style={styles.link}>
         <Icon name="map-marker-plus" size={18} />
         <AppText type="label" tone="primary">
-          {puttAt ? 'First putt' : last ? countOf(shots.length, 'shot') : 'Shots'}
+          {lacksPutt ? 'First putt' : shots.length > 0 ? countOf(shots.length, 'shot') : 'Shots'}
         </AppText>
       </Tap>
-      {sheet && <sheet.Kind {...where} shotId={sheet.shotId} onClose={() => setSheet(null)} />}
+      {sheet === 'shots' && <ShotSheet {...where} onClose={close} />}
+      {sheet === 'putt' && (
+        <PuttSheet
+          onPaced={pace}
+          otherwise={{ label: 'See my shots', onPress: () => setSheet('shots') }}
+          onClose={close}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { Point } from '@parlark/rules/distance/point';
 import { requireOwnCard } from '@parlark/rules/round/access';
-import { alreadyMarked, markAtBall, movedTo } from '@parlark/rules/shots/marking';
+import { alreadyMarked, lieChangedTo, markAtBall, movedTo } from '@parlark/rules/shots/marking';
 import { startOf } from '@parlark/rules/shots/played';
 import { LIE_NAMES } from '@parlark/rules/shots/types';
 import { selectionAsync } from 'expo-haptics';
@@ -35,7 +35,6 @@ export interface ShotTracking {
 
 /** It keeps its row, because play can move on while it is open. */
 interface OpenSheet {
-  Kind: typeof ShotSheet;
   row: number;
   shotId?: string;
 }
@@ -46,9 +45,10 @@ export function useShotTracking(where: HoleInRound): ShotTracking {
   const [{ id: userId, units }, tracked] = [useMe(), useHoleShots(where)];
   const { shots, mayTrack } = tracked;
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [askedPuttId, setAskedPuttId] = useState<string | null>(null);
   const isMarking = useRef(false);
   const ball = requireOwnCard(record.players, userId).status === 'in_progress' ? position : null;
-  const edit = (shotId?: string): void => setSheet({ Kind: ShotSheet, row, shotId });
+  const edit = (shotId?: string): void => setSheet({ row, shotId });
 
   const trail = useMemo(
     () =>
@@ -72,8 +72,26 @@ export function useShotTracking(where: HoleInRound): ShotTracking {
     isMarking.current = false;
     const marked = edits.at(-1);
     const isLieUnknown = !marked?.ground?.lie && shots.length + edits.length > 1;
-    if (marked?.club === 'putter') setSheet({ Kind: PuttSheet, row, shotId: marked.id });
+    if (marked?.club === 'putter') setAskedPuttId(marked.id);
     else if (isLieUnknown || !marked?.club) edit(marked?.id);
+  }
+
+  function overlay(): ReactNode {
+    if (sheet) return <ShotSheet {...where} {...sheet} onClose={() => setSheet(null)} />;
+    const putt = shots.find(({ id }) => id === askedPuttId);
+    if (!putt) return null;
+    const close = (): void => setAskedPuttId(null);
+    const stepOff = (): void => {
+      tracked.change(putt, lieChangedTo(tracked, putt, 'fairway'));
+      close();
+    };
+    return (
+      <PuttSheet
+        onPaced={(puttMetres) => tracked.change(putt, { puttMetres })}
+        otherwise={{ label: 'I’m just off the green', onPress: stepOff }}
+        onClose={close}
+      />
+    );
   }
 
   const last = trail.at(-1);
@@ -92,6 +110,6 @@ export function useShotTracking(where: HoleInRound): ShotTracking {
       else edit(id);
     },
     chip: last && <ActionButton kind="tonal" icon="pencil" label={last.label} onPress={() => edit(last.id)} />,
-    overlay: sheet && <sheet.Kind {...where} row={sheet.row} shotId={sheet.shotId} onClose={() => setSheet(null)} />,
+    overlay: overlay(),
   };
 }

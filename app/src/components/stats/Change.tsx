@@ -3,19 +3,28 @@ import { formatSize, roundsToNothing } from '@parlark/rules/stats/units';
 import type { ReactNode } from 'react';
 import { AppText } from '../common/AppText';
 
-export function formatChange(id: StatId, change: number): string {
-  const { unit } = STATS[id];
-  return roundsToNothing(change, unit) ? 'Level' : `${change > 0 ? '▲' : '▼'} ${formatSize(change, unit)}`;
+/** It says better or worse in words, since up is not always good. Null for a change too small to show. */
+function describe(id: StatId, change: number): { text: string; verdict: 'better' | 'worse' | null } | null {
+  const { unit, direction } = STATS[id];
+  if (roundsToNothing(change, unit)) return null;
+  const move = `${change > 0 ? '▲' : '▼'} ${formatSize(change, unit)}`;
+  if (direction === 0) return { text: move, verdict: null };
+  const verdict = change * direction > 0 ? 'better' : 'worse';
+  return { text: `${move} ${verdict}`, verdict };
 }
 
-/** A stat's move since the period before. It says better or worse in words, since up is not always good. */
+export function changeSince(before: string, id: StatId, change: number): string {
+  const described = describe(id, change);
+  return described ? `${described.text} than ${before}` : `Level with ${before}`;
+}
+
+/** A stat's move since the period before. */
 export function Change({ id, change }: { id: StatId; change: number | null }): ReactNode {
   if (change === null) return null;
-  const gain = roundsToNothing(change, STATS[id].unit) ? 0 : change * STATS[id].direction;
-  const verdict = gain === 0 ? null : gain > 0 ? 'better' : 'worse';
+  const described = describe(id, change);
   return (
-    <AppText type="caption" weight="semibold" align="right" tone={verdict ?? 'onSurfaceVariant'}>
-      {formatChange(id, change)} {verdict}
+    <AppText type="caption" weight="semibold" align="right" tone={described?.verdict ?? 'onSurfaceVariant'}>
+      {described?.text ?? 'Level'}
     </AppText>
   );
 }

@@ -57,7 +57,7 @@ function Benchmarks({ career }: { career: PlayedRound[] }): ReactNode {
   const handicap = chosen === 'own' ? own : chosen;
   const comparisons = compareWith(handicap, rounds);
   const leads = comparisons.flatMap((comparison) => leadOf(comparison) ?? []);
-  const bands = HANDICAP_BANDS.map((band) => ({ value: band, label: String(band) }));
+  const bands = HANDICAP_BANDS.map((band) => ({ value: band, label: band === 0 ? 'Scratch' : String(band) }));
   return (
     <>
       <PeriodChoice career={career} />
@@ -68,7 +68,7 @@ function Benchmarks({ career }: { career: PlayedRound[] }): ReactNode {
       />
       <KeyGrid<number | 'own'>
         label="Compare with a handicap of"
-        columns={7}
+        columns={4}
         options={[{ value: 'own', label: 'Mine' }, ...bands]}
         value={chosen}
         onChange={setChosen}

@@ -16,7 +16,7 @@ import { Panel } from '../../components/common/Panel';
 import { Fill, Row } from '../../components/common/Row';
 import { StateMessage } from '../../components/common/StateMessage';
 import { Tap } from '../../components/common/Tap';
-import { formatLength } from '../../components/shots/describeShot';
+
 import { useClubTable } from '../../components/shots/useBag';
 import { Footnote } from '../../components/stats/Footnote';
 import { ProOnly } from '../../components/stats/ProOnly';
@@ -24,7 +24,8 @@ import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 import { SPACE } from '../../theme/theme';
 
-function Gap({ metres }: { metres: number }): ReactNode {
+/** The difference of the two medians as they are shown, so that the column adds up. */
+function Gap({ below, metres }: { below: number; metres: number }): ReactNode {
   const [{ units }, verdict] = [useMe(), gapVerdict(metres)];
   return (
     <Row style={styles.gap}>
@@ -32,7 +33,7 @@ function Gap({ metres }: { metres: number }): ReactNode {
         <Divider />
       </Fill>
       <AppText type="caption" weight={verdict ? 'semibold' : undefined} tone={verdict ? 'worse' : 'onSurfaceVariant'}>
-        {formatLength(metres, units)} gap{verdict && ` · ${verdict}`}
+        {inUnits(below, units) - inUnits(below - metres, units)} {UNIT_SYMBOL[units]} gap{verdict && ` · ${verdict}`}
       </AppText>
     </Row>
   );
@@ -74,7 +75,7 @@ function ClubTable({ lines }: { lines: ClubLine[] }): ReactNode {
         {lines.map((line) => (
           <View key={line.club}>
             <ClubRow line={line} longest={longest} />
-            {typeof line.figures?.gap === 'number' && <Gap metres={line.figures.gap} />}
+            {typeof line.figures?.gap === 'number' && <Gap below={line.figures.median} metres={line.figures.gap} />}
           </View>
         ))}
       </Panel>

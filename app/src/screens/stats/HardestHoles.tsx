@@ -29,7 +29,7 @@ function CourseHoles({ name, rounds, roundsNeeded, holes }: Omit<CourseRecord, '
         <>
           <Figures
             figures={hardest.map(({ number, par, toPar }) => [
-              `Hole ${number} · par ${par}`,
+              `Hole ${number}\nPar ${par}`,
               formatStat(toPar, 'holeToPar'),
             ])}
           />

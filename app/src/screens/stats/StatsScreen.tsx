@@ -8,7 +8,7 @@ import { AdSlot } from '../../components/account/AdSlot';
 import { Page } from '../../components/common/Page';
 import { Section } from '../../components/common/Section';
 import { ProgressTabs } from '../../components/common/SectionTabs';
-import { formatChange } from '../../components/stats/Change';
+import { changeSince } from '../../components/stats/Change';
 import { Figures } from '../../components/stats/Figures';
 import { Headline } from '../../components/stats/Headline';
 import { periodBefore, usePeriod } from '../../components/stats/period';
@@ -35,7 +35,7 @@ function Overview({ career }: { career: PlayedRound[] }): ReactNode {
         remark={
           change === null
             ? `For 18 holes, from the ${holes} you played`
-            : `${formatChange('scoringAverage', change)} against ${periodBefore(period)}`
+            : changeSince(periodBefore(period), 'scoringAverage', change)
         }
       >
         <StatTrend id="scoringAverage" rounds={rounds} onHero />
