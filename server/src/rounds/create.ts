@@ -14,7 +14,7 @@ import { findRecords } from './queries';
 import { insertRound } from './save';
 
 /** The zone that reaches each new day first. */
-const EARLIEST_ZONE = 'Pacific/Kiritimati';
+export const EARLIEST_ZONE = 'Pacific/Kiritimati';
 
 /** Looks up what new cards leave unsaid: the course's tees, golfers' names, and the caller's own handicap. */
 export async function lookUpForCards(

@@ -115,7 +115,7 @@ export function NextRound({ record }: { record: HandicapRecord }): ReactNode {
         <TeeSheet
           courseId={courseId}
           teeId={shown?.teeId ?? undefined}
-          onChoose={({ id }) => setChosen({ courseId, teeId: id })}
+          onChoose={(teeId) => setChosen({ courseId, teeId })}
           onClose={() => setChoosing(null)}
         >
           <MenuRow icon="magnify" title="Another course" onPress={() => setChoosing('course')} />

@@ -83,7 +83,7 @@ export function PastRoundFields({ draft }: { draft: PastRoundDraft }): ReactNode
         />
       )}
       {choosing === 'tee' && tee && (
-        <TeeSheet courseId={tee.courseId} teeId={tee.id} onChoose={({ id }) => change({ teeId: id })} onClose={close} />
+        <TeeSheet courseId={tee.courseId} teeId={tee.id} onChoose={(teeId) => change({ teeId })} onClose={close} />
       )}
     </>
   );

@@ -1,4 +1,3 @@
-import type { Tee } from '@parlark/rules/course/types';
 import type { ReactNode } from 'react';
 import { useCourse } from '../../hooks/useCourse';
 import { useMe } from '../../hooks/useMe';
@@ -12,35 +11,42 @@ import { OptionList } from '../together/OptionList';
 interface Props {
   courseId: string;
   teeId: string | undefined;
-  onChoose: (tee: Pick<Tee, 'id'>) => void;
-  onClose: () => void;
-  /** Further rows. */
-  children?: ReactNode;
+  onChoose: (teeId: string) => void;
 }
 
-export function TeeSheet({ courseId, teeId, onChoose, onClose, children }: Props): ReactNode {
+export function TeeOptions({ courseId, teeId, onChoose }: Props): ReactNode {
   const { units } = useMe();
   return (
+    <Loaded from={useCourse(courseId)}>
+      {({ tees }) => (
+        <OptionList
+          label="Tee"
+          options={tees.map((tee) => ({ id: tee.id, title: tee.name, detail: describeTee(tee, units) }))}
+          chosenId={teeId}
+          onChoose={onChoose}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+/** Children are further rows. */
+export function TeeSheet({ onChoose, onClose, children, ...shown }: Props & { onClose: () => void; children?: ReactNode }): ReactNode {
+  return (
     <Sheet flush title="Which tee?" onClose={onClose}>
-      <Loaded from={useCourse(courseId)}>
-        {({ tees }) => (
-          <OptionList
-            label="Tee"
-            options={tees.map((tee) => ({ id: tee.id, title: tee.name, detail: describeTee(tee, units) }))}
-            chosenId={teeId}
-            onChoose={(id) => {
-              onChoose({ id });
-              onClose();
-            }}
-          />
-        )}
-      </Loaded>
+      <TeeOptions
+        {...shown}
+        onChoose={(teeId) => {
+          onChoose(teeId);
+          onClose();
+        }}
+      />
       <MenuRow
         icon="plus"
         title="Type a tee from the card"
         onPress={() => {
           onClose();
-          go.to('TeeEditor', { courseId });
+          go.to('TeeEditor', { courseId: shown.courseId });
         }}
       />
       {children}

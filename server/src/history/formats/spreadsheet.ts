@@ -1,0 +1,90 @@
+// A table of rounds, with or without a second table of their holes. Golf Pad's export and our own CSV files are both.
+import { Question, Unreadable, fairwayFrom, quoted, readEach, requireFewEnough } from '../brought';
+import type { Brought, BroughtHole, BroughtRound } from '../brought';
+import { sum } from '@parlark/rules/numbers';
+import { readDates, type DateOrder } from './dates';
+import type { Table, TableRow } from './table';
+
+export interface Reader {
+  displayName: string;
+  player?: string;
+  dateOrder?: DateOrder;
+}
+
+const MOST_NAMES_OFFERED = 30;
+
+/** Golf Pad lists everyone in the group. A row with no name is taken as the golfer's own. */
+function ownRowsOnly(rows: TableRow[], { player, displayName }: Reader): (row: TableRow) => boolean {
+  const nameOf = (row: TableRow): string => row.text('player').toLowerCase();
+  const names = new Map(rows.filter(nameOf).map((row) => [nameOf(row), row.text('player')]));
+  const own = names.size > 1 ? (player ?? displayName).toLowerCase() : [...names.keys()][0];
+  if (own !== undefined && !names.has(own)) {
+    const options = [...names.values()].slice(0, MOST_NAMES_OFFERED).map((name) => ({ value: name, label: name }));
+    throw new Question({ field: 'player', prompt: 'Which of these players are you?', options });
+  }
+  return (row) => ['', own].includes(nameOf(row));
+}
+
+const outingOf = (row: TableRow): string => `${row.text('date')}/${row.text('course')}`;
+
+/** By date and course. A hole that comes round again starts that day's next card. */
+function cardsByOuting(rows: TableRow[]): Map<string, TableRow[][]> {
+  const outings = new Map<string, TableRow[][]>();
+  for (const row of rows) {
+    const cards = outings.get(outingOf(row)) ?? [];
+    const card = cards.at(-1);
+    if (card && card.length < 18 && !card.some((other) => other.text('hole') === row.text('hole'))) card.push(row);
+    else cards.push([row]);
+    outings.set(outingOf(row), cards);
+  }
+  return outings;
+}
+
+function holeIn(row: TableRow): BroughtHole {
+  return {
+    hole: row.number('hole') ?? 0,
+    par: row.number('par'),
+    strokeIndex: row.number('strokeIndex'),
+    strokes: row.number('score'),
+    pickedUp: row.text('pickedUp') === 'yes',
+    putts: row.number('putts'),
+    penalties: row.number('penalties'),
+    sand: row.number('sand'),
+    fairway: fairwayFrom(row.text('fairway')),
+  };
+}
+
+const MOST_ROUNDS_A_DAY = 6;
+
+/** Takes the card that adds up to the round's score, or else the day's next. */
+function takeCard(cards: TableRow[][], total: number | null): BroughtHole[] {
+  const totals = cards.slice(0, MOST_ROUNDS_A_DAY).map((card) => sum(card.map((row) => row.number('score') ?? 0)));
+  const [card = []] = cards.splice(Math.max(0, totals.indexOf(total ?? 0)), 1);
+  return card.map(holeIn);
+}
+
+export function readSpreadsheet(table: Table, holeTables: Table[], reader: Reader): Brought {
+  const isOwn = ownRowsOnly(table.rows, reader);
+  const rows = table.rows.filter(isOwn);
+  requireFewEnough(rows.length);
+  const dates = readDates(rows.map((row) => row.text('date')), reader.dateOrder);
+  const cards = cardsByOuting(holeTables.flatMap((holes) => holes.rows).filter(isOwn));
+
+  function read(row: TableRow): BroughtRound {
+    const date = dates.get(row.text('date'));
+    if (!date) throw new Unreadable(row.text('date') ? `${quoted(row.text('date'))} is not a date.` : 'It has no date.');
+    const total = row.number('score');
+    return {
+      date,
+      courseName: row.text('course'),
+      teeName: row.text('tee'),
+      rating: row.number('rating'),
+      slope: row.number('slope'),
+      total,
+      holeCount: row.number('holes'),
+      holes: takeCard(cards.get(outingOf(row)) ?? [], total),
+    };
+  }
+  const source = table.has('scoringFormat') ? 'Golf Pad' : 'a spreadsheet';
+  return { source, ...readEach(rows, ({ line }) => `Row ${line}`, read) };
+}
