@@ -17,7 +17,9 @@ test('the estimate follows every post, correction and deletion', async () => {
 
   const posted = [];
   for (const [at, adjustedGross] of [90, 85, 80].entries()) {
-    posted.push((await post(golfer, await startRoundOn(course, golfer, { date: `2026-05-0${at + 1}`, adjustedGross }))).round);
+    posted.push(
+      (await post(golfer, await startRoundOn(course, golfer, { date: `2026-05-0${at + 1}`, adjustedGross }))).round,
+    );
   }
   expect(posted[2]).toMatchObject({ status: 'posted', postedExternal: false, adjustedGross: 80, differential: 8 });
   expect(await handicap()).toMatchObject({
@@ -51,5 +53,7 @@ test('what was read inside a change that was rolled back is not kept', async () 
   });
   await expect(rolledBack).rejects.toThrow('Rollback');
   await sendScores(golfer, view, [[4]]);
-  expect(await findPlayedRounds(server.db, golfer.id)).toMatchObject([{ courseName: 'Test Links', totals: { gross: 89 } }]);
+  expect(await findPlayedRounds(server.db, golfer.id)).toMatchObject([
+    { courseName: 'Test Links', totals: { gross: 89 } },
+  ]);
 });

@@ -23,7 +23,12 @@ async function imported(files, more) {
   expect(await bringIn(golfer, files, more)).toMatchObject({ added: 0, repeated: summary.added });
   const rounds = await roundsOf(golfer);
   expect(JSON.stringify(rounds)).not.toContain('Private Friend');
-  return { golfer, summary, rounds, figures: rounds.map(({ round }) => [round.date, round.grossScore, round.differential]) };
+  return {
+    golfer,
+    summary,
+    rounds,
+    figures: rounds.map(({ round }) => [round.date, round.grossScore, round.differential]),
+  };
 }
 
 describe('another app’s export', () => {
@@ -32,7 +37,12 @@ describe('another app’s export', () => {
     const { golfer, summary, figures } = await imported(files, { timeZone });
     expect(summary).toMatchObject({ source: '18Birdies', places: [{ course: null, rounds: 4, unrated: 4 }] });
     expect(summary.skipped).toEqual([{ where: 'Round 4 in the file', reason: 'It has no score.' }]);
-    expect(figures.map(([date, gross]) => `${date} ${gross}`)).toEqual(['2025-06-01 90', '2025-06-08 104', '2025-06-15 45', '2025-06-29 95']);
+    expect(figures.map(([date, gross]) => `${date} ${gross}`)).toEqual([
+      '2025-06-01 90',
+      '2025-06-08 104',
+      '2025-06-15 45',
+      '2025-06-29 95',
+    ]);
 
     const choices = [{ key: summary.places[0].key, rated: { rating: 72, slope: 113 } }];
     expect(await bringIn(golfer, files, { timeZone, choices })).toMatchObject({ added: 0, rerated: 4, estimate: 16 });
@@ -42,7 +52,10 @@ describe('another app’s export', () => {
   test('Garmin keeps its own rating, and takes pars from the matched course', async () => {
     const { summary, rounds, figures } = await imported(garminExport('Alder Brook GC ~ Alder Brook'));
     expect(summary.places).toMatchObject([{ course: { id: course.course.id }, teeName: 'Gold', unrated: 0 }]);
-    expect(figures).toEqual([['2025-05-01', 90, 20], ['2025-05-02', 45, 10]]);
+    expect(figures).toEqual([
+      ['2025-05-01', 90, 20],
+      ['2025-05-02', 45, 10],
+    ]);
     expect(rounds[1].scores[0]).toMatchObject({ hole: 10, strokes: 5, putts: 2, fairway: 'left', gir: false });
   });
 
@@ -57,7 +70,9 @@ describe('another app’s export', () => {
   test('a tee is matched by its name', async () => {
     const golfer = await server.addGolfer();
     const own = await addCourse(golfer, { name: 'Birch Hollow' });
-    expect((await preview(golfer, hole19Export('Birch Hollow'))).places).toMatchObject([{ teeId: own.tees[0].id, unrated: 0 }]);
+    expect((await preview(golfer, hole19Export('Birch Hollow'))).places).toMatchObject([
+      { teeId: own.tees[0].id, unrated: 0 },
+    ]);
   });
 
   test('Golf Pad asks which player the golfer is, and gives each of a day’s rounds its own holes', async () => {
@@ -66,7 +81,10 @@ describe('another app’s export', () => {
     expect(question).toMatchObject({ field: 'player', options: [{ value: 'Samuel' }, { value: 'Private Friend' }] });
     const { summary, rounds, figures } = await imported(files, { player: 'Samuel' });
     expect(summary.source).toBe('Golf Pad');
-    expect(figures).toEqual([['2025-07-04', 108, 36.3], ['2025-07-04', 90, 19.3]]);
+    expect(figures).toEqual([
+      ['2025-07-04', 108, 36.3],
+      ['2025-07-04', 90, 19.3],
+    ]);
     expect(rounds[1].scores[0]).toMatchObject({ strokes: 5, putts: 2, fairway: 'hit' });
   });
 });
@@ -76,7 +94,9 @@ describe('our own export', () => {
     const golfer = await server.addGolfer();
     const others = [{ name: 'Private Friend' }];
     const hole = fc.oneof({ weight: 12, arbitrary: fc.integer({ min: 3, max: 9 }) }, fc.constantFrom('X', null));
-    for (const [at, card] of fc.sample(fc.array(hole, { minLength: 18, maxLength: 18 }), { seed: 6, numRuns: 8 }).entries()) {
+    for (const [at, card] of fc
+      .sample(fc.array(hole, { minLength: 18, maxLength: 18 }), { seed: 6, numRuns: 8 })
+      .entries()) {
       const date = `2026-05-0${1 + Math.floor(at / 2)}`;
       await startRoundOn(course, golfer, { date, adjustedGross: 110 - at });
       await playRound(course, golfer, [card.slice(0, at % 3 === 0 ? 9 : 18), [4]], { date, others });
@@ -87,7 +107,11 @@ describe('our own export', () => {
     const { golfer: heir, summary } = await imported(files);
     const [before, after] = await Promise.all([golfer, heir].map(({ api }) => api('GET /handicap')));
     const withoutIds = ({ history }) => history.map(({ roundIds, ...score }) => score);
-    expect(summary).toMatchObject({ added: 16, estimate: before.estimate, skipped: [{ reason: expect.stringMatching(/not finished/) }] });
+    expect(summary).toMatchObject({
+      added: 16,
+      estimate: before.estimate,
+      skipped: [{ reason: expect.stringMatching(/not finished/) }],
+    });
     expect([after.estimate, withoutIds(after)]).toEqual([expect.any(Number), withoutIds(before)]);
     expect(after.estimate).toBe(before.estimate);
     expect(await preview(golfer, files)).toMatchObject({ added: 0, repeated: 16 });
@@ -100,16 +124,37 @@ describe('a spreadsheet', () => {
 
   const SAVED_AS = {
     commas: CLEAN,
-    'semicolons and decimal commas': ['\ufeffDATE;Course Name;Score;Course Rating;Slope\r', '04.03.2025;Münster;90;71,5;125\r', '15.03.2025;Elm, West;44;35,1;120\r'],
-    'a title, blank rows and US dates': ['My golf,,,,', '', HEADINGS, '3/4/25 9:30 AM, Münster ,90.0,71.5,125', ',,,,', '3/15/25,"Elm, West",44,"35,1",120'],
-    'tabs, other columns and month names': ['Slope\tNotes\tScore\tRating\tCourse\tDate', '125\t6" putt\t90\t71.5\tMünster\tTuesday, March 4th, 2025', '120\t\t44\t35.1\tElm, West\t15-Mar-25'],
+    'semicolons and decimal commas': [
+      '\ufeffDATE;Course Name;Score;Course Rating;Slope\r',
+      '04.03.2025;Münster;90;71,5;125\r',
+      '15.03.2025;Elm, West;44;35,1;120\r',
+    ],
+    'a title, blank rows and US dates': [
+      'My golf,,,,',
+      '',
+      HEADINGS,
+      '3/4/25 9:30 AM, Münster ,90.0,71.5,125',
+      ',,,,',
+      '3/15/25,"Elm, West",44,"35,1",120',
+    ],
+    'tabs, other columns and month names': [
+      'Slope\tNotes\tScore\tRating\tCourse\tDate',
+      '125\t6" putt\t90\t71.5\tMünster\tTuesday, March 4th, 2025',
+      '120\t\t44\t35.1\tElm, West\t15-Mar-25',
+    ],
     'serial dates': [HEADINGS, '45720,Münster,90,71.5,125', '45731,"Elm, West",44,35.1,120'],
   };
 
   test.each(Object.entries(SAVED_AS))('reads the same with %s', async (_form, lines) => {
     const { rounds, figures } = await imported([csv('golf.csv', lines)]);
-    expect(figures).toEqual([['2025-03-04', 90, 16.7], ['2025-03-15', 44, 8.4]]);
-    expect(rounds.map(({ round }) => `${round.courseName} ${round.holesPlayed}`)).toEqual(['Münster 18', 'Elm, West 9']);
+    expect(figures).toEqual([
+      ['2025-03-04', 90, 16.7],
+      ['2025-03-15', 44, 8.4],
+    ]);
+    expect(rounds.map(({ round }) => `${round.courseName} ${round.holesPlayed}`)).toEqual([
+      'Münster 18',
+      'Elm, West 9',
+    ]);
   });
 
   test('asks about a date that could be two days, and imports nothing until it is answered', async () => {
@@ -118,10 +163,19 @@ describe('a spreadsheet', () => {
     expect((await preview(golfer, files)).question).toEqual({
       field: 'dateOrder',
       prompt: 'Which day is “03/04/2025”?',
-      options: [{ value: 'dmy', label: '3 April 2025' }, { value: 'mdy', label: '4 March 2025' }],
+      options: [
+        { value: 'dmy', label: '3 April 2025' },
+        { value: 'mdy', label: '4 March 2025' },
+      ],
     });
-    await expect(bringIn(golfer, files)).rejects.toMatchObject({ status: 400, fields: { dateOrder: expect.any(String) } });
-    expect((await bringIn(golfer, files, { dateOrder: 'mdy' })).dates).toEqual({ first: '2025-03-04', last: '2025-05-05' });
+    await expect(bringIn(golfer, files)).rejects.toMatchObject({
+      status: 400,
+      fields: { dateOrder: expect.any(String) },
+    });
+    expect((await bringIn(golfer, files, { dateOrder: 'mdy' })).dates).toEqual({
+      first: '2025-03-04',
+      last: '2025-05-05',
+    });
   });
 
   test('leaves out a bad row with its reason, and keeps the rest', async () => {
@@ -162,6 +216,9 @@ describe('a spreadsheet', () => {
     ['another encoding', csv('a.csv', HEADINGS, '2025-03-04,M\ufffdnster,90,72,113'), 'CSV UTF-8'],
     ['cut-off JSON', csv('a.json', '{"rounds": ['), 'cut short'],
   ])('refuses %s, naming the cause', async (_fault, file, cause) => {
-    await expect(preview(await server.addGolfer(), [file])).rejects.toMatchObject({ status: 400, message: expect.stringContaining(cause) });
+    await expect(preview(await server.addGolfer(), [file])).rejects.toMatchObject({
+      status: 400,
+      message: expect.stringContaining(cause),
+    });
   });
 });

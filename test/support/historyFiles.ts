@@ -8,7 +8,12 @@ const json = (name, value) => ({ name, text: JSON.stringify(value) });
 export const csv = (name, ...lines) => ({ name, text: lines.flat().join('\n') });
 
 export function birdiesExport(club) {
-  const round = (time, strokes, holeStrokes) => ({ timestamp: Date.parse(time), clubId: { id: 'c' }, strokes, holeStrokes });
+  const round = (time, strokes, holeStrokes) => ({
+    timestamp: Date.parse(time),
+    clubId: { id: 'c' },
+    strokes,
+    holeStrokes,
+  });
   const rounds = [
     round('2025-06-02T01:30:00Z', 90, BOGEYS),
     round('2025-06-08T18:00:00Z', 104, [6, 5, ...Array(16).fill(0)]),
@@ -26,7 +31,13 @@ export function garminExport(course) {
   const card = { courseSnapshotId: 77, teeBox: 'Gold', teeBoxRating: 70, teeBoxSlope: 113 };
   const cards = [
     { ...card, startTime: '2025-05-01T09:00:00Z', strokes: 90, holesCompleted: 18, holes },
-    { ...card, startTime: '2025-05-02T09:00:00Z', strokes: 45, holesCompleted: 9, holes: [{ number: 1 }, ...holes.slice(9)] },
+    {
+      ...card,
+      startTime: '2025-05-02T09:00:00Z',
+      strokes: 45,
+      holesCompleted: 9,
+      holes: [{ number: 1 }, ...holes.slice(9)],
+    },
     { ...card, startTime: '2025-05-03T09:00:00Z', strokes: 90, holesCompleted: 18, holes, excludeFromStats: true },
   ];
   return [json('Golf-SCORECARD.json', { data: cards }), json('Golf-COURSE.json', { data: [{ 77: course }] })];
@@ -40,13 +51,19 @@ export function hole19Export(course) {
     fairway_hit: null,
     scratched: at === 0,
   }));
-  const round = { started_at: '2025-04-05 08:10:00 UTC', course: { name: course }, tee: { name: 'White tees' }, scores };
+  const round = {
+    started_at: '2025-04-05 08:10:00 UTC',
+    course: { name: course },
+    tee: { name: 'White tees' },
+    scores,
+  };
   return [json('hole19.json', { rounds: [{ ...round, multiplayers: [{ name: 'Private Friend' }] }] })];
 }
 
 export function golfPadExport(course) {
   const round = (player, gross) => `${player},2025-07-04,09:10,${course},18,Yellow,69.5,120,14,stroke play,18,${gross}`;
-  const holes = (player, over) => PARS.map((par, at) => `${player},2025-07-04,${course},Yellow,${at + 1},${par},${par + over},2,0,0,hit`);
+  const holes = (player, over) =>
+    PARS.map((par, at) => `${player},2025-07-04,${course},Yellow,${at + 1},${par},${par + over},2,0,0,hit`);
   return [
     csv(
       'Rounds.csv',

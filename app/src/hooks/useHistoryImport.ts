@@ -69,7 +69,8 @@ export function useHistoryImport(): HistoryImport {
     problem: refusal && messageOf(refusal),
     preview: picked && !refusal ? preview : null,
     answer: (more) => setAnswers({ ...answers, ...more }),
-    choose: (choice) => setAnswers({ ...answers, choices: [...answers.choices.filter(({ key }) => key !== choice.key), choice] }),
+    choose: (choice) =>
+      setAnswers({ ...answers, choices: [...answers.choices.filter(({ key }) => key !== choice.key), choice] }),
     save: save.mutate,
     isBusy: save.isPending,
   };

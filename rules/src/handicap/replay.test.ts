@@ -40,14 +40,22 @@ describe('one round', () => {
   });
 
   test('twelve holes from the tenth are the back nine, on its own rating', () => {
-    const tee = aTee({ nines: [{ rating: 35, slope: 110 }, { rating: 37, slope: 116 }] });
+    const tee = aTee({
+      nines: [
+        { rating: 35, slope: 110 },
+        { rating: 37, slope: 116 },
+      ],
+    });
     const round = played(0, { tee, scores: Array(12).fill(5) }, { holes: [...BACK_ROWS, ...FRONT_ROWS] });
     expect(workingOf(round, null)).toMatchObject({ rows: BACK_ROWS, rating: 37, slope: 116, adjustedGross: 45 });
   });
 
   test('a plus player’s pick-up counts for less where a stroke is given back', () => {
     const scores = PARS.map((par, at) => ([0, 15].includes(at) ? 'X' : par));
-    expect(workingOf(played(0, { scores }), -2).adjustedHoles).toMatchObject([{ hole: 1, counted: 6 }, { hole: 16, counted: 4 }]);
+    expect(workingOf(played(0, { scores }), -2).adjustedHoles).toMatchObject([
+      { hole: 1, counted: 6 },
+      { hole: 16, counted: 4 },
+    ]);
   });
 
   test('known fault: a nine is capped by half the strokes, not by those of eighteen holes', () => {
@@ -57,7 +65,9 @@ describe('one round', () => {
 
   test('unknown stroke indexes and pars never cut a hole too deep', () => {
     const scores = [9, ...BOGEYS.slice(1)];
-    expect(workingOf(played(0, { scores, tee: aTee({ strokeIndexes: [] }) }), 1).adjustedHoles).toMatchObject([{ counted: 7 }]);
+    expect(workingOf(played(0, { scores, tee: aTee({ strokeIndexes: [] }) }), 1).adjustedHoles).toMatchObject([
+      { counted: 7 },
+    ]);
     expect(workingOf(played(0, { scores, tee: aTee({ pars: Array(18).fill(null) }) }), 1).adjustedHoles).toEqual([]);
   });
 });
@@ -66,7 +76,10 @@ describe('the record', () => {
   test('pairs nines in the order played, and five nines are still pending', () => {
     const nines = [nine(5, 40), nine(1, 44), nine(3, 46), nine(2, 45), nine(4, 47)];
     const record = replayHandicap(nines);
-    expect(record.scores).toMatchObject([{ date: '2025-01-03', differential: 17 }, { date: '2025-01-05', differential: 21 }]);
+    expect(record.scores).toMatchObject([
+      { date: '2025-01-03', differential: 17 },
+      { date: '2025-01-05', differential: 21 },
+    ]);
     expect(record).toMatchObject({ estimate: null, waitingNine: { round: nines[0] } });
   });
 
@@ -77,23 +90,37 @@ describe('the record', () => {
 
   test('caps by the estimate of the day before, so a back-dated round changes later ones', () => {
     const blowUp = played(3, { scores: [15, ...PARS.slice(1)] }, { startedAt: '2026-06-01T10:00:00.000Z' });
-    const grossWith = (third) => replayHandicap([blowUp, ...totals([80, 80]), third]).rounds.get(blowUp.id).adjustedGross;
+    const grossWith = (third) =>
+      replayHandicap([blowUp, ...totals([80, 80]), third]).rounds.get(blowUp.id).adjustedGross;
     expect([grossWith(total(3, 80)), grossWith(total(0, 80))]).toEqual([77, 74]);
   });
 
   test('leaves out cards in progress or not accepted, and marks the newer of equals', () => {
-    const others = [{ ...total(5, 70), accepted: false }, { ...total(6, 70), status: 'in_progress' }];
-    expect(replayHandicap([...totals([80, 80, 90]), ...others]).scores.map(({ counted }) => counted)).toEqual([false, true, false]);
+    const others = [
+      { ...total(5, 70), accepted: false },
+      { ...total(6, 70), status: 'in_progress' },
+    ];
+    expect(replayHandicap([...totals([80, 80, 90]), ...others]).scores.map(({ counted }) => counted)).toEqual([
+      false,
+      true,
+      false,
+    ]);
   });
 
   test('keeps the safeguards out of the estimate', () => {
     expect(replayHandicap(totals([90, 85, 80, 68]))).toMatchObject({ estimate: -5, safeguarded: -7 });
-    expect(replayHandicap(totals([...Array(20).fill(82), ...Array(20).fill(92)]))).toMatchObject({ estimate: 20, safeguarded: 15 });
+    expect(replayHandicap(totals([...Array(20).fill(82), ...Array(20).fill(92)]))).toMatchObject({
+      estimate: 20,
+      safeguarded: 15,
+    });
   });
 
   test('has a trend point a day', () => {
     const trend = trendOf(replayHandicap([...totals([90, 85, 80]), total(3, 95), total(100, 76)]));
-    expect(trend).toEqual([{ date: '2025-01-04', estimate: 7 }, { date: '2025-04-11', estimate: 4 }]);
+    expect(trend).toEqual([
+      { date: '2025-01-04', estimate: 7 },
+      { date: '2025-04-11', estimate: 4 },
+    ]);
     expect([changeOver(trend, 90, '2025-04-12'), changeOver(trend, 90, '2025-12-01')]).toEqual([-3, null]);
   });
 });

@@ -1,7 +1,14 @@
 import { teeFigures } from '@parlark/contract/courses';
 import type { TeeFigures } from '@parlark/rules/course/types';
 import type { User } from '@parlark/rules/golfer';
-import { TWICE_ROUND_RATING, UNKNOWN_HOLE, localDate, ratingFor, teeForCard, usualGroundHoles } from '@parlark/rules/round/layout';
+import {
+  TWICE_ROUND_RATING,
+  UNKNOWN_HOLE,
+  localDate,
+  ratingFor,
+  teeForCard,
+  usualGroundHoles,
+} from '@parlark/rules/round/layout';
 import { pastDateProblem, recordOfPast } from '@parlark/rules/round/past';
 import { ALL_ROWS } from '@parlark/rules/round/rows';
 import { totalProblem } from '@parlark/rules/round/start';
@@ -13,7 +20,10 @@ import type { Place } from './places';
 const UNRATED = { rating: null, slope: null, nines: [] };
 
 /** The file's own figures are those of the day, so they come before the golfer's typing and the catalogue's. */
-function ratingsOf({ rating, slope }: CheckedRound, { rated }: Place): Pick<TeeFigures, 'rating' | 'slope' | 'nines'> | null {
+function ratingsOf(
+  { rating, slope }: CheckedRound,
+  { rated }: Place,
+): Pick<TeeFigures, 'rating' | 'slope' | 'nines'> | null {
   const given = rating !== null && slope !== null ? { rating, slope } : rated;
   if (!given) return null;
   if (given.rating >= TWICE_ROUND_RATING) return { ...given, nines: [] };
@@ -33,18 +43,27 @@ function cardTeeOf(round: CheckedRound, place: Place, groundHoles: number[]): Te
     holes: ALL_ROWS.map((row) => {
       const known = (areHolesKnown && listed?.holes[row - 1]) || UNKNOWN_HOLE;
       const { par, strokeIndex } = round.holes.find(({ hole }) => hole === row) ?? {};
-      return { par: par ?? known.par, strokeIndex: strokeIndex ?? known.strokeIndex, metres: place.tee && known.metres };
+      return {
+        par: par ?? known.par,
+        strokeIndex: strokeIndex ?? known.strokeIndex,
+        metres: place.tee && known.metres,
+      };
     }),
   };
 }
 
 /** A finished round of the golfer's alone. Its ids are given later, once it is known to be new. */
-export function buildRecord(round: CheckedRound, place: Place, { user, timeZone, today }: { user: User; timeZone: string; today: string }): RoundRecord {
+export function buildRecord(
+  round: CheckedRound,
+  place: Place,
+  { user, timeZone, today }: { user: User; timeZone: string; today: string },
+): RoundRecord {
   const { rows, total } = round;
   const date = round.date ?? localDate(round.startedAt ?? 0, place.course?.timeZone ?? timeZone);
   const groundHoles = usualGroundHoles((place.tee ?? place.usualTee)?.holes.length ?? ALL_ROWS.length);
   const tee = teeFigures.parse(cardTeeOf(round, place, groundHoles));
-  const problem = pastDateProblem(date, today) ?? (total !== undefined && totalProblem(total, rows.length, ratingFor(tee, rows)));
+  const problem =
+    pastDateProblem(date, today) ?? (total !== undefined && totalProblem(total, rows.length, ratingFor(tee, rows)));
   if (problem) throw new Unreadable(problem);
 
   const scores = rows.map((row) => round.holes.find(({ hole }) => hole === row) ?? null);

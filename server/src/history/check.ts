@@ -40,7 +40,10 @@ export interface CheckedRound extends z.output<typeof checkedRound> {
 function holeCountOf(total: number, rating: number | null): number {
   const whole = rating !== null && rating < TWICE_ROUND_RATING ? rating * 2 : rating;
   const isNine = rating === null ? total < UNRATED_TOTALS.nineBelow : whole !== rating && total < rating * 2;
-  const isEighteen = rating === null ? total >= UNRATED_TOTALS.eighteenFrom : whole === rating && total >= rating + BEST_LIKELY_DIFFERENTIAL;
+  const isEighteen =
+    rating === null
+      ? total >= UNRATED_TOTALS.eighteenFrom
+      : whole === rating && total >= rating + BEST_LIKELY_DIFFERENTIAL;
   if (isNine || isEighteen) return isNine ? 9 : 18;
   throw new Unreadable(`A ${total} here could be for 9 holes or 18. Add a Holes column that says which.`);
 }
@@ -57,7 +60,8 @@ export function checkRound(brought: BroughtRound): CheckedRound {
   if (entered.length === 0 && total === 0) throw new Unreadable('It has no score.');
   // A total typed over a card that was left half filled is the round's real score.
   const isTotal =
-    entered.length < (brought.holeCount || 1) && total > sum(entered.map(({ strokes }) => strokes ?? LIMITS.strokes.max));
+    entered.length < (brought.holeCount || 1) &&
+    total > sum(entered.map(({ strokes }) => strokes ?? LIMITS.strokes.max));
 
   const round = checkedRound.parse({
     ...brought,

@@ -56,10 +56,14 @@ export async function planImport(db: Database, request: HistoryRequest, user: Us
   const places = await findPlaces(db, checked.rounds, { user, played, choices: request.choices });
 
   const occasion = { user, timeZone: request.timeZone, today: localDate(Date.now(), EARLIEST_ZONE) };
-  const built = readEach(checked.rounds, ({ where }) => where, (round) => {
-    const place = places.get(placeKeyOf(round)) as Place;
-    return { record: buildRecord(round, place, occasion), place };
-  });
+  const built = readEach(
+    checked.rounds,
+    ({ where }) => where,
+    (round) => {
+      const place = places.get(placeKeyOf(round)) as Place;
+      return { record: buildRecord(round, place, occasion), place };
+    },
+  );
   const arrivals = [...built.rounds, ...brought.records.map((record) => ({ record }))];
   const { fresh, unrated } = await sortOut(db, arrivals, played, user);
 

@@ -19,7 +19,9 @@ async function insertMany(tx: Database, records: RoundRecord[]): Promise<void> {
   if (fresh.length === 0) return;
   await tx
     .insert(cards)
-    .values(fresh.flatMap(({ round, players }) => players.map((card) => ({ ...card, roundId: round.id, position: 0 }))));
+    .values(
+      fresh.flatMap(({ round, players }) => players.map((card) => ({ ...card, roundId: round.id, position: 0 }))),
+    );
   // A career has tens of thousands of holes, which go as one JSON value and not as eleven parameters each.
   const scores = fresh.flatMap(({ round, scores: own }) => own.map((score) => ({ ...score, roundId: round.id })));
   await tx.execute(sql`

@@ -25,25 +25,41 @@ export interface Sorted {
   unrated: Arrival[];
 }
 
-function scoreKey(date: string, totalOnly: number | null | undefined, holes: readonly { strokes: number | null }[]): string {
+function scoreKey(
+  date: string,
+  totalOnly: number | null | undefined,
+  holes: readonly { strokes: number | null }[],
+): string {
   return `${date}/${totalOnly ?? sum(holes.map(({ strokes }) => strokes ?? 0))}`;
 }
 
-const scoreKeyOf = ({ round, players, scores }: RoundRecord): string => scoreKey(round.date, players[0]?.totalOnly, scores);
+const scoreKeyOf = ({ round, players, scores }: RoundRecord): string =>
+  scoreKey(round.date, players[0]?.totalOnly, scores);
 
 /** Apps spell one course differently, so on the same day and score one shared word is enough. */
 function isSameCourse(held: PlayedRound, { round }: RoundRecord): boolean {
   const words = nameKey(held.courseName).split(' ');
-  return nameKey(round.courseName).split(' ').some((word) => words.includes(word));
+  return nameKey(round.courseName)
+    .split(' ')
+    .some((word) => words.includes(word));
 }
 
 /** History is marked as posted, so that nothing invites sending it to an official record again. */
 function adopt({ round, players, scores }: RoundRecord, id: string, startedAt: number, user: User): RoundRecord {
   const seat = { userId: user.id, name: user.displayName, isScorer: true, status: 'posted' as const, official: null };
   return {
-    round: { ...round, id, ownerId: user.id, startedAt: new Date(startedAt).toISOString(), finishedAt: round.finishedAt ?? round.startedAt },
+    round: {
+      ...round,
+      id,
+      ownerId: user.id,
+      startedAt: new Date(startedAt).toISOString(),
+      finishedAt: round.finishedAt ?? round.startedAt,
+    },
     players: players.map((card) => ({ ...card, ...seat })),
-    scores: scores.map((score) => ({ ...score, stamps: Object.fromEntries(Object.keys(score.stamps).map((field) => [field, [0, '', 0]])) })),
+    scores: scores.map((score) => ({
+      ...score,
+      stamps: Object.fromEntries(Object.keys(score.stamps).map((field) => [field, [0, '', 0]])),
+    })),
     games: [],
   };
 }
@@ -61,7 +77,9 @@ async function withOwnIds(db: Database, arrivals: Arrival[], user: User): Promis
   });
   // A deleted round's id is never used again, but importing is a fair way to get the round back.
   for (;;) {
-    const gone = new Set((await db.select().from(deletedRounds).where(inArray(deletedRounds.id, ids))).map(({ id }) => id));
+    const gone = new Set(
+      (await db.select().from(deletedRounds).where(inArray(deletedRounds.id, ids))).map(({ id }) => id),
+    );
     if (gone.size === 0) break;
     ids = ids.map((id) => (gone.has(id) ? stableId(id) : id));
   }
@@ -72,7 +90,12 @@ async function withOwnIds(db: Database, arrivals: Arrival[], user: User): Promis
   });
 }
 
-export async function sortOut(db: Database, brought: Arrival[], played: readonly PlayedRound[], user: User): Promise<Sorted> {
+export async function sortOut(
+  db: Database,
+  brought: Arrival[],
+  played: readonly PlayedRound[],
+  user: User,
+): Promise<Sorted> {
   const arrivals = await withOwnIds(db, brought, user);
   const heldById = new Map(played.map((round) => [round.id, round]));
   const knownIds = new Set(arrivals.flatMap(({ record, formerId }) => [record.round.id, formerId]));

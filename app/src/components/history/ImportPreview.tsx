@@ -14,7 +14,13 @@ import { PlaceSheet } from './PlaceSheet';
 
 const ROWS_AT_A_TIME = 25;
 
-function LongList<Item>({ items, children }: { items: Item[]; children: (item: Item, at: number) => ReactNode }): ReactNode {
+function LongList<Item>({
+  items,
+  children,
+}: {
+  items: Item[];
+  children: (item: Item, at: number) => ReactNode;
+}): ReactNode {
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   return (
     <Panel flush>
@@ -25,7 +31,9 @@ function LongList<Item>({ items, children }: { items: Item[]; children: (item: I
 }
 
 function describePlace({ rounds, unrated, course, teeName }: HistoryPlace): string {
-  const match = course ? `Matched to ${[course.name, course.place].filter(Boolean).join(', ')}` : 'Not matched to one of our courses';
+  const match = course
+    ? `Matched to ${[course.name, course.place].filter(Boolean).join(', ')}`
+    : 'Not matched to one of our courses';
   const rating = unrated > 0 && (unrated === rounds ? 'No rating' : `${unrated} with no rating`);
   return `${[countOf(rounds, 'round'), teeName, rating].filter(Boolean).join(' · ')}\n${match}`;
 }
@@ -54,7 +62,13 @@ function Headline({ source, added, repeated, rerated, dates, estimate }: History
   );
 }
 
-export function ImportPreview({ summary, onChoose }: { summary: HistorySummary; onChoose: (choice: PlaceChoice) => void }): ReactNode {
+export function ImportPreview({
+  summary,
+  onChoose,
+}: {
+  summary: HistorySummary;
+  onChoose: (choice: PlaceChoice) => void;
+}): ReactNode {
   const { places, skipped } = summary;
   const [openKey, setOpenKey] = useState<string | null>(null);
   const opened = places.find(({ key }) => key === openKey);
@@ -65,7 +79,8 @@ export function ImportPreview({ summary, onChoose }: { summary: HistorySummary; 
       {unrated > 0 && (
         <Panel tone="notice">
           <AppText type="detail" tone="onNotice">
-            {countOf(unrated, 'round has', 'rounds have')} no rating and slope, and will count only in your stats. Tap a course to give it a tee.
+            {countOf(unrated, 'round has', 'rounds have')} no rating and slope, and will count only in your stats. Tap a
+            course to give it a tee.
           </AppText>
         </Panel>
       )}
@@ -86,7 +101,9 @@ export function ImportPreview({ summary, onChoose }: { summary: HistorySummary; 
       )}
       {skipped.length > 0 && (
         <Section title={`${skipped.length} left out`}>
-          <LongList items={skipped}>{({ where, reason }, at) => <MenuRow key={at} title={where} detail={reason} />}</LongList>
+          <LongList items={skipped}>
+            {({ where, reason }, at) => <MenuRow key={at} title={where} detail={reason} />}
+          </LongList>
         </Section>
       )}
       {opened && <PlaceSheet place={opened} onChoose={onChoose} onClose={() => setOpenKey(null)} />}

@@ -17,7 +17,10 @@ import { TeeOptions } from '../pastRound/TeeSheet';
 
 type Typed = Record<keyof Rating, string>;
 
-const ratingIn = ({ rating, slope }: Typed): Rating => ({ rating: Number(rating.replace(',', '.')), slope: Number(slope) });
+const ratingIn = ({ rating, slope }: Typed): Rating => ({
+  rating: Number(rating.replace(',', '.')),
+  slope: Number(slope),
+});
 
 function RatingForm({ onSave }: { onSave: (rated: Rating) => void }): ReactNode {
   const { control, handleSubmit } = useForm<Typed>({ defaultValues: { rating: '', slope: '' } });
@@ -41,7 +44,11 @@ function RatingForm({ onSave }: { onSave: (rated: Rating) => void }): ReactNode 
           </Fill>
         ))}
       </Row>
-      <ActionButton kind="tonal" label="Use these" onPress={() => void handleSubmit((typed) => onSave(ratingIn(typed)))()} />
+      <ActionButton
+        kind="tonal"
+        label="Use these"
+        onPress={() => void handleSubmit((typed) => onSave(ratingIn(typed)))()}
+      />
     </View>
   );
 }
@@ -79,8 +86,12 @@ export function PlaceSheet({ place: { key, course, courseName, teeId }, onChoose
         detail={course ? [course.place, 'Change course'].filter(Boolean).join(' · ') : undefined}
         onPress={() => setIsPicking(true)}
       />
-      {course && <TeeOptions courseId={course.id} teeId={teeId ?? undefined} onChoose={(id) => finish({ teeId: id })} />}
-      {course && <MenuRow icon="close" title="It is not this course" onPress={() => onChoose({ key, courseId: null })} />}
+      {course && (
+        <TeeOptions courseId={course.id} teeId={teeId ?? undefined} onChoose={(id) => finish({ teeId: id })} />
+      )}
+      {course && (
+        <MenuRow icon="close" title="It is not this course" onPress={() => onChoose({ key, courseId: null })} />
+      )}
       <RatingForm onSave={(rated) => finish({ teeId: teeId ?? undefined, rated })} />
     </Sheet>
   );

@@ -31,7 +31,12 @@ export function TeeOptions({ courseId, teeId, onChoose }: Props): ReactNode {
 }
 
 /** Children are further rows. */
-export function TeeSheet({ onChoose, onClose, children, ...shown }: Props & { onClose: () => void; children?: ReactNode }): ReactNode {
+export function TeeSheet({
+  onChoose,
+  onClose,
+  children,
+  ...shown
+}: Props & { onClose: () => void; children?: ReactNode }): ReactNode {
   return (
     <Sheet flush title="Which tee?" onClose={onClose}>
       <TeeOptions

@@ -17,7 +17,9 @@ function Asked({ field, prompt, options, answer }: HistoryQuestion & Pick<Histor
   return (
     <Section title={prompt}>
       <AppText type="detail" tone="onSurfaceVariant">
-        {field === 'player' ? 'Only your own rounds are brought in.' : 'The file’s other dates will be read the same way.'}
+        {field === 'player'
+          ? 'Only your own rounds are brought in.'
+          : 'The file’s other dates will be read the same way.'}
       </AppText>
       <Panel flush>
         {options.map(({ value, label }) => (
@@ -34,7 +36,11 @@ function Steps({ pick, problem, preview, answer, choose }: HistoryImport): React
       <>
         <Loaded from={preview}>
           {(reply) =>
-            'question' in reply ? <Asked {...reply.question} answer={answer} /> : <ImportPreview summary={reply} onChoose={choose} />
+            'question' in reply ? (
+              <Asked {...reply.question} answer={answer} />
+            ) : (
+              <ImportPreview summary={reply} onChoose={choose} />
+            )
           }
         </Loaded>
         <ActionButton kind="quiet" label="Choose another file" onPress={pick} />
@@ -43,7 +49,10 @@ function Steps({ pick, problem, preview, answer, choose }: HistoryImport): React
   }
   return (
     <>
-      <AppText>Bring your rounds from another app, and your estimate and stats carry on from there. You check everything before it is saved.</AppText>
+      <AppText>
+        Bring your rounds from another app, and your estimate and stats carry on from there. You check everything before
+        it is saved.
+      </AppText>
       {problem && (
         <Panel tone="errorContainer">
           <AppText role="alert" type="detail" tone="onErrorContainer">
@@ -65,5 +74,9 @@ export function ImportHistoryScreen(): ReactNode {
       ? { label: 'Import', icon: 'check', onPress: () => history.isBusy || history.save() }
       : { label: 'Choose file', icon: 'upload', onPress: () => history.pick() },
   );
-  return <Page header={<PageHeader title="Bring your history" />}>{history.isBusy ? <Spinner /> : <Steps {...history} />}</Page>;
+  return (
+    <Page header={<PageHeader title="Bring your history" />}>
+      {history.isBusy ? <Spinner /> : <Steps {...history} />}
+    </Page>
+  );
 }

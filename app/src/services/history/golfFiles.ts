@@ -12,7 +12,8 @@ export interface PickedFile {
 }
 
 /** All that is unpacked from an archive. Garmin's also holds health data, which never leaves the device. */
-const GOLF_FILE = /(^|\/)(Golf-(SCORECARD|COURSE)\.json|(Rounds|Holes)\.csv|[^./]*(18Birdies|hole19|parlark|rounds)[^/]*\.json)$/i;
+const GOLF_FILE =
+  /(^|\/)(Golf-(SCORECARD|COURSE)\.json|(Rounds|Holes)\.csv|[^./]*(18Birdies|hole19|parlark|rounds)[^/]*\.json)$/i;
 
 function unpack(archive: Uint8Array, count: (bytes: number) => void): Unzipped {
   function filter({ name, originalSize }: UnzipFileInfo): boolean {
@@ -37,14 +38,22 @@ export async function golfFilesIn(picked: PickedFile[]): Promise<GolfFile[]> {
   const files: GolfFile[] = [];
   for (const { name, size = 0, read } of picked) {
     const isArchive = /\.zip$/i.test(name);
-    if (/\.(xlsx?|ods|numbers)$/i.test(name)) throw new Refusal('invalid', 'Save the spreadsheet as CSV, and choose that.');
+    if (/\.(xlsx?|ods|numbers)$/i.test(name))
+      throw new Refusal('invalid', 'Save the spreadsheet as CSV, and choose that.');
     if (!isArchive) count(size);
     if (size > HISTORY_LIMITS.archiveBytes) {
-      throw new Refusal('invalid', 'That archive is too large to open here. Unzip it, and choose Golf-SCORECARD.json and Golf-COURSE.json.');
+      throw new Refusal(
+        'invalid',
+        'That archive is too large to open here. Unzip it, and choose Golf-SCORECARD.json and Golf-COURSE.json.',
+      );
     }
     const contents = isArchive ? unpack(await read(), count) : { [name]: await read() };
     files.push(...Object.entries(contents).map(([path, bytes]) => ({ name: path, text: strFromU8(bytes) })));
   }
-  if (files.length === 0) throw new Refusal('invalid', 'There is no golf in that archive that we know. Unzip it, and choose the file of rounds.');
+  if (files.length === 0)
+    throw new Refusal(
+      'invalid',
+      'There is no golf in that archive that we know. Unzip it, and choose the file of rounds.',
+    );
   return files;
 }

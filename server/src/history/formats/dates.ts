@@ -8,7 +8,11 @@ import { Question, quoted } from '../brought';
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const PLAIN = ['yyyy M d', 'yyyyMMdd', 'd MMMM yyyy', 'MMMM d yyyy', 'yyyy MMMM d', 'd MMMM yy', 'MMMM d yy'];
-const BY_ORDER: Record<DateOrder, string[]> = { dmy: ['d M yyyy', 'd M yy'], mdy: ['M d yyyy', 'M d yy'], ymd: ['yy M d'] };
+const BY_ORDER: Record<DateOrder, string[]> = {
+  dmy: ['d M yyyy', 'd M yy'],
+  mdy: ['M d yyyy', 'M d yy'],
+  ymd: ['yy M d'],
+};
 
 const TIME = /(T|\s+(at )?)\d{1,2}:\d\d.*$/;
 const WEEKDAY_OR_ORDINAL = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b/gi;
@@ -16,7 +20,10 @@ const LONGEST_DATE = 60;
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
 function readAs(cell: string, patterns: string[]): string | null {
-  const words = cell.replace(TIME, '').replace(WEEKDAY_OR_ORDINAL, '').replace(/sept\b/i, 'Sep');
+  const words = cell
+    .replace(TIME, '')
+    .replace(WEEKDAY_OR_ORDINAL, '')
+    .replace(/sept\b/i, 'Sep');
   const spaced = words.replace(/[\s,./-]+/g, ' ').trim();
   for (const pattern of patterns) {
     const day = parse(spaced, pattern, new Date());
@@ -46,7 +53,8 @@ export function readDates(cells: string[], chosen: DateOrder | undefined): Map<s
     readings.map(({ cell, ...days }) => {
       const options = possible.flatMap((order) => (days[order] ? { order, day: days[order] } : []));
       const answer = options.find(({ order }) => order === chosen);
-      if (answer || new Set(options.map(({ day }) => day)).size === 1) return [cell, (answer ?? options[0])?.day ?? null];
+      if (answer || new Set(options.map(({ day }) => day)).size === 1)
+        return [cell, (answer ?? options[0])?.day ?? null];
       throw new Question({
         field: 'dateOrder',
         prompt: `Which day is ${quoted(cell)}?`,

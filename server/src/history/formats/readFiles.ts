@@ -17,7 +17,8 @@ export function readFiles(files: SentFile[], reader: Reader): Required<Brought> 
     throw invalidField('files', TOO_MUCH_DATA);
   }
   const garbled = files.find((file) => !isJson(file) && ['\0', '\ufffd'].some((mark) => file.text.includes(mark)));
-  if (garbled) throw invalidField('files', `${quoted(garbled.name)} is not UTF-8 text. Save it as “CSV UTF-8” and try again.`);
+  if (garbled)
+    throw invalidField('files', `${quoted(garbled.name)} is not UTF-8 text. Save it as “CSV UTF-8” and try again.`);
 
   const tables = files.flatMap((file) => (isJson(file) ? [] : (readTable(file) ?? [])));
   const holeTables = tables.filter((table) => table.has('hole'));

@@ -67,12 +67,16 @@ export function readSpreadsheet(table: Table, holeTables: Table[], reader: Reade
   const isOwn = ownRowsOnly(table.rows, reader);
   const rows = table.rows.filter(isOwn);
   requireFewEnough(rows.length);
-  const dates = readDates(rows.map((row) => row.text('date')), reader.dateOrder);
+  const dates = readDates(
+    rows.map((row) => row.text('date')),
+    reader.dateOrder,
+  );
   const cards = cardsByOuting(holeTables.flatMap((holes) => holes.rows).filter(isOwn));
 
   function read(row: TableRow): BroughtRound {
     const date = dates.get(row.text('date'));
-    if (!date) throw new Unreadable(row.text('date') ? `${quoted(row.text('date'))} is not a date.` : 'It has no date.');
+    if (!date)
+      throw new Unreadable(row.text('date') ? `${quoted(row.text('date'))} is not a date.` : 'It has no date.');
     const total = row.number('score');
     return {
       date,

@@ -10,7 +10,19 @@ const HEADINGS = {
   tee: ['tee', 'teename', 'tees', 'teebox'],
   rating: ['rating', 'courserating', 'cr'],
   slope: ['slope', 'sloperating', 'courseslope', 'sr'],
-  score: ['adjustedgross', 'adjustedgrossscore', 'adjustedscore', 'ags', 'grossscore', 'gross', 'totalstrokes', 'strokes', 'score', 'totalscore', 'total'],
+  score: [
+    'adjustedgross',
+    'adjustedgrossscore',
+    'adjustedscore',
+    'ags',
+    'grossscore',
+    'gross',
+    'totalstrokes',
+    'strokes',
+    'score',
+    'totalscore',
+    'total',
+  ],
   holes: ['completedholes', 'holesplayed', 'holes', 'numberofholes', 'courseholes'],
   player: ['playername', 'player', 'golfer'],
   hole: ['holenumber', 'hole'],
@@ -88,7 +100,11 @@ function linesOf({ name, text }: SentFile, delimiter: string, to: number): { cel
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     // With the wrong separator any file may fail, so only the whole read's failure is the file's fault.
-    if (to === MOST_ROWS) throw invalidField('files', `${quoted(name)} cannot be read past row ${lines.at(-1)?.line}. Look for a stray quotation mark.`);
+    if (to === MOST_ROWS)
+      throw invalidField(
+        'files',
+        `${quoted(name)} cannot be read past row ${lines.at(-1)?.line}. Look for a stray quotation mark.`,
+      );
   }
   return lines;
 }
@@ -100,7 +116,8 @@ export function readTable(file: SentFile): Table | null {
       const positions = positionsIn(headings);
       const has = (column: Column): boolean => Boolean(positions.get(column)?.length);
       if (!has('date') || !has('score')) continue;
-      if (file.text.split(/\r\n?|\n/, MOST_ROWS).length === MOST_ROWS) throw invalidField('files', `${quoted(file.name)} has too many rows.`);
+      if (file.text.split(/\r\n?|\n/, MOST_ROWS).length === MOST_ROWS)
+        throw invalidField('files', `${quoted(file.name)} has too many rows.`);
       const below = linesOf(file, separator, MOST_ROWS).slice(at + 1);
       const rows = below.filter(({ cells }) => cells.join() !== headings.join());
       return { has, rows: rows.map(({ cells, line }) => rowOf(cells, line, positions, headings.length)) };
