@@ -1,6 +1,6 @@
 import { addedCourse } from '@parlark/rules/course/added';
 import { isPlaced } from '@parlark/rules/course/position';
-import { matchesQuery, rankCourses } from '@parlark/rules/course/search';
+import { filterCourses, rankCourses } from '@parlark/rules/course/search';
 import type { Course } from '@parlark/rules/course/types';
 import type { Point } from '@parlark/rules/distance/point';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
@@ -70,19 +70,13 @@ export function useCourseSearch(): CourseSearch {
 
   const isIdle = q === '' && !position;
   const isOffline = error instanceof OfflineError;
-  const own = isIdle
-    ? onDevice
-    : rankCourses(
-        onDevice.filter((course) => matchesQuery(course, q)),
-        q,
-        from,
-      );
+  const own = isIdle ? onDevice : rankCourses(filterCourses(onDevice, q), q, from);
 
   function merged(found: Course[]): Course[] {
     if (isIdle) return [...own, ...(found.length <= SMALL_CATALOGUE ? found : [])];
     // The device's copy also knows of the golfer's own tees and greens.
     const listed = found.map((course) => own.find(({ id }) => id === course.id) ?? course);
-    return q ? [...listed, ...own] : listed;
+    return q ? [...listed, ...filterCourses([...listed, ...own], q)] : listed;
   }
 
   const shown = data && !error ? merged(data.courses) : isOffline || (own.length > 0 && !error) ? own : undefined;

@@ -42,8 +42,8 @@ export function changesAgree(a: CourseChange, b: CourseChange): boolean {
 
 /** Each has played there without either of the others, so that one group cannot vouch for itself. */
 function areSeparate(trio: readonly Witness[]): boolean {
-  return trio.every((witness) =>
-    witness.groups.some((group) => trio.every((other) => other === witness || !group.includes(other.userId))),
+  return trio.every(({ groups }, at) =>
+    groups.some((group) => trio.every((other, otherAt) => otherAt === at || !group.includes(other.userId))),
   );
 }
 

@@ -16,7 +16,8 @@ function termsOfWord(word: string): string[] {
 export function indexTerms(name: string, others: readonly (string | null | undefined)[]): string[] {
   const words = plainWords([name, ...others].join(' '));
   const joined = tellingWords(name).slice(0, 2).join('');
-  return [...new Set([...words, ...words.map(shortForm), joined].filter(Boolean).flatMap(termsOfWord))];
+  const unspaced = plainWords(name).filter(isUnspaced).join('');
+  return [...new Set([...words, ...words.map(shortForm), joined, unspaced].filter(Boolean).flatMap(termsOfWord))];
 }
 
 /** For each word of a query, the spellings of which one must begin a term of the course. */
@@ -33,11 +34,14 @@ function coversAll(wanted: readonly string[][], terms: readonly string[]): boole
   return wanted.every((spellings) => spellings.some((start) => terms.some((term) => term.startsWith(start))));
 }
 
-/** For the few courses on a phone. */
-export function matchesQuery({ name, city, region }: Course, query: string): boolean {
-  const wanted = queryTerms(query).filter(([term = ''], at) => at === 0 || !startsFiller(term));
-  const forgiving = wanted.map((spellings) => [...spellings, ...spellings.flatMap(nearSpellings)]);
-  return coversAll(forgiving, indexTerms(name, [city, region]));
+/** For the few courses on a phone. Slips are allowed for only when nothing matches as typed. */
+export function filterCourses(courses: readonly Course[], query: string): Course[] {
+  const matching = (wanted: string[][]): Course[] =>
+    courses.filter(({ name, city, region }) => coversAll(wanted, indexTerms(name, [city, region])));
+  const asTyped = matching(queryTerms(query));
+  if (asTyped.length > 0) return asTyped;
+  const telling = queryTerms(query).filter(([term = ''], at) => at === 0 || !startsFiller(term));
+  return matching(telling.map((spellings) => [...spellings, ...spellings.flatMap(nearSpellings)]));
 }
 
 /** Near courses come first; then a whole name beats part of a name, which beats a town; then the nearer wins. */

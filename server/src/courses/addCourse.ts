@@ -23,7 +23,7 @@ export async function addCourse(db: Database, request: NewCourse, userId: string
   checkNewCourse(request);
   const { course, holes } = addedCourse(request);
   const { id, name, city, country, lat, lng } = course;
-  const terms = indexTerms(name, [city, country]);
+  const terms = indexTerms(name, [city]);
   const timeZone = isPlaced(course) ? timeZoneAt(lat, lng) : null;
   const row = { id, name, city, country, lat, lng, terms, holes: holes.length, timeZone };
 

@@ -25,9 +25,16 @@ function withIds(db: Database, ids: SQL): Promise<Course[]> {
     .where(and(sql`${courses.id} = any(array(${ids}))`, ne(courses.standing, 'removed')));
 }
 
-/** A word's first spelling, the one typed, may be unfinished. Terms hold only letters and digits. */
+/** A word's first spelling, the one typed, may be unfinished, unless it is a "St" or "No" with more after it. */
 function toTsQuery(wanted: readonly string[][]): string {
-  const everyWord = wanted.map(([typed, ...others]) => `(${[`${typed}:*`, ...others].join(' | ')})`).join(' & ');
+  // Terms hold only letters and digits, so they need no quoting.
+  const everyWord = wanted
+    .map(([typed = '', ...others], at) => [
+      typed.length > 2 || at === wanted.length - 1 ? `${typed}:*` : typed,
+      ...others,
+    ])
+    .map((spellings) => `(${spellings.join(' | ')})`)
+    .join(' & ');
   return wanted.length === 2 ? `${everyWord} | ${wanted.map(([typed]) => typed).join('')}:*` : everyWord;
 }
 

@@ -17,7 +17,8 @@ export async function learnWords(db: Database, terms: readonly string[]): Promis
 /** Words in the catalogue that a misspelt one may stand for. */
 export async function guessWords(db: Database, typed: string): Promise<string[]> {
   const { word } = courseWords;
-  const oneSlip = sql`${word} = any(${sql.param(nearSpellings(typed))}::text[])`;
+  // Seeing hundreds of spellings, the planner would scan the table; the subquery hides how many there are.
+  const oneSlip = sql`${word} = any((select ${sql.param(nearSpellings(typed))}::text[])::text[])`;
   const lookAlike = sql`${word} % ${typed} and similarity(${word}, ${typed}) >= ${LEAST_SIMILARITY}`;
 
   for (const isClose of typed.length >= LONG_WORD ? [oneSlip, lookAlike] : [oneSlip]) {

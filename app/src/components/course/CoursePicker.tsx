@@ -25,7 +25,7 @@ export function CoursePicker({
     <Sheet title="Choose a course" onClose={onClose}>
       <View style={{ minHeight, gap: SPACE.md, paddingTop: SPACE.xs }}>
         <SearchControls search={search} />
-        <CourseResults search={search} onPick={onPick} onAdd={() => setIsAdding(true)} />
+        <CourseResults tone="tile" search={search} onPick={onPick} onAdd={() => setIsAdding(true)} />
       </View>
     </Sheet>
   );

@@ -2,6 +2,7 @@ import type { Course } from '@parlark/rules/course/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CourseSearch } from '../../hooks/useCourseSearch';
+import type { Tone } from '../../theme/colors';
 import { SPACE } from '../../theme/theme';
 import { ActionButton } from '../common/ActionButton';
 import { Loaded } from '../common/Loaded';
@@ -13,6 +14,7 @@ interface Props {
   search: CourseSearch;
   onPick: (course: Course) => void;
   onAdd: () => void;
+  tone?: Tone;
 }
 
 function whyNone({ isIdle, isOffline }: CourseSearch): StateMessageProps {
@@ -25,7 +27,7 @@ function whyNone({ isIdle, isOffline }: CourseSearch): StateMessageProps {
     : { icon: 'magnify', title: 'No course found', detail: 'Try fewer words or the town, or add it yourself.' };
 }
 
-export function CourseResults({ search, onPick, onAdd }: Props): ReactNode {
+export function CourseResults({ search, onPick, onAdd, tone }: Props): ReactNode {
   return (
     <View style={styles.list}>
       <Loaded from={search.results}>
@@ -34,7 +36,13 @@ export function CourseResults({ search, onPick, onAdd }: Props): ReactNode {
             <StateMessage {...whyNone(search)} />
           ) : (
             courses.map((course) => (
-              <CourseTile key={course.id} course={course} from={search.position} onPress={() => onPick(course)} />
+              <CourseTile
+                key={course.id}
+                course={course}
+                tone={tone}
+                from={search.position}
+                onPress={() => onPick(course)}
+              />
             ))
           )
         }

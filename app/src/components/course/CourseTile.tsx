@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsDownloaded } from '../../hooks/useDownloads';
 import { useMe } from '../../hooks/useMe';
+import type { Tone } from '../../theme/colors';
 import { AppText } from '../common/AppText';
 import { Panel } from '../common/Panel';
 import { Fill, Row } from '../common/Row';
@@ -45,12 +46,13 @@ interface Props {
   /** Where the golfer is. */
   from: Point | null;
   onPress: () => void;
+  tone?: Tone;
 }
 
-export function CourseTile({ course, from, onPress }: Props): ReactNode {
+export function CourseTile({ course, from, onPress, tone }: Props): ReactNode {
   const [{ units }, isDownloaded] = [useMe(), useIsDownloaded(course.id)];
   return (
-    <Panel onPress={onPress}>
+    <Panel onPress={onPress} tone={tone}>
       <Row style={styles.top}>
         <Fill>
           <AppText type="title">{course.name}</AppText>

@@ -5,8 +5,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useGps } from '../../hooks/useGps';
 import { MARKS } from '../../theme/mapColors';
-import { RADIUS, SHADOW, TOUCH, useColors } from '../../theme/theme';
+import { RADIUS, SHADOW, SPACE, TOUCH, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { Tap } from '../common/Tap';
 import { CourseGround } from './CourseGround';
 import { markerSpots, overviewOf, type Overview } from './overview';
@@ -22,7 +23,8 @@ export interface Marker {
   onPress?: () => void;
 }
 
-const DISC = 30;
+const ASPECT = 0.64;
+const DISC = 26;
 
 const placedAt = ({ x, y }: XY, scale: number): ViewStyle => ({ left: x * scale, top: y * scale });
 
@@ -31,6 +33,19 @@ function GolferDot({ overview, scale }: { overview: Overview; scale: number }): 
   const spot = fix && overview.toXY(fix);
   if (!spot || !isInBox(spot, { min: { x: 0, y: 0 }, max: { x: overview.width, y: overview.height } })) return null;
   return <View role="img" aria-label="You" style={[styles.golfer, placedAt(spot, scale)]} />;
+}
+
+function North({ overview: { heading } }: { overview: Overview }): ReactNode {
+  return (
+    <View aria-hidden style={[styles.north, { backgroundColor: useColors().header }]}>
+      <View style={{ transform: [{ rotate: `${-heading}deg` }] }}>
+        <Icon name="arrow-up" size={16} tone="onHeader" />
+      </View>
+      <AppText type="caption" weight="bold" tone="onHeader">
+        N
+      </AppText>
+    </View>
+  );
 }
 
 export function NumberingMap({
@@ -44,7 +59,7 @@ export function NumberingMap({
 }): ReactNode {
   const colors = useColors();
   const [frameWidth, setFrameWidth] = useState(0);
-  const overview = useMemo(() => overviewOf(detail), [detail]);
+  const overview = useMemo(() => overviewOf(detail, ASPECT), [detail]);
   if (!overview) return null;
 
   const scale = (frameWidth * zoom) / overview.width;
@@ -58,6 +73,7 @@ export function NumberingMap({
       {frameWidth > 0 && (
         <View style={{ width: overview.width * scale, height: overview.height * scale, overflow: 'hidden' }}>
           <CourseGround detail={detail} overview={overview} />
+          <North overview={overview} />
           <GolferDot overview={overview} scale={scale} />
           {markers.map(({ key, number, label, hint, onPress }, at) => {
             const [fill, ink] = !onPress
@@ -67,7 +83,7 @@ export function NumberingMap({
                 : (['surface', 'onSurfaceVariant'] as const);
             const disc = (
               <View style={[styles.disc, { backgroundColor: colors[fill] }]}>
-                <AppText type={number ? 'figureSmall' : 'caption'} tone={ink} maxFontSizeMultiplier={1}>
+                <AppText type={number ? 'label' : 'caption'} tone={ink} maxFontSizeMultiplier={1}>
                   {number ?? `${hint ?? ''}?`}
                 </AppText>
               </View>
@@ -100,6 +116,14 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   disc: { flex: 1, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center', boxShadow: SHADOW.card },
+  north: {
+    position: 'absolute',
+    top: SPACE.sm,
+    left: SPACE.sm,
+    padding: SPACE.xs,
+    borderRadius: RADIUS.chip,
+    alignItems: 'center',
+  },
   golfer: {
     position: 'absolute',
     width: 16,

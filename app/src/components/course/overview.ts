@@ -9,6 +9,8 @@ import { span } from '@parlark/rules/numbers';
 export interface Overview {
   width: number;
   height: number;
+  /** Where the top of the screen points, in degrees clockwise from north. */
+  heading: number;
   toXY: (point: Point) => XY;
   holes: HoleShapes[];
 }
@@ -18,24 +20,24 @@ const TURNS_TRIED = 12;
 
 const trackOf = ({ line, greenCentre }: HoleShapes): Point[] => (greenCentre ? [...line, greenCentre] : line);
 
-/** With an `aspect`, the course is turned to fill a frame of that shape; without, north is up. Null when nothing is mapped. */
-export function overviewOf(detail: CourseDetail, aspect?: number): Overview | null {
+/** The course is turned to fill a frame of this shape. Null when nothing is mapped. */
+export function overviewOf(detail: CourseDetail, aspect: number): Overview | null {
   const holes = [...detail.holes, ...detail.unnumbered.map(({ shapes }) => shapes)].filter(isMapped);
   const points = holes.flatMap(trackOf);
   const [origin] = points;
   if (!origin) return null;
 
-  const frames = span(0, aspect ? TURNS_TRIED - 1 : 0).map((turn) => {
-    const angle = (turn / TURNS_TRIED) * Math.PI;
+  const frames = span(0, TURNS_TRIED - 1).map((turn) => {
+    const angle = (turn / TURNS_TRIED - 0.5) * Math.PI;
     const plane = planeAt(origin, planeAt(origin).toPoint({ x: Math.sin(angle), y: Math.cos(angle) }));
     const { min, max } = boxAround(points.map(plane.toXY), MARGIN_METRES);
-    const width = Math.max(max.x - min.x, (max.y - min.y) * (aspect ?? 0));
-    const height = aspect ? width / aspect : max.y - min.y;
+    const width = Math.max(max.x - min.x, (max.y - min.y) * aspect);
+    const height = width / aspect;
     const toXY = (point: Point): XY => {
       const { x, y } = plane.toXY(point);
       return { x: x - (min.x + max.x - width) / 2, y: (min.y + max.y + height) / 2 - y };
     };
-    return { width, height, toXY, holes };
+    return { width, height, heading: plane.heading, toXY, holes };
   });
   return frames.reduce((best, frame) => (frame.width < best.width ? frame : best));
 }

@@ -48,7 +48,7 @@ function Tees({ detail }: { detail: CourseDetail }): ReactNode {
         </Section>
       )}
       {!(isBlank && isStandInTee(tee)) && (
-        <Section title={isStandInTee(tee) ? 'Holes' : `Holes · ${teeLabel(tee)}`} action={!isStandInTee(tee) && edit}>
+        <Section title={isStandInTee(tee) ? 'Holes' : teeLabel(tee)} action={!isStandInTee(tee) && edit}>
           <HoleTable detail={detail} tee={tee} />
         </Section>
       )}

@@ -85,7 +85,7 @@ function TeeEditor({ detail, teeId }: { detail: CourseDetail; teeId?: string }):
       notify(`${figures.name} tee saved.`);
       go.back();
     },
-    () => notify('Some figures need another look. They’re marked in red.'),
+    () => notify('Check what’s marked in red.'),
   );
   const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
   useMainAction({ label: 'Save', icon: 'check', onPress: () => void (isSubmitting || save().catch(reportFailure)) });

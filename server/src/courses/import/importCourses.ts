@@ -67,9 +67,9 @@ export async function importCourses(
         const isUnreadable = error instanceof BrokenFile || (error instanceof Error && 'path' in error);
         throw isUnreadable ? new OperatorError(`${path}: ${error.message}\nNothing was imported.`) : error;
       }
+      await writer.flush();
       onStep(`${count} found`);
     }
-    await writer.flush();
     await tx.execute(sql`analyze ${courses}, ${courseWords}`);
   });
   return { report, courseIds: [...courseIds] };

@@ -18,21 +18,19 @@ async function loadTowns(): Promise<TownFinder> {
   for (const { loc } of towns) index.add(...loc.coordinates);
   index.finish();
 
-  return (point, country) =>
-    index
-      .neighbors(point.lng, point.lat, TOWNS_COMPARED)
-      .flatMap((at) => towns[at] ?? [])
-      .filter((town) => country === null || town.country === country)
-      .map(
-        ({
-          name,
-          loc: {
-            coordinates: [lng, lat],
-          },
-        }) => ({ name, metres: metresBetween(point, { lat, lng }) }),
-      )
-      .filter(({ metres }) => metres <= FARTHEST_TOWN_METRES)
-      .sort((a, b) => a.metres - b.metres)[0]?.name ?? null;
+  return (point, country) => {
+    const near = index.neighbors(point.lng, point.lat, TOWNS_COMPARED).flatMap((at) => {
+      const town = towns[at];
+      if (!town || (country !== null && town.country !== country)) return [];
+      const [lng, lat] = town.loc.coordinates;
+      const metres = metresBetween(point, { lat, lng });
+      // A city reaches further from its centre than a village does.
+      return metres > FARTHEST_TOWN_METRES
+        ? []
+        : { name: town.name, remoteness: metres / Math.max(1000, town.population) ** 0.25 };
+    });
+    return near.sort((a, b) => a.remoteness - b.remoteness)[0]?.name ?? null;
+  };
 }
 
 // Both tables take a moment to load, and a file that names its towns and countries needs neither.

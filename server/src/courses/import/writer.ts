@@ -22,8 +22,6 @@ const BATCH_SIZE = 1000;
 /** How many plain listings one map counts as. */
 const MAP_WEIGHT = 50;
 
-const countryNames = new Intl.DisplayNames('en', { type: 'region' });
-
 async function courseRow({ id, listings }: KnownCourse): Promise<typeof courses.$inferInsert> {
   const placed = listings.filter(({ mapped }) => mapped);
   const [lat = 0, lng = 0] = (['lat', 'lng'] as const).map(
@@ -34,7 +32,8 @@ async function courseRow({ id, listings }: KnownCourse): Promise<typeof courses.
   const region = believed(listings, 'region') ?? null;
   const terms = indexTerms(name, [
     ...listings.flatMap((listing) => [listing.name, ...(listing.otherNames ?? [])]),
-    ...[place.city, region, place.country && countryNames.of(place.country)],
+    place.city,
+    region,
   ]);
   return { id, name, region, lat, lng, ...place, terms, holes: believed(listings, 'holes'), standing: 'confirmed' };
 }
@@ -99,7 +98,9 @@ export async function openWriter(db: Database, tally: Tally): Promise<CourseWrit
     const course = catalogue.courseFor(listing, file);
     const isNew = course.listings.length === 0;
     tally(isNew ? 'added' : 'known');
-    const earlier = course.listings.find((other) => isSameSource(listing, other));
+    const earlier =
+      course.listings.find((other) => isSameSource(listing, other)) ??
+      course.listings.find(({ mapped }) => mapped && listing.mapped);
     if (wouldLoseHoles(listing, course)) {
       if (content.layout) tally('partialMap');
       const { lat, lng } = earlier ?? listing;

@@ -9,6 +9,7 @@ import {
   gapToLine,
   isInside,
   overlaps,
+  partWay,
   type Box,
 } from '@parlark/rules/distance/shapes';
 import type { MapFeature, Tags } from '../osm/features';
@@ -34,12 +35,14 @@ export interface DraftHole {
 
 const FEWEST_SPOTS = { point: 1, line: 2, area: 3 };
 const GREEN_REACH = 30;
-const TEE_REACH = 40;
+const TEE_REACH = 50;
 const IN_PLAY = 45;
 /** A bunker this near a second hole is in play on both. */
 const SHARED_BUNKER = 20;
 const TREE_REACH = 70;
 const TREE_SPACING = 10;
+/** A shape this small has no side long enough to need points along it. */
+const SMALL_SHAPE = 40;
 const LONGEST_HOLE = 1500;
 
 export function shapesOf(feature: MapFeature, plane: Plane): Shape[] {
@@ -118,20 +121,23 @@ export function draftHoles(shapes: readonly Shape[], own: ReadonlySet<MapFeature
 /** The ground that a hole is played over: its line, or just its green. */
 const trackOf = ({ line, green }: DraftHole): XY[] => (line.length > 0 ? line : closed(green?.spots ?? []));
 
-function gapBetween({ spots, feature }: Shape, track: readonly XY[]): number {
-  const edge = dotted(feature.form === 'area' ? closed(spots) : spots, 15);
-  return edge.reduce((least, spot) => Math.min(least, gapToLine(spot, track)), Infinity);
-}
+const edgeOf = ({ spots, feature }: Shape): XY[] => dotted(feature.form === 'area' ? closed(spots) : spots, 15);
 
 /** Forward tees stand along the first part of the line, but of two holes the one that starts nearer wins. */
-function gapToTeeing(tee: Shape, { line }: DraftHole): number {
-  const along = dotted(line, 20);
-  const aside = gapBetween(tee, along.slice(0, Math.ceil(along.length * 0.45)));
-  return aside + gapBetween(tee, line.slice(0, 1)) / 10;
+function gapToTeeing({ box }: Shape, { line }: DraftHole): number {
+  const [tee, start, end] = [partWay(box.min, box.max, 0.5), line[0], line.at(-1)];
+  if (!start || !end || gap(tee, start) > gap(tee, end)) return Infinity;
+  return gapToLine(tee, line) + gap(tee, start) / 10;
 }
 
 function holesFor(shape: Shape, holes: readonly DraftHole[]): (DraftHole | undefined)[] {
-  const gapTo = (hole: DraftHole): number => gapBetween(shape, trackOf(hole));
+  let edge: XY[] | undefined;
+  function gapTo(hole: DraftHole): number {
+    const track = trackOf(hole);
+    edge ??= gap(shape.box.min, shape.box.max) < SMALL_SHAPE ? shape.spots : edgeOf(shape);
+    return edge.reduce((least, spot) => Math.min(least, gapToLine(spot, track)), Infinity);
+  }
+
   switch (shape.feature.kind) {
     case 'tee':
       return [nearest(holes, TEE_REACH, (hole) => gapToTeeing(shape, hole))];

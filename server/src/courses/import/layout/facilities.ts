@@ -19,6 +19,8 @@ export type FindNear = (points: readonly Point[], marginMetres: number) => MapFe
 
 /** The longest walk between two holes of one course. */
 const NEXT_HOLE_METRES = 120;
+/** Where no lines are drawn, one green is a whole hole from the next. */
+const NEXT_GREEN_METRES = 450;
 const CLUBHOUSE_METRES = 300;
 const ACROSS_THE_ROAD_METRES = 600;
 
@@ -55,7 +57,10 @@ function gather(first: MapFeature, strays: Set<MapFeature>, near: FindNear): Map
   const group = [first];
   strays.delete(first);
   for (const member of group) {
-    group.push(...near(pointsOf([member]), NEXT_HOLE_METRES).filter((other) => strays.delete(other)));
+    const points = pointsOf([member]);
+    const beside = near(points, NEXT_HOLE_METRES);
+    const next = beside.some(({ kind }) => kind === 'hole') ? beside : near(points, NEXT_GREEN_METRES);
+    group.push(...next.filter((other) => strays.delete(other)));
   }
   return group;
 }

@@ -54,9 +54,13 @@ function inLoops(claims: readonly Claim[]): Claim[][] {
   const keys = plainLoops.map((loop) =>
     plainLoops.filter((other) => other === loop).length < SMALLEST_LOOP ? '' : loop,
   );
-  return [...new Set(keys)].map((key) =>
-    claims.filter((_, at) => keys[at] === key).map((claim) => (key === '' ? { ...claim, loop: '' } : claim)),
-  );
+  return [...new Set(keys)].map((key) => {
+    const loop = claims.filter((_, at) => keys[at] === key);
+    if (key === '') return loop.map((claim) => ({ ...claim, loop: '' }));
+    // A named nine that is usually played second may be numbered from 10.
+    const before = upToWholeNines(Math.min(...loop.map(({ number }) => number))) - 9;
+    return loop.map((claim) => ({ ...claim, number: claim.number - before }));
+  });
 }
 
 const lengthOf = (loop: readonly Claim[]): number => upToWholeNines(Math.max(0, ...loop.map(({ number }) => number)));

@@ -3,6 +3,7 @@
 import type { Point } from '@parlark/rules/distance/point';
 import { classify, tagsWorthKeeping, type FeatureKind, type Form, type MapFeature, type Tags } from './features';
 import { IdSet } from './idSet';
+import { Paths } from './paths';
 import { joinRings } from './rings';
 
 export type OsmNode = { type: 'node'; id: number; lat: number; lon: number; tags?: Tags };
@@ -35,28 +36,6 @@ function cellOf(lat: number, lng: number): number {
   return Math.floor(lat / CELL_DEGREES) * CELLS_AROUND_THE_EARTH + Math.floor(lng / CELL_DEGREES);
 }
 
-type Locate = (refs: readonly number[]) => Point[];
-
-/** Nodes that the file lacks are left out. */
-async function readPositions(source: ElementSource, wanted: IdSet): Promise<Locate> {
-  const MISSING = -(2 ** 31);
-  const lats = new Int32Array(wanted.size).fill(MISSING);
-  const lngs = new Int32Array(wanted.size);
-  await source((element) => {
-    if (element.type !== 'node') return;
-    const slot = wanted.slotOf(element.id);
-    if (slot < 0) return;
-    lats[slot] = Math.round(element.lat * 1e7);
-    lngs[slot] = Math.round(element.lon * 1e7);
-  });
-  return (refs) =>
-    refs.flatMap((ref) => {
-      const slot = wanted.slotOf(ref);
-      const lat = lats[slot] ?? MISSING;
-      return lat === MISSING ? [] : { lat: lat / 1e7, lng: (lngs[slot] ?? 0) / 1e7 };
-    });
-}
-
 function classifyElement(element: OsmElement): ReturnType<typeof classify> {
   if (!element.tags) return undefined;
   if (element.type !== 'way') return classify(element.tags, element.type === 'node' ? 'point' : 'area');
@@ -71,21 +50,20 @@ const outerWays = ({ members }: OsmRelation): number[] =>
 
 /** Where golf is played, and which ways are only there as parts of a relation. */
 async function survey(source: ElementSource): Promise<{ cells: IdSet; golfParts: IdSet; otherParts: IdSet }> {
-  const [anchorIds, cells, golfParts, otherParts] = [new IdSet(), new IdSet(), new IdSet(), new IdSet()];
-  const anchors: number[][] = [];
+  const [paths, cells, golfParts, otherParts] = [new Paths(), new IdSet(), new IdSet(), new IdSet()];
+  const anchors: number[] = [];
   await source((element) => {
     const kind = classifyElement(element)?.kind;
     if (element.type === 'relation' && kind) {
       for (const id of outerWays(element)) (isGolf(element) ? golfParts : otherParts).add(id);
     } else if (element.type === 'way' && (kind === 'hole' || kind === 'green')) {
-      anchors.push(kind === 'hole' ? element.refs : element.refs.slice(0, 1));
+      anchors.push(paths.add(kind === 'hole' ? element.refs : element.refs.slice(0, 1)));
     }
   });
-  for (const refs of anchors) for (const ref of refs) anchorIds.add(ref);
 
-  const locate = await readPositions(source, anchorIds);
-  for (const refs of anchors) {
-    const around = locate(refs).flatMap((to, at, line) => {
+  await paths.locate(source);
+  for (const anchor of anchors) {
+    const around = paths.read(anchor).points.flatMap((to, at, line) => {
       const from = line[at - 1] ?? to;
       return [0.2, 0.4, 0.6, 0.8, 1].flatMap((share) => {
         const cell = cellOf(from.lat + (to.lat - from.lat) * share, from.lng + (to.lng - from.lng) * share);
@@ -105,8 +83,8 @@ class OsmFeature implements MapFeature {
     element: OsmElement,
     readonly kind: FeatureKind,
     readonly form: Form,
-    readonly refs: readonly (readonly number[])[],
-    private readonly nodes: { locate: Locate },
+    private readonly handles: readonly number[],
+    private readonly paths: Paths,
   ) {
     this.id = ['course', 'hole', 'green'].includes(kind) ? `${element.type}/${element.id}` : undefined;
     this.tags = tagsWorthKeeping(kind, element.tags ?? {});
@@ -115,13 +93,14 @@ class OsmFeature implements MapFeature {
   /** Half a hole or green would give wrong yardages, so those must be whole. */
   parts(): Point[][] {
     const mustBeWhole = this.kind === 'hole' || this.kind === 'green';
-    return this.refs
-      .map(this.nodes.locate)
-      .filter(({ length }, at) => (mustBeWhole ? length === this.refs[at]?.length : length > 0));
+    return this.handles
+      .map((handle) => this.paths.read(handle))
+      .filter(({ points, isWhole }) => points.length > 0 && (isWhole || !mustBeWhole))
+      .map(({ points }) => points);
   }
 }
 
-async function collect(source: ElementSource, nodes: { locate: Locate }): Promise<OsmFeature[]> {
+async function collect(source: ElementSource, paths: Paths): Promise<MapFeature[]> {
   const { cells, golfParts, otherParts } = await survey(source);
   const nearNodes = new IdSet();
   const parts = new Map<number, number[]>();
@@ -130,7 +109,8 @@ async function collect(source: ElementSource, nodes: { locate: Locate }): Promis
   await source((element) => {
     const found = classifyElement(element);
     const keep = (refs: number[][], form = found?.form): void => {
-      if (found && form && refs.length > 0) features.push(new OsmFeature(element, found.kind, form, refs, nodes));
+      const handles = refs.map((part) => paths.add(part));
+      if (found && form && refs.length > 0) features.push(new OsmFeature(element, found.kind, form, handles, paths));
     };
     if (element.type === 'node') {
       const isNear = cells.has(cellOf(element.lat, element.lon));
@@ -154,10 +134,8 @@ async function collect(source: ElementSource, nodes: { locate: Locate }): Promis
 }
 
 export async function featuresOf(source: ElementSource): Promise<MapFeature[]> {
-  const nodes: { locate: Locate } = { locate: () => [] };
-  const features = await collect(source, nodes);
-  const wanted = new IdSet();
-  for (const { refs } of features) for (const part of refs) for (const ref of part) wanted.add(ref);
-  nodes.locate = await readPositions(source, wanted);
+  const paths = new Paths();
+  const features = await collect(source, paths);
+  await paths.locate(source);
   return features;
 }

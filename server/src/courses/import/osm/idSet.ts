@@ -1,34 +1,57 @@
-/** Millions of OpenStreetMap ids at eight bytes each, where a Set takes about fifty. */
+const BUCKET_SPAN = 2 ** 22;
+
+interface Bucket {
+  /** Each id less the bucket's lowest possible one. */
+  offsets: Uint32Array;
+  count: number;
+  firstSlot: number;
+}
+
+/** Millions of OpenStreetMap ids at four bytes each, where a Set takes about fifty. */
 export class IdSet {
-  private ids = new Float64Array(1024);
+  private readonly buckets = new Map<number, Bucket>();
   private isSorted = true;
-  private count = 0;
+  size = 0;
 
   add(id: number): void {
-    if (this.count === this.ids.length) {
-      const grown = new Float64Array(Math.ceil(this.count * 1.5));
-      grown.set(this.ids);
-      this.ids = grown;
+    const key = Math.floor(id / BUCKET_SPAN);
+    const bucket = this.buckets.get(key) ?? { offsets: new Uint32Array(0), count: 0, firstSlot: 0 };
+    if (bucket.count === bucket.offsets.length) {
+      const grown = new Uint32Array(16 + Math.ceil(bucket.count * 1.25));
+      grown.set(bucket.offsets);
+      bucket.offsets = grown;
+      this.buckets.set(key, bucket);
     }
-    this.isSorted &&= id >= (this.ids[this.count - 1] ?? id);
-    this.ids[this.count++] = id;
+    bucket.offsets[bucket.count++] = id - key * BUCKET_SPAN;
+    this.size++;
+    this.isSorted = false;
   }
 
-  get size(): number {
-    return this.count;
+  private sort(): void {
+    let slots = 0;
+    for (const bucket of this.buckets.values()) {
+      bucket.offsets.subarray(0, bucket.count).sort();
+      bucket.firstSlot = slots;
+      slots += bucket.count;
+    }
+    this.isSorted = true;
   }
 
   /** Below `size`, or -1 for an id that is not there. It holds until the next `add`. */
   slotOf(id: number): number {
-    if (!this.isSorted) this.ids.subarray(0, this.count).sort();
-    this.isSorted = true;
+    if (!this.isSorted) this.sort();
+    const key = Math.floor(id / BUCKET_SPAN);
+    const bucket = this.buckets.get(key);
+    if (!bucket) return -1;
+    const { offsets, count, firstSlot } = bucket;
+    const wanted = id - key * BUCKET_SPAN;
     let low = 0;
-    for (let high = this.count; low < high;) {
+    for (let high = count; low < high;) {
       const middle = (low + high) >>> 1;
-      if ((this.ids[middle] ?? id) < id) low = middle + 1;
+      if ((offsets[middle] ?? wanted) < wanted) low = middle + 1;
       else high = middle;
     }
-    return low < this.count && this.ids[low] === id ? low : -1;
+    return low < count && offsets[low] === wanted ? firstSlot + low : -1;
   }
 
   has(id: number): boolean {
