@@ -19,7 +19,7 @@ export function birdiesExport(club) {
     round('2025-06-08T18:00:00Z', 104, [6, 5, ...Array(16).fill(0)]),
     round('2025-06-15T18:00:00Z', 45, BOGEYS.slice(0, 9)),
     round('2025-06-22T18:00:00Z', 0, Array(18).fill(0)),
-    round('2025-06-29T18:00:00Z', 95, Array(18).fill(0)),
+    { ...round('', '95', Array(18).fill(0)), timestamp: Date.parse('2025-06-29T18:00:00Z') / 1000 },
   ];
   const friendData = { friends: [{ name: 'Private Friend' }] };
   const clubData = { playedClubs: [{ clubId: 'c', name: club }] };

@@ -1,10 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
 import { askToConfirm } from '../components/common/feedback';
 
-/** Asks before the screen is left with unsaved work. The message says what would be lost. */
-export function useConfirmLeaving(hasUnsavedWork: boolean, message: string): void {
+/**
+ * Asks before the screen is left with unsaved work. The message says what would be lost. A screen that saves and moves
+ * on in one step calls what this returns in between.
+ */
+export function useConfirmLeaving(hasUnsavedWork: boolean, message: string): () => void {
   const navigation = useNavigation();
+  const isSaved = useRef(false);
   usePreventRemove(hasUnsavedWork, ({ data }) => {
+    if (isSaved.current) return navigation.dispatch(data.action);
     void askToConfirm({
       title: 'Leave without saving?',
       message,
@@ -13,4 +19,7 @@ export function useConfirmLeaving(hasUnsavedWork: boolean, message: string): voi
       danger: true,
     }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
+  return () => {
+    isSaved.current = true;
+  };
 }

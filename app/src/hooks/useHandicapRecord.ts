@@ -1,6 +1,8 @@
 import { replayHandicap, type HandicapRecord } from '@parlark/rules/handicap/replay';
 import type { PlayedRound } from '@parlark/rules/round/played';
+import { useStore } from 'zustand';
 import type { Loadable } from '../components/common/Loaded';
+import { useAccount } from '../contexts/appContexts';
 import { useFinishedRounds } from './useRounds';
 
 /** Several screens read the record at once, and share one replay of each list of rounds. */
@@ -15,5 +17,7 @@ function recordOf(rounds: PlayedRound[]): HandicapRecord {
 /** Worked out from the rounds on this device, so it is up to date with no signal. */
 export function useHandicapRecord(): Loadable<HandicapRecord> {
   const { data: rounds, ...loading } = useFinishedRounds();
-  return { ...loading, data: rounds && recordOf(rounds) };
+  // Part of a record gives a wrong estimate, so a new device shows none until it has had all of it.
+  const hasCaughtUp = useStore(useAccount().syncState, (state) => state.hasCaughtUp);
+  return { ...loading, data: rounds && hasCaughtUp ? recordOf(rounds) : undefined };
 }

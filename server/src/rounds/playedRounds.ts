@@ -43,7 +43,9 @@ export async function findPlayedRounds(db: Database, userId: string): Promise<re
   for (const [version, roundId = ''] of versions.matchAll(/([^ /]+)\S+/g)) {
     (known.has(version) ? current : stale).add(roundId);
   }
-  const records = await selectRecords(db, and(heldBy(userId), sql`${cards.roundId} = any(${sql.param([...stale])})`));
+  const staleCards = and(heldBy(userId), sql`${cards.roundId} = any(${sql.param([...stale])})`);
+  // Stamps are most of a score's bytes, and a played round has no use for them.
+  const records = await selectRecords(db, staleCards, { withStamps: false });
   const played = [
     ...kept.played.filter(({ id }) => current.has(id)),
     ...records.flatMap((record) => record.players.map((player) => playedRoundOf(record, player))),

@@ -11,14 +11,21 @@ export const SCORE_JSON = `json_build_object(
   'playerId', s.player_id, 'hole', s.hole, 'strokes', s.strokes, 'pickedUp', s.picked_up, 'putts', s.putts,
   'fairway', s.fairway, 'penalties', s.penalties, 'sand', s.sand, 'stamps', s.stamps)`;
 
-const cardScores = sql<RoundRecord['scores']>`(
-  select coalesce(json_agg(${sql.raw(SCORE_JSON)} order by s.hole), '[]')
-  from ${holeScores} s where s.round_id = ${cards.roundId} and s.player_id = ${cards.id})`;
+function scoresOfCard(withStamps: boolean): SQL<RoundRecord['scores']> {
+  const json = withStamps ? SCORE_JSON : SCORE_JSON.replace('s.stamps', `'{}'::json`);
+  return sql`(
+    select coalesce(json_agg(${sql.raw(json)} order by s.hole), '[]')
+    from ${holeScores} s where s.round_id = ${cards.roundId} and s.player_id = ${cards.id})`;
+}
 
 /** One statement, so that a record's revision always matches its scores. */
-export async function selectRecords(db: Database, whichCards: SQL | undefined): Promise<RoundRecord[]> {
+export async function selectRecords(
+  db: Database,
+  whichCards: SQL | undefined,
+  { withStamps = true } = {},
+): Promise<RoundRecord[]> {
   const rows = await db
-    .select({ round: roundColumns, games, player: playerColumns, scores: cardScores })
+    .select({ round: roundColumns, games, player: playerColumns, scores: scoresOfCard(withStamps) })
     .from(cards)
     .innerJoin(rounds, eq(rounds.id, roundId))
     .where(whichCards)

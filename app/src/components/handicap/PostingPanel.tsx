@@ -15,7 +15,7 @@ export function PostingPanel({ record }: { record: RoundRecord }): ReactNode {
   const round = playedRoundOf(record, requireOwnCard(record.players, useAccount().userId));
   const handicap = useHandicapRecord().data;
   const [isOpen, setIsOpen] = useState(false);
-  if (!handicap || round.status === 'in_progress') return null;
+  if (!handicap || round.status === 'in_progress') return <PostingStatus round={round} />;
 
   const working = handicap.rounds.get(round.id);
   const score =

@@ -6,7 +6,7 @@ import { CARD_ROWS } from '@parlark/rules/round/types';
 
 const OMISSIONS: Record<Omission, string> = {
   unrated: 'Its tee has no rating and slope. It still counts in your stats.',
-  too_few_holes: 'That takes 14 holes, or 7 holes of one nine.',
+  too_few_holes: 'A round needs 14 holes, or 7 of one nine.',
   gaps_without_handicap: 'Until you have an estimate, only a whole nine or eighteen counts.',
 };
 
@@ -25,7 +25,7 @@ function placeOnRecord(record: HandicapRecord, roundId: string): string {
   if (!score) return `Older than your last ${SCORES_ON_RECORD} scores`;
   const paired = score.parts.length > 1 ? `${formatDifferential(score.differential)} with its other nine. ` : '';
   if (record.estimate === null) return `${paired}Goes toward your first estimate`;
-  return paired + (score.counted ? 'One of the scores in your estimate' : 'Not among your best, so not averaged in');
+  return paired + (score.counted ? 'One of the scores in your estimate' : 'Not among the best that count');
 }
 
 /** A finished round's differential and its place in the estimate, or why it has none. */

@@ -10,7 +10,7 @@ import { describeLink, type Status } from './describeLink';
 const UNLINKED: Status = {
   icon: 'link-variant',
   title: 'Link your official handicap',
-  detail: 'See your index here and post with one tap',
+  detail: 'GHIN or GolfBox',
 };
 
 /** The link's state, and the rounds that have yet to reach the official record. For a flush `Panel`. */

@@ -71,7 +71,16 @@ export function PastRoundFields({ draft }: { draft: PastRoundDraft }): ReactNode
           {draft.dateProblem}
         </AppText>
       )}
-      {draft.courseId && <Loaded from={course}>{(detail) => <Holes draft={draft} {...detail} />}</Loaded>}
+      {draft.courseId ? (
+        <Loaded from={course}>{(detail) => <Holes draft={draft} {...detail} />}</Loaded>
+      ) : (
+        <StateMessage
+          icon="golf"
+          title="Where did you play?"
+          detail="The tee’s rating and slope turn your score into a differential."
+          action={{ label: 'Find the course', onPress: () => setChoosing('course') }}
+        />
+      )}
 
       {choosing === 'course' && (
         <CoursePicker

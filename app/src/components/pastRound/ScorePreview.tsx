@@ -16,8 +16,10 @@ function describeEffect(before: number | null, after: number | null): string | n
 
 /** What a score will do to the estimate, before it is saved. */
 export function ScorePreview({ card }: { card: PlayedRound }): ReactNode {
-  const before = useHandicapRecord().data?.estimate ?? null;
-  const after = replayHandicap([...(useFinishedRounds().data ?? []), card]);
+  const before = useHandicapRecord().data?.estimate;
+  const finished = useFinishedRounds().data ?? [];
+  if (before === undefined) return null;
+  const after = replayHandicap([...finished, card]);
   const { title, detail } = describeCounting(after, card.id);
   return (
     <Panel flush tone="totals">

@@ -11,14 +11,14 @@ import { GamesSetup } from '../../components/games/GamesSetup';
 import { WithRound } from '../../components/round/WithRound';
 import { useAccount } from '../../contexts/appContexts';
 import { useAction } from '../../hooks/useAction';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
 import { go } from '../../navigation/go';
 
 function ChangeGames({ record }: { record: RoundRecord }): ReactNode {
   const { rounds } = useAccount();
   const { id: roundId, courseName } = record.round;
   const [changed, setChanged] = useState<GameTerms[] | null>(null);
-  const markSaved = useLeaveGuard(changed !== null);
+  const markSaved = useConfirmLeaving(changed !== null, 'Your changes to the games will be lost.');
   const draft = { ...record, games: changed ?? repeatGames(record) };
 
   const save = useAction(async () => {

@@ -60,7 +60,7 @@ export function HandicapScreen(): ReactNode {
         <MenuRow
           icon="upload"
           title="Bring your history"
-          detail="From another golf app or a spreadsheet"
+          detail="From another app or a spreadsheet"
           onPress={() => go.to('ImportHistory')}
         />
       </Panel>

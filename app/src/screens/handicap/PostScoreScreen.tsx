@@ -18,7 +18,7 @@ import { PastRoundFields } from '../../components/pastRound/PastRoundFields';
 import { ScorePreview } from '../../components/pastRound/ScorePreview';
 import { useAccount } from '../../contexts/appContexts';
 import { useAction } from '../../hooks/useAction';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
 import { useIsPro } from '../../hooks/useMe';
 import { useActiveLink } from '../../hooks/useOfficialLink';
 import { usePastRoundDraft } from '../../hooks/usePastRoundDraft';
@@ -58,7 +58,7 @@ function Score({ entry, showsProblem }: { entry: ScoreEntry; showsProblem: boole
           keyboardType="number-pad"
           returnKeyType="done"
           maxLength={3}
-          hint="Count no hole above net double bogey, or above par + 5 if you have no handicap yet."
+          hint="Count no hole above net double bogey, or above par&nbsp;+&nbsp;5 if you have no handicap yet."
           error={(showsProblem && entry.problem) || undefined}
         />
       ) : (
@@ -83,7 +83,7 @@ export function PostScoreScreen({ courseId }: { courseId?: string }): ReactNode 
   const draft = usePastRoundDraft(courseId);
   const entry = useScoreEntry(draft.outing);
   const savePastRound = useSavePastRound();
-  const markSaved = useLeaveGuard(entry.isStarted);
+  const markSaved = useConfirmLeaving(entry.isStarted, 'The score you entered will be lost.');
   const [wantsOfficial, setWantsOfficial] = useState(true);
   const link = useActiveLink();
   const platform = link && PLATFORMS[link.system];
@@ -91,8 +91,9 @@ export function PostScoreScreen({ courseId }: { courseId?: string }): ReactNode 
 
   const post = useAction(async () => {
     const { round, card } = entry;
-    const problem = draft.dateProblem ?? entry.problem;
-    if (problem || !round || !card) return notify(problem ?? 'Choose the course and tee first.');
+    if (!draft.outing) return notify('Choose the course and tee first.');
+    if (entry.mode === 'holes' && entry.problem) return notify(entry.problem);
+    if (draft.dateProblem || !round || !card) return;
     const blanks = card.holes.length - card.totals.holesPlayed;
     if (blanks > 0 && !(await confirmGaps(blanks))) return;
     const roundId = await savePastRound(round);

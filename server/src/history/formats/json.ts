@@ -8,10 +8,16 @@ import { z } from 'zod';
 import { Unreadable, fairwayFrom, quoted, readEach, type Brought, type BroughtRound, type SentFile } from '../brought';
 
 const list = z.array(z.unknown());
-const maybeNumber = z.number().nullish();
+const figure = z.coerce.number('It is not a number.');
+const maybeNumber = figure.nullish();
 const maybeText = z.string().nullish();
 const named = z.object({ name: maybeText }).nullish();
-const moment = z.union([z.number(), z.string().transform((text) => Date.parse(text))]);
+/** In milliseconds this is 1973, so a smaller timestamp is in seconds. */
+const LEAST_MILLISECONDS = 1e11;
+const moment = z.union([
+  figure.positive().transform((time) => (time < LEAST_MILLISECONDS ? time * 1000 : time)),
+  z.string().transform((text) => Date.parse(text)),
+]);
 const holesOf = <Hole>(hole: z.ZodType<Hole>): z.ZodType<Hole[]> => list.max(36).pipe(z.array(hole)).default([]);
 
 const numbered = (_entry: unknown, position: number): string => `Round ${position + 1} in the file`;
@@ -27,7 +33,7 @@ const birdiesRound = z.object({
   timestamp: moment,
   clubId: z.object({ id: z.string() }).nullish(),
   strokes: maybeNumber,
-  holeStrokes: holesOf(z.number()),
+  holeStrokes: holesOf(figure),
 });
 
 function read18Birdies({ myData }: z.output<typeof birdiesFile>): Brought {
@@ -52,7 +58,7 @@ const hole19Round = z.object({
   tee: named,
   scores: holesOf(
     z.object({
-      hole: z.object({ sequence: z.number(), si: maybeNumber, par: maybeNumber }),
+      hole: z.object({ sequence: figure, si: maybeNumber, par: maybeNumber }),
       total_of_strokes: maybeNumber,
       total_of_putts: maybeNumber,
       total_of_sand_shots: maybeNumber,
@@ -90,7 +96,7 @@ const garminCard = z.object({
   excludeFromStats: z.boolean().nullish(),
   holes: holesOf(
     z.object({
-      number: z.number(),
+      number: figure,
       strokes: maybeNumber,
       putts: maybeNumber,
       penalties: maybeNumber,

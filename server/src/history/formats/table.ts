@@ -1,5 +1,5 @@
 // A CSV file as spreadsheets save it: any usual separator, rows above the headings, and headings in the golfer's words.
-import { CsvError, parse } from 'csv-parse/sync';
+import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { invalidField } from '@parlark/rules/refusal';
 import { Unreadable, quoted, type SentFile } from '../brought';
 
@@ -38,7 +38,9 @@ const HEADINGS = {
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const MOST_ROWS_ABOVE_HEADINGS = 30;
-const MOST_ROWS = 400_000;
+/** Room for the most rounds an import takes, with partners' rows and blank ones among them. */
+const MOST_ROWS = { rounds: 25_000, holes: 200_000 };
+const MOST_CELLS = 2_500_000;
 const LONGEST_ROW = 20_000;
 const BLANKS = new Set(['', '-', '–', '—', 'n/a', 'na', '#n/a', 'null']);
 
@@ -68,7 +70,7 @@ function rowOf(cells: string[], line: number, positions: Positions, width: numbe
   const text: TableRow['text'] = (column) =>
     positions
       .get(column)
-      ?.map((at) => cells[at]?.replace(/\s+/g, ' ').trim().normalize() ?? '')
+      ?.map((at) => cells[at]?.replace(/\s+/g, ' ').trim().normalize('NFKC') ?? '')
       .find((cell) => !BLANKS.has(cell.toLowerCase())) ?? '';
 
   function number(column: Column): number | null {
@@ -76,51 +78,55 @@ function rowOf(cells: string[], line: number, positions: Positions, width: numbe
       throw new Unreadable('It has more cells than there are headings. Look for a stray separator.');
     }
     const cell = text(column);
-    if (/^(\d+([.,]\d+)?)?$/.test(cell)) return cell === '' ? null : Number(cell.replace(',', '.'));
+    if (/^(\d+([.,]\d+)?(e\+?\d\d?)?)?$/i.test(cell)) return cell === '' ? null : Number(cell.replace(',', '.'));
     throw new Unreadable(`Its ${column}, ${quoted(cell)}, is not a number.`);
   }
   return { line, text, number };
 }
 
-function linesOf({ name, text }: SentFile, delimiter: string, to: number): { cells: string[]; line: number }[] {
-  const lines: { cells: string[]; line: number }[] = [];
+const DIALECT: Options = {
+  bom: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  max_record_size: LONGEST_ROW,
+  relax_column_count: true,
+  relax_quotes: true,
+};
+
+function cellsOf({ name, text }: SentFile, delimiter: string): string[][] {
   try {
-    parse(text, {
-      delimiter,
-      to_line: to,
-      bom: true,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      max_record_size: LONGEST_ROW,
-      ltrim: delimiter !== '\t',
-      relax_column_count: true,
-      relax_quotes: true,
-      skip_records_with_empty_values: true,
-      on_record: (cells, { lines: line }) => void lines.push({ cells, line }),
-    });
+    return parse(text, { ...DIALECT, delimiter, ltrim: delimiter !== '\t' });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    // With the wrong separator any file may fail, so only the whole read's failure is the file's fault.
-    if (to === MOST_ROWS)
-      throw invalidField(
-        'files',
-        `${quoted(name)} cannot be read past row ${lines.at(-1)?.line}. Look for a stray quotation mark.`,
-      );
+    throw invalidField('files', `${quoted(name)} cannot be read as CSV. Look for a stray quotation mark.`);
   }
-  return lines;
+}
+
+function requireSmallEnough({ name, text }: SentFile, separator: string, mostRows: number): void {
+  const isOver = (pattern: string | RegExp, most: number): boolean => text.split(pattern, most + 1).length > most;
+  if (isOver(/\r\n?|\n/, mostRows) || isOver(separator, MOST_CELLS)) {
+    throw invalidField('files', `${quoted(name)} has too many rows or columns for one import.`);
+  }
 }
 
 /** Null when no row near the top has headings for a date and a score. */
 export function readTable(file: SentFile): Table | null {
-  for (const separator of SEPARATORS) {
-    for (const [at, { cells: headings }] of linesOf(file, separator, MOST_ROWS_ABOVE_HEADINGS).entries()) {
-      const positions = positionsIn(headings);
-      const has = (column: Column): boolean => Boolean(positions.get(column)?.length);
+  const top = file.text.slice(0, LONGEST_ROW).split(/\r\n?|\n/, MOST_ROWS_ABOVE_HEADINGS);
+  for (const [above, line] of top.entries()) {
+    for (const separator of SEPARATORS) {
+      const glimpsed = positionsIn(line.split(separator));
+      const has = (column: Column): boolean => Boolean(glimpsed.get(column)?.length);
       if (!has('date') || !has('score')) continue;
-      if (file.text.split(/\r\n?|\n/, MOST_ROWS).length === MOST_ROWS)
-        throw invalidField('files', `${quoted(file.name)} has too many rows.`);
-      const below = linesOf(file, separator, MOST_ROWS).slice(at + 1);
-      const rows = below.filter(({ cells }) => cells.join() !== headings.join());
-      return { has, rows: rows.map(({ cells, line }) => rowOf(cells, line, positions, headings.length)) };
+
+      requireSmallEnough(file, separator, has('hole') ? MOST_ROWS.holes : MOST_ROWS.rounds);
+      const text = file.text.slice(file.text.indexOf(line));
+      const [headings = [], ...below] = cellsOf({ ...file, text }, separator);
+      const positions = positionsIn(headings);
+      const isData = (cells: string[]): boolean =>
+        cells.some((cell) => cell.trim()) && cells.join() !== headings.join();
+      const rows = below.flatMap((cells, at) =>
+        isData(cells) ? rowOf(cells, above + at + 2, positions, headings.length) : [],
+      );
+      return { has, rows };
     }
   }
   return null;
