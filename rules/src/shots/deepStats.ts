@@ -5,6 +5,7 @@ import type { CardHole } from '../round/card';
 import type { PlayedRound } from '../round/played';
 import { typicalToPar } from '../stats/benchmarks';
 import { roundsShortOf } from '../stats/holes';
+import { onceARound } from '../stats/onceARound';
 import { gainedOnHole, SHOT_CATEGORIES, type GainedShot, type HoleGained, type ShotCategory } from './gained';
 
 type ShotTest = (shot: GainedShot) => boolean;
@@ -38,9 +39,9 @@ function trackedHoles({ holes, shots }: PlayedRound): (CardHole & HoleGained)[] 
   });
 }
 
-function pricedHoles(round: PlayedRound): PricedHole[] {
-  return trackedHoles(round).flatMap(({ par, shots }) => (shots && par !== null ? { par, shots } : []));
-}
+const pricedHoles = onceARound((round): PricedHole[] =>
+  trackedHoles(round).flatMap(({ par, shots }) => (shots && par !== null ? { par, shots } : [])),
+);
 
 /** Holed-out rows whose shots the golfer could still complete. */
 export function unpricedHoles(round: PlayedRound): number[] {

@@ -2,6 +2,7 @@
 import { sum } from '../numbers';
 import type { PlayedRound } from '../round/played';
 import { scoredHoles, type HoleTest } from './holes';
+import { onceARound } from './onceARound';
 
 export type Feat = (round: PlayedRound) => number | null;
 
@@ -17,7 +18,7 @@ export function fullScore(holes: 9 | 18): Feat {
 }
 
 export function holesWhere(test: HoleTest): Feat {
-  return (round) => scoredHoles(round).filter(test).length;
+  return onceARound((round) => scoredHoles(round).filter(test).length);
 }
 
 /** A blank hole breaks a run. */

@@ -1,5 +1,6 @@
 import { greenInRegulation } from '../round/card';
 import { countsOnRecord, oldestFirst, type PlayedRound } from '../round/played';
+import { onceARound } from './onceARound';
 
 /** A scored hole as the stats read it. Null is unknown, and keeps the hole out of any stat that needs the figure. */
 export interface StatHole {
@@ -39,14 +40,8 @@ function readHoles({ holes, playOrder, totalOnly }: PlayedRound): StatHole[] {
   return read;
 }
 
-const alreadyRead = new WeakMap<PlayedRound, StatHole[]>();
-
 /** A round's scored holes in playing order; none for a round entered as a total. */
-export function scoredHoles(round: PlayedRound): readonly StatHole[] {
-  let holes = alreadyRead.get(round);
-  if (!holes) alreadyRead.set(round, (holes = readHoles(round)));
-  return holes;
-}
+export const scoredHoles = onceARound<readonly StatHole[]>(readHoles);
 
 /** The rounds that stats and trophies are made of, oldest first. */
 export function careerOf(rounds: readonly PlayedRound[]): PlayedRound[] {

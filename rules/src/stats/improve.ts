@@ -25,15 +25,24 @@ const strikingToPar: HoleFigure = ({ toPar, penalties, putts }) =>
   toPar === null ? null : toPar - (penalties ?? 0) - Math.max(0, (putts ?? 0) - 2);
 
 /** What a miss costs this golfer on one hole; null until they have both hit and missed. */
-function costOfMiss(rounds: Rounds, missed: HoleTest, hit: HoleTest): number | null {
-  const scoreWhen = (among: HoleTest): number | null =>
-    measure({ tally: total(strikingToPar, among), unit: 'perHole' }, rounds).value;
-  const [afterMiss, afterHit] = [scoreWhen(missed), scoreWhen(hit)];
-  return afterMiss === null || afterHit === null ? null : Math.max(0, afterMiss - afterHit);
+function costOfMiss(missed: HoleTest, hit: HoleTest): (rounds: Rounds) => number | null {
+  const tallies = [total(strikingToPar, missed), total(strikingToPar, hit)];
+  return (rounds) => {
+    const [afterMiss = null, afterHit = null] = tallies.map(
+      (tally) => measure({ tally, unit: 'perHole' }, rounds).value,
+    );
+    return afterMiss === null || afterHit === null ? null : Math.max(0, afterMiss - afterHit);
+  };
 }
 
-const holesARound = (rounds: Rounds, which: HoleTest): number =>
-  measure({ tally: times(which, ({ par }) => par !== null), unit: 'perRound' }, rounds).value ?? 0;
+function holesARound(which: HoleTest): (rounds: Rounds) => number {
+  const tally = times(which, ({ par }) => par !== null);
+  return (rounds) => measure({ tally, unit: 'perRound' }, rounds).value ?? 0;
+}
+
+const costOfMissedGreen = costOfMiss(missedGreen, hitGreen);
+const costOfMissedFairway = costOfMiss(missedFairway, hitFairway);
+const drivesARound = holesARound(({ par }) => par !== 3);
 
 const LOPSIDED = 1.5;
 
@@ -47,7 +56,7 @@ const BY_SKILL: Suspect[] = [
   {
     title: 'Approach shots',
     stat: 'girPct',
-    price: (rounds) => (18 / 100) * (costOfMiss(rounds, missedGreen, hitGreen) ?? 1),
+    price: (rounds) => (18 / 100) * (costOfMissedGreen(rounds) ?? 1),
     says: (figure) => `You hit ${figure} of greens in regulation`,
   },
   {
@@ -59,8 +68,7 @@ const BY_SKILL: Suspect[] = [
   {
     title: 'Driving accuracy',
     stat: 'fairwayPct',
-    price: (rounds) =>
-      (holesARound(rounds, ({ par }) => par !== 3) / 100) * (costOfMiss(rounds, missedFairway, hitFairway) ?? 0),
+    price: (rounds) => (drivesARound(rounds) / 100) * (costOfMissedFairway(rounds) ?? 0),
     says: (figure, rounds) => `You hit ${figure} of fairways and miss ${usualMiss(rounds)}`,
   },
   {
@@ -81,7 +89,7 @@ const BY_SKILL: Suspect[] = [
 const BY_PAR = ([3, 4, 5] as const).map((par): Suspect => ({
   title: `Par ${par}s`,
   stat: `par${par}Average`,
-  price: (rounds) => holesARound(rounds, (hole) => hole.par === par),
+  price: holesARound((hole) => hole.par === par),
   says: (figure) => `You average ${figure} on par ${par}s`,
 }));
 

@@ -1,26 +1,43 @@
 // The ways a stat is counted. Each gives a sum and the holes behind it, so that a period is never an average of averages.
-import type { Totals } from '../round/card';
 import type { PlayedRound } from '../round/played';
 import { scoredHoles, type HoleTest, type StatHole } from './holes';
+import { onceARound } from './onceARound';
 
-export type Tally = (rounds: readonly PlayedRound[]) => { amount: number; holes: number };
+interface Count {
+  amount: number;
+  holes: number;
+}
+
+export type Tally = (rounds: readonly PlayedRound[]) => Count;
 
 export type HoleFigure = (hole: StatHole) => number | null;
 
+function summed(countOf: (round: PlayedRound) => Count): Tally {
+  return (rounds) => {
+    const whole = { amount: 0, holes: 0 };
+    for (const round of rounds) {
+      const { amount, holes } = countOf(round);
+      whole.amount += amount;
+      whole.holes += holes;
+    }
+    return whole;
+  };
+}
+
 /** Adds a figure up over the holes where it is known. */
 export function total(figure: HoleFigure, among: HoleTest = () => true): Tally {
-  return (rounds) => {
-    const tally = { amount: 0, holes: 0 };
-    for (const round of rounds) {
+  return summed(
+    onceARound((round) => {
+      const count = { amount: 0, holes: 0 };
       for (const hole of scoredHoles(round)) {
         const amount = among(hole) ? figure(hole) : null;
         if (amount === null) continue;
-        tally.amount += amount;
-        tally.holes++;
+        count.amount += amount;
+        count.holes++;
       }
-    }
-    return tally;
-  };
+      return count;
+    }),
+  );
 }
 
 export function times(happened: HoleTest, among: HoleTest): Tally {
@@ -29,23 +46,20 @@ export function times(happened: HoleTest, among: HoleTest): Tally {
 
 /** Adds up the foot of each card, which a round entered as a total has too. */
 export function fromTotals(figure: 'gross' | 'toPar' | 'netToPar'): Tally {
-  const add = (tally: ReturnType<Tally>, totals: Totals): ReturnType<Tally> => {
-    const amount = totals[figure];
-    return amount === null ? tally : { amount: tally.amount + amount, holes: tally.holes + totals.holesPlayed };
-  };
-  return (rounds) => rounds.map(({ totals }) => totals).reduce(add, { amount: 0, holes: 0 });
+  return summed(({ totals }) => ({
+    amount: totals[figure] ?? 0,
+    holes: totals[figure] === null ? 0 : totals.holesPlayed,
+  }));
 }
+
+const details = total(({ putts, drive, penalties, sand }) => Number((putts ?? drive ?? penalties ?? sand) !== null));
 
 /**
  * Golfers mark a penalty or a bunker only when it happens, so these count over every hole of a card that holds more
  * than strokes. They stay blank until one is marked, since the golfer may not be keeping them at all.
  */
 export function trouble(field: 'penalties' | 'sand'): Tally {
-  const isMarked: HoleTest = (hole) => hole[field] !== null;
-  const hasDetail: HoleTest = (hole) => isMarked(hole) || hole.putts !== null || hole.drive !== null;
+  const marks = total((hole) => hole[field]);
   const count = total((hole) => hole[field] ?? 0);
-  return (rounds) => {
-    const isKept = rounds.some((round) => scoredHoles(round).some(isMarked));
-    return count(isKept ? rounds.filter((round) => scoredHoles(round).some(hasDetail)) : []);
-  };
+  return (rounds) => count(marks(rounds).holes > 0 ? rounds.filter((round) => details([round]).amount > 0) : []);
 }

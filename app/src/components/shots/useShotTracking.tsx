@@ -2,7 +2,7 @@ import type { Point } from '@parlark/rules/distance/point';
 import { requireOwnCard } from '@parlark/rules/round/access';
 import { alreadyMarked, lieChangedTo, markAtBall, movedTo } from '@parlark/rules/shots/marking';
 import { startOf } from '@parlark/rules/shots/played';
-import { LIE_NAMES } from '@parlark/rules/shots/types';
+import { LIE_NAMES, type Shot } from '@parlark/rules/shots/types';
 import { selectionAsync } from 'expo-haptics';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useMe } from '../../hooks/useMe';
@@ -39,18 +39,9 @@ interface OpenSheet {
   shotId?: string;
 }
 
-/** All that the Hole view needs to track the golfer's shots. */
-export function useShotTracking(where: HoleInRound): ShotTracking {
-  const { record, row, position } = where;
-  const [{ id: userId, units }, tracked] = [useMe(), useHoleShots(where)];
-  const { shots, mayTrack } = tracked;
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const [askedPuttId, setAskedPuttId] = useState<string | null>(null);
-  const isMarking = useRef(false);
-  const ball = requireOwnCard(record.players, userId).status === 'in_progress' ? position : null;
-  const edit = (shotId?: string): void => setSheet({ row, shotId });
-
-  const trail = useMemo(
+function useTrail(shots: Shot[]): TrailMark[] {
+  const { units } = useMe();
+  return useMemo(
     () =>
       shots.map((shot, at) => {
         const caption = captionOf(shot, units);
@@ -60,6 +51,20 @@ export function useShotTracking(where: HoleInRound): ShotTracking {
       }),
     [shots, units],
   );
+}
+
+/** All that the Hole view needs to track the golfer's shots. */
+export function useShotTracking(where: HoleInRound): ShotTracking {
+  const { record, row, position } = where;
+  const [{ id: userId }, tracked] = [useMe(), useHoleShots(where)];
+  const { shots, mayTrack } = tracked;
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [askedPuttId, setAskedPuttId] = useState<string | null>(null);
+  const isMarking = useRef(false);
+  const ball = requireOwnCard(record.players, userId).status === 'in_progress' ? position : null;
+  const edit = (shotId?: string): void => setSheet({ row, shotId });
+
+  const trail = useTrail(shots);
 
   async function mark(at: Point): Promise<void> {
     const repeated = alreadyMarked(tracked, at);
