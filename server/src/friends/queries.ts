@@ -50,7 +50,7 @@ export async function searchGolfers(db: Database, viewerId: string, typed: strin
   const words = typed.normalize().match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
   if (words.length === 0) return [];
   // The index can find fewer than three letters only at the start of a word.
-  const patterns = words.map((word) => (word.length < 3 ? `\\m${word}` : word));
+  const patterns = words.map((word) => (word.length < 3 ? `(^| )${word}` : word));
   const matching = db
     .select({ id: users.id })
     .from(users)
