@@ -140,7 +140,6 @@ test.describe('with location denied', () => {
 
     await scoreHole(page, [5]);
     await expect(holeHeading(page, 2)).toBeVisible();
-    await button(page, 'Close').click();
     await button(page, 'Scorecard').click();
     await expect(cardRow(page, 'Total')).toContainText('+1');
   });

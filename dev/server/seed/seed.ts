@@ -8,6 +8,7 @@ import { subscriptions } from '@parlark/server/subscriptions/tables';
 import { randomLcg } from 'd3-random';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../shared/testLogins';
 import { seedCourses, type DemoCourses } from './demoCourses';
+import { seedGreens } from './demoGreens';
 import { seasonOf } from './season';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
@@ -52,6 +53,7 @@ async function seedLogins(db: Database, courses: DemoCourses): Promise<void> {
 export async function seed(databaseUrl: string): Promise<void> {
   const { db, pool } = await openDatabase(databaseUrl, createLog('warn'));
   const courses = await seedCourses(db);
+  await seedGreens(db, courses);
   await db.transaction((tx) => seedLogins(tx, courses));
   await pool.end();
 }

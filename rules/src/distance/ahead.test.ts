@@ -30,6 +30,12 @@ test('water that runs across the hole at an angle is measured on the line that t
   expect(figuresFrom(0, creek, { x: -70, y: 240 })).toEqual(['water 121/137']);
 });
 
+test('a horseshoe of water with room to land inside it is two carries', () => {
+  const outer = [at(-30, 100), at(40, 100), at(40, 300), at(-30, 300)];
+  const inner = [at(-30, 280), at(20, 280), at(20, 120), at(-30, 120)];
+  expect(figuresFrom(0, [hazard('water', [...outer, ...inner])])).toEqual(['water 100/120', 'water 280/300']);
+});
+
 test('only the part of a great lake that lies beside the hole is measured', () => {
   expect(figuresFrom(0, [hazard('water', patch(20, 200, 2000, 240))])).toEqual(['water 201/244']);
 });

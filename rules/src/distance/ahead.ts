@@ -12,6 +12,7 @@ const FULL_WEDGE_METRES = 90;
 /** Anything nearer than this is at the golfer's feet, and needs no figure. */
 const UNDERFOOT_METRES = 15;
 const STRAYED_METRES = 90;
+const ROOM_TO_LAND_METRES = 40;
 
 export function metresOn({ plane }: HolePlan, from: XY, to: XY): number {
   return metresBetween(plane.toPoint(from), plane.toPoint(to));
@@ -28,11 +29,21 @@ export function routeAhead({ route, flag }: HolePlan, golfer: XY): XY[] {
 }
 
 export interface HazardAhead extends Pick<HazardInPlay, 'type' | 'edge'> {
-  /** Its place among the plan's hazards. */
-  id: number;
+  /** Stays the same from one fix to the next. */
+  id: string;
   /** Metres to the nearest and farthest points of `edge`. */
   reach: number;
   carry: number;
+}
+
+/** Where a way crosses some water: a group of points for each carry, split where there is room to land between. */
+function carriesOver({ type, shore }: HazardInPlay, way: [XY, ...XY[]]): XY[][] {
+  const banks = crossingsOf(way, shore).sort((a, b) => gap(way[0], a) - gap(way[0], b));
+  const starts = banks.flatMap((bank, at) => {
+    const isAfterLand = type === 'stream' || at % 2 === 0;
+    return at === 0 || (isAfterLand && gap(banks[at - 1] ?? bank, bank) > ROOM_TO_LAND_METRES) ? at : [];
+  });
+  return starts.map((start, at) => banks.slice(start, starts[at + 1]));
 }
 
 /** Nearest first. Water that the way by the target crosses is measured at the crossing, and the rest from end to end. */
@@ -43,9 +54,13 @@ export function hazardsAhead(plan: HolePlan, golfer: XY, target: XY): HazardAhea
   const forward = ({ x, y }: XY): number =>
     ((x - golfer.x) * (flag.x - golfer.x) + (y - golfer.y) * (flag.y - golfer.y)) / left;
 
-  const ahead = plan.hazards.flatMap(({ type, shore, edge: whole }, id) => {
-    const crossed = type === 'bunker' ? [] : crossingsOf([golfer, target, flag], shore);
-    const edge = (crossed.length > 0 ? crossed : whole).filter((spot) => forward(spot) > 0);
+  const parts = plan.hazards.flatMap((hazard, place) => {
+    const carries = hazard.type === 'bunker' ? [] : carriesOver(hazard, [golfer, target, flag]);
+    return (carries.length > 0 ? carries : [hazard.edge]).map((spots, part) => {
+      return { id: `${place}.${part}`, type: hazard.type, edge: spots.filter((spot) => forward(spot) > 0) };
+    });
+  });
+  const ahead = parts.flatMap(({ id, type, edge }) => {
     const nearest = leastBy(edge, (spot) => gap(golfer, spot));
     const farthest = leastBy(edge, (spot) => -gap(golfer, spot));
     if (!nearest || !farthest || edge.every((spot) => forward(spot) < UNDERFOOT_METRES)) return [];

@@ -25,7 +25,8 @@ export interface HolePlan {
 
 /** A lake may run on for miles; only this much of it, either side of the line of play, is measured. */
 const IN_PLAY_METRES = 45;
-const SHORTEST_STREAM_METRES = 15;
+/** Water with less shore than this in play only clips a corner of the hole. */
+const SHORTEST_SHORE_METRES = 15;
 
 function hazardsInPlay(hole: Hole, { toXY }: Plane, line: XY[]): HazardInPlay[] {
   const isInPlay = (spot: XY): boolean => gapToLine(spot, line) <= IN_PLAY_METRES;
@@ -38,12 +39,14 @@ function hazardsInPlay(hole: Hole, { toXY }: Plane, line: XY[]): HazardInPlay[] 
     if (type === 'stream') {
       const stretches = stretchesOf(dotted(spots, 1), (spot) => isInPlay(spot) && !isInPond(spot));
       return stretches
-        .filter(({ length }) => length > SHORTEST_STREAM_METRES)
+        .filter(({ length }) => length > SHORTEST_SHORE_METRES)
         .map((edge) => ({ type, shore: edge, edge }));
     }
     const shore = closed(spots);
     const edge = dotted(shore, 1);
-    return edge.some(isInPlay) ? [{ type, shore, edge: type === 'bunker' ? edge : edge.filter(isInPlay) }] : [];
+    const near = edge.filter(isInPlay);
+    if (type === 'bunker') return near.length > 0 ? [{ type, shore, edge }] : [];
+    return near.length > SHORTEST_SHORE_METRES ? [{ type, shore, edge: near }] : [];
   });
 }
 

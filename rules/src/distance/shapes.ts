@@ -2,7 +2,10 @@
 import type { XY } from './plane';
 
 export function gap(from: XY, to: XY): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
+  // Math.hypot is several times slower, and this runs thousands of times for each fix.
+  const across = to.x - from.x;
+  const along = to.y - from.y;
+  return Math.sqrt(across * across + along * along);
 }
 
 export function partWay(from: XY, to: XY, share: number): XY {
@@ -36,15 +39,17 @@ export function leastBy(spots: readonly XY[], score: (spot: XY) => number): XY |
   return best;
 }
 
-function gapToLeg(spot: XY, [a, b]: [XY, XY]): number {
+function gapToLeg(spot: XY, a: XY, b: XY): number {
   const share = ((spot.x - a.x) * (b.x - a.x) + (spot.y - a.y) * (b.y - a.y)) / (gap(a, b) ** 2 || 1);
   return gap(spot, partWay(a, b, Math.min(1, Math.max(0, share))));
 }
 
 /** Infinity for an empty line. */
 export function gapToLine(spot: XY, line: readonly XY[]): number {
-  const toStart = line[0] ? gap(spot, line[0]) : Infinity;
-  return legsOf(line).reduce((least, leg) => Math.min(least, gapToLeg(spot, leg)), toStart);
+  return line.reduce(
+    (least, end, at) => Math.min(least, gapToLeg(spot, line[Math.max(0, at - 1)] ?? end, end)),
+    Infinity,
+  );
 }
 
 /** Zero inside the outline. */
@@ -87,13 +92,13 @@ export interface Box {
 }
 
 export function boxAround(spots: readonly XY[], margin = 0): Box {
-  const [min, max] = [
-    { x: Infinity, y: Infinity },
-    { x: -Infinity, y: -Infinity },
-  ];
+  const min = { x: Infinity, y: Infinity };
+  const max = { x: -Infinity, y: -Infinity };
   for (const { x, y } of spots) {
-    [min.x, min.y] = [Math.min(min.x, x - margin), Math.min(min.y, y - margin)];
-    [max.x, max.y] = [Math.max(max.x, x + margin), Math.max(max.y, y + margin)];
+    min.x = Math.min(min.x, x - margin);
+    min.y = Math.min(min.y, y - margin);
+    max.x = Math.max(max.x, x + margin);
+    max.y = Math.max(max.y, y + margin);
   }
   return { min, max };
 }

@@ -8,7 +8,7 @@ import type { GreenMap } from '@parlark/rules/greens/types';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
-import { MARKS, useGroundColors } from '../../theme/mapColors';
+import { MARKS } from '../../theme/mapColors';
 import { SPACE } from '../../theme/theme';
 import { Row } from '../common/Row';
 import { fitting, toGround, toScreen } from '../HoleMap/camera';
@@ -65,7 +65,7 @@ export function GreenView({ course, plan, map, viewport, golfer, onMovePin, onCl
 
   return (
     <>
-      <GroundCanvas camera={control.camera} fill={useGroundColors().beyond}>
+      <GroundCanvas camera={control.camera}>
         <HoleDrawing course={course} plan={plan} />
         <Slopes plan={plan} map={map} />
       </GroundCanvas>

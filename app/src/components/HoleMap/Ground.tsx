@@ -24,6 +24,7 @@ interface Props {
 const WORLD_POINTS = 256;
 /** Closer than this, imagery is blurred or missing, and the drawing takes over. */
 const CLOSEST_ZOOM = 20;
+const CREDIT_LINE = 13;
 
 /** The ground under the marks: satellite imagery when it is ready, and otherwise our drawing. */
 export function Ground({ course, plan, camera, viewport: { width, floor }, imagery }: Props): ReactNode {
@@ -47,11 +48,11 @@ export function Ground({ course, plan, camera, viewport: { width, floor }, image
         </View>
       )}
       {!showsImagery && (
-        <GroundCanvas camera={camera} fill={colors.beyond}>
+        <GroundCanvas camera={camera}>
           <HoleDrawing course={course} plan={plan} />
         </GroundCanvas>
       )}
-      <AppText maxFontSizeMultiplier={1} style={[styles.credit, { top: floor }]}>
+      <AppText maxFontSizeMultiplier={1} style={[styles.credit, { top: showsImagery ? floor : floor - CREDIT_LINE }]}>
         © OpenStreetMap
       </AppText>
     </View>
@@ -65,7 +66,7 @@ const styles = StyleSheet.create({
     left: 0,
     paddingHorizontal: 5,
     fontSize: 9,
-    lineHeight: 13,
+    lineHeight: CREDIT_LINE,
     color: LABELS.note.ink,
     backgroundColor: MARKS.creditFill,
   },

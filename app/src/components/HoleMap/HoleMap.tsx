@@ -12,12 +12,12 @@ import { useMe } from '../../hooks/useMe';
 import type { ShotTracking } from '../shots/useShotTracking';
 import { heldWithin, toGround, toScreen } from './camera';
 import { Canvas } from './Canvas';
-import { framingGreen, framingHole, type Viewport } from './framing';
+import { CREDITS_HEIGHT, framingGreen, framingHole, type Viewport } from './framing';
 import { Ground } from './Ground';
 import { Handle } from './Handle';
 import { labelHole } from './holeLabels';
 import { MapButton } from './MapButton';
-import { CREDITS_HEIGHT, MapControls } from './MapControls';
+import { MapControls } from './MapControls';
 import { MapGestures } from './MapGestures';
 import { MapLabel } from './MapLabel';
 import { AimLines, Flag, GolferDot, Leaders } from './Marks';
@@ -94,7 +94,7 @@ export function HoleMap(props: Props): ReactNode {
         <MapLabel key={label.key} label={label} />
       ))}
       {aim && <Handle label="Target" at={toScreen(camera, aim.target)} onDrag={aimAt} />}
-      <MapControls side="left">
+      <MapControls side="left" viewport={viewport}>
         {otherStyle && <MapButton {...STYLE_BUTTONS[otherStyle]} onPress={() => imagery.change(otherStyle)} />}
         {children}
         {control.isZoomed ? (

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme/theme';
-import { useFooterClearance } from '../Footer/footerSize';
+import { controlsBottom, type Viewport } from './framing';
 
-/** The strip above the footer that the map's credits take. */
-export const CREDITS_HEIGHT = 28;
+interface Props {
+  side: 'left' | 'right';
+  viewport: Viewport;
+  children: ReactNode;
+}
 
 /** A column of `MapButton`s in a bottom corner, where a thumb reaches them. */
-export function MapControls({ side, children }: { side: 'left' | 'right'; children: ReactNode }): ReactNode {
-  const bottom = useFooterClearance() + CREDITS_HEIGHT;
+export function MapControls({ side, viewport, children }: Props): ReactNode {
+  const bottom = controlsBottom(viewport);
   return <View style={[styles.column, { bottom, [side]: SPACE.md }]}>{children}</View>;
 }
 

@@ -6,12 +6,21 @@ import { boxAround, gap, type Box } from '@parlark/rules/distance/shapes';
 import { fitting, toScreen, type Camera, type Size } from './camera';
 
 export interface Viewport extends Size {
-  /** Where the footer begins. */
+  /** Where the footer, or whatever stands on it, begins. */
   floor: number;
 }
 
-export const YARDAGE_CARD: Box = { min: { x: 0, y: 0 }, max: { x: 148, y: 158 } };
+/** The strip above the floor that the map's credits take. */
+export const CREDITS_HEIGHT = 28;
 
+/** How far up from the foot of the map its controls stand. */
+export function controlsBottom({ height, floor }: Viewport): number {
+  return height - floor + CREDITS_HEIGHT;
+}
+
+const YARDAGE_CARD: Box = { min: { x: 0, y: 0 }, max: { x: 148, y: 158 } };
+
+const FARTHEST = 0.1;
 const CLOSEST_UNASKED = 4.2;
 const CLOSEST_ON_GREEN = 9;
 const GREENSIDE_METRES = 35;
@@ -23,11 +32,14 @@ export function framingHole(plan: HolePlan, start: XY, { width, floor }: Viewpor
     .flatMap(({ type, edge }) => (type === 'bunker' ? edge : []))
     .filter((spot) => gap(spot, plan.flag) < GREENSIDE_METRES);
   const surrounds = boxAround([...green, ...greenside], 2);
-  const besideCard = (width - YARDAGE_CARD.max.x) / (surrounds.max.x - surrounds.min.x);
-
-  const frame = { min: { x: 80, y: 52 }, max: { x: width - 50, y: floor - 84 } };
   const ahead = boxAround([start, ...routeAhead(plan, start), ...green], 6);
-  const camera = fitting(ahead, frame, Math.min(CLOSEST_UNASKED, besideCard));
+  const frame = { min: { x: 80, y: 52 }, max: { x: width - 70, y: floor - 84 } };
+
+  // The green may have to move right, out from under the card, and what lies to its right must still fit.
+  const besideCard = (screenX: number, groundX: number): number =>
+    (screenX - YARDAGE_CARD.max.x) / (groundX - surrounds.min.x);
+  const closest = Math.min(CLOSEST_UNASKED, besideCard(width, surrounds.max.x), besideCard(frame.max.x, ahead.max.x));
+  const camera = fitting(ahead, frame, Math.max(closest, FARTHEST));
 
   const corner = toScreen(camera, { x: surrounds.min.x, y: surrounds.max.y });
   const hidden = corner.y < YARDAGE_CARD.max.y ? Math.max(0, YARDAGE_CARD.max.x - corner.x) : 0;

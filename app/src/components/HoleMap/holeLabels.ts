@@ -30,6 +30,7 @@ const HAZARD_NAMES = { bunker: 'Bunker', water: 'Water', stream: 'Stream' };
 const ALONG_A_LEG = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
 const NUDGES = [0, ...span(1, 8).flatMap((step) => [step * 13, step * -13])];
 const OUT_OF_RANGE_METRES = 290;
+const CHIP_METRES = 30;
 const CROWDED_POINTS = 14;
 const ARC_HALF_WIDTH_METRES = 30;
 
@@ -62,6 +63,8 @@ function aimLabels(scene: Scene, { from, target }: Aim): Label[] {
     return { key, kind: 'aim', text, spoken: `${key}: ${text}`, places: legPlaces(scene, ...leg) };
   };
   const [shot, left] = [metresOn(plan, from, target), metresOn(plan, target, plan.flag)];
+  // Beside the green it would only repeat the centre, over the ground that the golfer wants to see.
+  if (left < 1 && shot < CHIP_METRES) return [];
   const advice = [wording.doubt + wording.distance(shot), wording.club(shot)].filter(Boolean).join(' · ');
   const toTarget = label('To the target', advice, [from, target]);
   const toGreen = label('Target to green', wording.distance(left), [target, plan.flag]);

@@ -1,7 +1,7 @@
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 import { RADIUS, SHADOW, SPACE, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
@@ -28,7 +28,7 @@ interface StripProps {
 function Strip({ record, sitting, onReopen }: StripProps): ReactNode {
   const { detailId, steps } = useStore(sitting.state);
   const entry = useHoleEntries(record, sitting.hole).find(({ player }) => player.id === detailId);
-  const look = { bottom: useFooterClearance() + SPACE.xs, backgroundColor: useColors().surface };
+  const look = { backgroundColor: useColors().surface };
   useEffect(() => {
     const timer = setTimeout(putAway, LINGER_MS);
     return () => clearTimeout(timer);
@@ -56,24 +56,29 @@ function Strip({ record, sitting, onReopen }: StripProps): ReactNode {
 }
 
 /** Keeps the last score's putts, fairway and undo in reach, above the footer, after play has moved on. */
-export function LastScoreStrip({ record }: { record: RoundRecord }): ReactNode {
+export function LastScoreStrip({ record, onLayout }: { record: RoundRecord } & Pick<ViewProps, 'onLayout'>): ReactNode {
+  const bottom = useFooterClearance();
   const sitting = useStore(lastSitting);
   const isFocused = useIsFocused();
   const [reopened, setReopened] = useState<Sitting | null>(null);
   useFocusEffect(putAwayOnLeaving);
 
-  if (reopened) {
-    return <ScoreSheet record={record} hole={reopened.hole} resumed={reopened} onClose={() => setReopened(null)} />;
-  }
-  if (!isFocused || sitting?.roundId !== record.round.id) return null;
-  return <Strip record={record} sitting={sitting} onReopen={() => setReopened(sitting)} />;
+  return (
+    <View onLayout={onLayout} style={[styles.dock, { bottom }]}>
+      {reopened && (
+        <ScoreSheet record={record} hole={reopened.hole} resumed={reopened} onClose={() => setReopened(null)} />
+      )}
+      {!reopened && isFocused && sitting?.roundId === record.round.id && (
+        <Strip record={record} sitting={sitting} onReopen={() => setReopened(sitting)} />
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  dock: { position: 'absolute', left: SPACE.sm, right: SPACE.sm },
   strip: {
-    position: 'absolute',
-    left: SPACE.sm,
-    right: SPACE.sm,
+    marginBottom: SPACE.xs,
     paddingHorizontal: SPACE.sm,
     paddingBottom: SPACE.sm,
     borderRadius: RADIUS.hero,

@@ -1,3 +1,5 @@
+import { measuredMetres } from '@parlark/rules/course/detail';
+import type { Hole } from '@parlark/rules/course/types';
 import { UNIT_SYMBOL, inUnits } from '@parlark/rules/distance/units';
 import { teeHole } from '@parlark/rules/round/layout';
 import type { Player, RoundRecord } from '@parlark/rules/round/types';
@@ -17,16 +19,18 @@ interface Props {
   record: RoundRecord;
   player: Player;
   row: number;
+  ground: Hole | undefined;
   onStep: (by: 1 | -1) => void;
   onOpen: (row: number) => void;
 }
 
 const CARET_SIZE = 18;
 
-export function HoleHeader({ record, player, row, onStep, onOpen }: Props): ReactNode {
+export function HoleHeader({ record, player, row, ground, onStep, onOpen }: Props): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
   const { units } = useMe();
-  const { par, metres, strokeIndex } = teeHole(player.tee, row);
+  const { par, strokeIndex, metres: printed } = teeHole(player.tee, row);
+  const metres = printed ?? measuredMetres(ground?.line ?? []);
   const facts = [
     par && `Par ${par}`,
     metres && `${inUnits(metres, units)} ${UNIT_SYMBOL[units]}`,

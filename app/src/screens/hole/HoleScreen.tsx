@@ -1,3 +1,4 @@
+import { holeOnGround } from '@parlark/rules/distance/whereabouts';
 import { requireOwnCard } from '@parlark/rules/round/access';
 import { holeInPlay, rowToShow } from '@parlark/rules/round/progress';
 import type { RoundRecord } from '@parlark/rules/round/types';
@@ -28,7 +29,8 @@ function HoleView({ record }: { record: RoundRecord }): ReactNode {
   const own = requireOwnCard(record.players, userId);
   const isPlaying = own.status === 'in_progress';
   const course = useCourse(courseId, { download: isPlaying });
-  const [viewport, onLayout] = useViewport();
+  const [stripHeight, setStripHeight] = useState(0);
+  const [viewport, onLayout] = useViewport(stripHeight);
   const isFocused = useIsFocused();
   // The card, leaderboard and games open over this screen, so the fix stays warm behind them.
   useGpsKeptOn(isPlaying);
@@ -56,7 +58,14 @@ function HoleView({ record }: { record: RoundRecord }): ReactNode {
   return (
     <GestureHandlerRootView style={styles.fill}>
       {isFocused && <StatusBar style="light" />}
-      <HoleHeader record={record} player={own} row={row} onStep={step} onOpen={open} />
+      <HoleHeader
+        record={record}
+        player={own}
+        row={row}
+        ground={holeOnGround(course.data?.holes ?? [], record.round, row)}
+        onStep={step}
+        onOpen={open}
+      />
       <View style={styles.fill} onLayout={onLayout}>
         {viewport && (
           <HoleStage {...{ record, row, course, viewport, isPlaying }} onStep={step} onOpen={open}>
@@ -72,7 +81,7 @@ function HoleView({ record }: { record: RoundRecord }): ReactNode {
           onHoleScored={isLast ? undefined : () => step(1)}
         />
       )}
-      <LastScoreStrip record={record} />
+      <LastScoreStrip record={record} onLayout={({ nativeEvent }) => setStripHeight(nativeEvent.layout.height)} />
     </GestureHandlerRootView>
   );
 }

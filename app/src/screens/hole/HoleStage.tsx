@@ -12,9 +12,9 @@ import { ActionButton } from '../../components/common/ActionButton';
 import type { Loadable } from '../../components/common/Loaded';
 import { Row } from '../../components/common/Row';
 import { MapGreenButton } from '../../components/course/MapGreenButton';
-import type { Viewport } from '../../components/HoleMap/framing';
+import { controlsBottom, type Viewport } from '../../components/HoleMap/framing';
 import { MAP_BUTTON_SIZE, MapButton } from '../../components/HoleMap/MapButton';
-import { CREDITS_HEIGHT, MapControls } from '../../components/HoleMap/MapControls';
+import { MapControls } from '../../components/HoleMap/MapControls';
 import { useShotTracking } from '../../components/shots/useShotTracking';
 import { useMe } from '../../hooks/useMe';
 import { SPACE } from '../../theme/theme';
@@ -86,13 +86,13 @@ export function HoleStage({ record, row, course, viewport, isPlaying, onStep, on
           {...{ plan, viewport, whereabouts, viewpoint, shots }}
           onSwipe={onStep}
         >
-          <View style={[styles.prompts, styles.overMap, { bottom: viewport.height - viewport.floor + CREDITS_HEIGHT }]}>
-            {prompts}
-          </View>
-          <MapControls side="right">{buttons}</MapControls>
+          <View style={[styles.prompts, styles.overMap, { bottom: controlsBottom(viewport) }]}>{prompts}</View>
+          <MapControls side="right" viewport={viewport}>
+            {buttons}
+          </MapControls>
         </MappedHole>
       ) : (
-        <UnmappedHole figures={teeHole(tee, row)} course={round.courseId === null ? null : course}>
+        <UnmappedHole viewport={viewport} figures={teeHole(tee, row)} course={round.courseId === null ? null : course}>
           <View style={styles.prompts}>{prompts}</View>
           <Row gap={SPACE.md} style={styles.buttons}>
             {buttons}

@@ -7,7 +7,7 @@ import { HeroPanel } from '../../components/common/HeroPanel';
 import { Spinner, type Loadable } from '../../components/common/Loaded';
 import { Fill, Row } from '../../components/common/Row';
 import { StateMessage } from '../../components/common/StateMessage';
-import { useFooterClearance } from '../../components/Footer/footerSize';
+import { controlsBottom, type Viewport } from '../../components/HoleMap/framing';
 import { useMe } from '../../hooks/useMe';
 import { SPACE } from '../../theme/theme';
 
@@ -15,6 +15,7 @@ interface Props {
   figures: TeeHole;
   /** Null for a round whose course is not in the catalogue. */
   course: Loadable<CourseDetail> | null;
+  viewport: Viewport;
   children: ReactNode;
 }
 
@@ -40,7 +41,7 @@ function WhyNoMap({ course }: Pick<Props, 'course'>): ReactNode {
 }
 
 /** A hole with no map to show: what the card says of it, and the round's controls. */
-export function UnmappedHole({ figures: { par, metres, strokeIndex }, course, children }: Props): ReactNode {
+export function UnmappedHole({ figures: { par, metres, strokeIndex }, course, viewport, children }: Props): ReactNode {
   const { units } = useMe();
   const facts = Object.entries({
     Par: par,
@@ -48,7 +49,7 @@ export function UnmappedHole({ figures: { par, metres, strokeIndex }, course, ch
     Index: strokeIndex,
   }).filter(([, figure]) => figure !== null);
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={[styles.page, { paddingBottom: useFooterClearance() + SPACE.lg }]}>
+    <ScrollView tabIndex={0} contentContainerStyle={[styles.page, { paddingBottom: controlsBottom(viewport) }]}>
       {facts.length > 0 && (
         <HeroPanel>
           <Row gap={0}>

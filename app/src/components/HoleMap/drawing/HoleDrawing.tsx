@@ -1,6 +1,7 @@
 // Our own picture of a hole. Widths and offsets are in metres, and the light comes from the top left.
 import type { CourseDetail } from '@parlark/rules/course/types';
 import type { HolePlan } from '@parlark/rules/distance/holePlan';
+import { span } from '@parlark/rules/numbers';
 import { memo, type ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { useGroundColors, type GroundColors } from '../../../theme/mapColors';
@@ -147,8 +148,8 @@ export const HoleDrawing = memo(function HoleDrawing(props: { course: CourseDeta
       {hole.greenCentre &&
         hole.green.length === 0 &&
         // Its outline is unknown, so it gets no edge.
-        [18, 15, 12, 9].map((radius) => (
-          <Circle key={radius} cx={flag.x} cy={flag.y} r={radius} fill={colors.green} fillOpacity={0.3} />
+        span(8, 18).map((radius) => (
+          <Circle key={radius} cx={flag.x} cy={flag.y} r={radius} fill={colors.green} fillOpacity={0.13} />
         ))}
       <Bunkers {...layer} />
       <Trees {...layer} />
