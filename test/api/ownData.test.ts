@@ -7,6 +7,7 @@ import { PARS } from '../support/golf';
 import { addCourse, playRound } from '../support/play';
 import { listColumns, plantRow, tablesMentioning } from '../support/schema';
 import { createThrowAwayDatabase, startTestServer } from '../support/server';
+import { befriend, openChat, openSocket, say } from '../support/together';
 
 let database, server;
 
@@ -34,11 +35,12 @@ async function busyGolfer() {
   const displayName = `Zelda${randomUUID().slice(0, 8)}`;
   const body = { email: `${randomUUID()}@parlark.test`, password: PASSWORD, displayName };
   const { token, user } = await server.signedOut('POST /auth/signup', { body });
-  const golfer = { id: user.id, user, api: server.as(token) };
+  const golfer = { id: user.id, user, token, api: server.as(token) };
   const partner = await server.addGolfer({ displayName: 'Bo' });
   const course = await addCourse(golfer);
   await golfer.api('POST /subscription/verify', { body: { store: 'apple', receipt: `test-${randomUUID()}` } });
 
+  await befriend(golfer, partner);
   const alone = await playRound(course, golfer, [BOGEYS]);
   const withPartner = () =>
     playRound(course, golfer, [BOGEYS, PARS], {
@@ -49,6 +51,9 @@ async function busyGolfer() {
   await writeNote(golfer, shared, `${displayName} drove it well`);
   await writeNote(partner, shared, 'For my eyes only');
   await golfer.api('DELETE /rounds/:id', at(deleted));
+  await say(golfer, await openChat(golfer, [partner]), `${displayName} here`, { roundId: shared.round.id });
+  const group = await openChat(golfer, [partner], `${displayName}'s four-ball`);
+  await partner.api('POST /threads/:id/leave', { params: { id: group.id } });
 
   for (const { table, name } of await pointersToUsers()) {
     const { rowCount } = await server.context.pool.query(`select from ${table} where "${name}" = $1`, [user.id]);
@@ -116,8 +121,11 @@ test('a deleted account leaves no row that names or points to it, and its partne
   const { golfer, partner, alone, shared } = await busyGolfer();
   const { email } = golfer.user;
   const before = await partner.api('GET /rounds/:id', at(shared));
+  const socket = await openSocket(server);
+  expect(await socket.join(golfer, { roundId: shared.round.id })).toMatchObject({ type: 'joined' });
 
   await golfer.api('DELETE /me');
+  await socket.closed;
   await expect(golfer.api('GET /me')).rejects.toMatchObject({ status: 401 });
   await expect(server.signedOut('POST /auth/login', { body: { email, password: PASSWORD } })).rejects.toMatchObject({
     status: 401,

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { enqueueJob } from '@parlark/server/jobs/queue';
 import { createStores } from '@parlark/server/subscriptions/stores';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { startAppStore } from '../standIns/appStore';
 import { startGooglePlay } from '../standIns/googlePlay';
+import { addCourse, sendScores, startRoundOn } from '../support/play';
 import { DAY_MS, startTestServer } from '../support/server';
 
 let server, apple, google;
@@ -15,7 +17,8 @@ beforeAll(async () => {
 afterEach(() => Object.assign(apple.state, { isDown: false, isReleased: true }));
 afterAll(async () => {
   await server.close();
-  await Promise.all([apple.close(), google.close()]);
+  apple.close();
+  google.close();
 });
 
 const [PAST, SOON, LATER] = [-2, 6, 200].map((days) => Date.now() + days * DAY_MS);
@@ -200,6 +203,29 @@ test.each(['apple', 'google'])(
 
 test('a half-set store stops the server, naming what is missing', () => {
   expect(() => createStores({ APPLE_KEY_FILE: 'missing.p8' })).toThrow(/missing\.p8 \(ENOENT\)\nAPPLE_KEY_ID/);
+});
+
+test('expiry blocks new paid actions, and nothing else', async () => {
+  const purchase = await apple.sell();
+  const golfer = await subscriber('apple', purchase);
+  const course = await addCourse(golfer);
+  const startWolf = (fields) =>
+    startRoundOn(course, golfer, {
+      others: ['Bo', 'Cy', 'Di'].map((name) => ({ name })),
+      games: [{ id: randomUUID(), type: 'wolf', stakeCents: 100 }],
+      ...fields,
+    });
+  const begun = await startWolf();
+
+  Object.assign(purchase, { status: 2, transaction: { ...purchase.transaction, expiresDate: PAST } });
+  await verify(golfer, 'apple', purchase);
+
+  await expect(startWolf()).rejects.toMatchObject({ status: 403, code: 'pro_required' });
+  await sendScores(golfer, begun, [[4]]);
+  const kept = await golfer.api('GET /rounds/:id', { params: { id: begun.round.id } });
+  expect(kept).toMatchObject({ games: [{ type: 'wolf' }], scores: [{ strokes: 4 }] });
+  const playedOffline = await startWolf({ startedAt: iso(PAST - DAY_MS) });
+  expect(playedOffline.games).toHaveLength(1);
 });
 
 test('no request grants Pro', async () => {

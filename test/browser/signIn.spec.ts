@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { button, expect, expectAccessible, goOffline, shown, test } from '../support/browser';
 import { latestCode } from '../support/inbox';
+import { addCourse } from '../support/play';
 
 const PASSWORD = 'three wood fade';
 const EMPTY_HOME = 'No rounds yet – start or post your first.';
@@ -24,6 +25,8 @@ async function finishProfile(page) {
 
 test('check 1: a new account opens on an empty Home with no handicap', async ({ page, server }) => {
   const email = `${randomUUID()}@parlark.test`;
+  const { course } = await addCourse(await server.addGolfer(), { name: 'Skylark Downs' });
+  await server.db.execute(`update courses set standing = 'confirmed' where id = '${course.id}'`);
   await page.goto('/');
   await field(page, 'E-mail').fill(email);
   await expectAccessible(page);
@@ -42,6 +45,9 @@ test('check 1: a new account opens on an empty Home with no handicap', async ({ 
   await expect(page.getByRole('alert')).toHaveText(['Enter your name.', 'Choose which ratings apply to you.']);
   await expectAccessible(page);
   await radio(page, 'Left-handed').click();
+  await button(page, /Home course/).click();
+  await page.getByLabel('Course or town').fill('Skylark');
+  await button(page, /Skylark Downs/).click();
   await button(page, /Link an official handicap/).click();
   await button(page, 'Back').click();
   await finishProfile(page);
@@ -61,7 +67,13 @@ test('check 1: a new account opens on an empty Home with no handicap', async ({ 
   await expect(shown(page, EMPTY_HOME)).toBeVisible();
   await expect(button(page, /Confirm your e-mail/)).toBeHidden();
   const { user } = await server.signedOut('POST /auth/login', { body: { email, password: PASSWORD } });
-  expect(user).toMatchObject({ displayName: 'Ann Lee', gender: 'female', handedness: 'left', emailConfirmed: true });
+  expect(user).toMatchObject({
+    displayName: 'Ann Lee',
+    homeCourseId: course.id,
+    gender: 'female',
+    handedness: 'left',
+    emailConfirmed: true,
+  });
 });
 
 test('a golfer who has forgotten the password gets in by code, and by a reset', async ({ page, server }) => {

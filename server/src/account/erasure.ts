@@ -4,6 +4,8 @@ import { eq, sql } from 'drizzle-orm';
 import { codesSentTo } from '../auth/codes';
 import { endSessions } from '../auth/sessions';
 import { mailedCodes, sessions } from '../auth/tables';
+import { leaveThread } from '../chat/members';
+import { threadMembers } from '../chat/tables';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { enqueueJob } from '../jobs/queue';
@@ -34,6 +36,9 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
   const actor = { userId, at: new Date().toISOString() };
   for (const { roundId } of await db.select({ roundId: cards.roundId }).from(cards).where(eq(cards.userId, userId))) {
     await changeRound(db, roundId, (record) => leaveNameless(record, actor));
+  }
+  for (const { threadId } of await db.select().from(threadMembers).where(eq(threadMembers.userId, userId))) {
+    await leaveThread(db, threadId, userId);
   }
   await db.delete(users).where(eq(users.id, userId));
   // A job that concerns a golfer has their id in its key.

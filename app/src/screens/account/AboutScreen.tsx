@@ -32,10 +32,15 @@ const CREDITS = [
   },
 ];
 
+const PASSAGES = {
+  'Golf figures':
+    'Benchmarks come from averages published by Shot Scope, Arccos and Break X Golf. Strokes gained uses Mark Broadie’s PGA Tour figures.',
+};
+
 export function AboutScreen(): ReactNode {
   const version = Constants.expoConfig?.version;
   return (
-    <ProsePage title="About Parlark">
+    <ProsePage title="About Parlark" passages={PASSAGES}>
       <HeroPanel>
         <Row gap={SPACE.lg}>
           <Logo size={72} />
