@@ -69,6 +69,12 @@ export const authRoutes = {
     reply: signedIn,
   },
   'POST /auth/logout': { summary: 'End this sign-in', access: 'play', reply: done },
+  'PUT /me/email': {
+    summary: 'Correct an address that has not been confirmed, and mail it a code',
+    rate: { requests: 5, seconds: 3600 },
+    body: z.object({ email, password }),
+    reply: userReply,
+  },
   'POST /me/email/code': { summary: 'Mail a new code that confirms the address', reply: done },
   'POST /me/email/confirm': { summary: 'Confirm the address', body: z.object({ code }), reply: userReply },
   'PUT /me/password': {

@@ -56,6 +56,20 @@ describe('passwords', () => {
     expect(await refusalOf(signUp({ [field]: value }))).toMatchObject(badField(field, words));
   });
 
+  test('a mistyped address can be corrected with the password, until it is confirmed', async () => {
+    const [{ email: typo, api }, email] = [await signUp(), anAddress()];
+    const correct = (to, password = PASSWORD) => refusalOf(api('PUT /me/email', { body: { email: to, password } }));
+    const confirm = async (to) =>
+      refusalOf(api('POST /me/email/confirm', { body: { code: await latestCode(server, to) } }));
+    expect(await correct(email, 'wrong guess')).toMatchObject(badField('password'));
+    expect(await correct((await server.addGolfer()).user.email)).toMatchObject({ status: 409 });
+
+    expect(await correct(email)).toBeNull();
+    expect(await confirm(typo)).toMatchObject(badField('code'));
+    expect(await confirm(email)).toBeNull();
+    expect(await correct(anAddress())).toMatchObject({ status: 409 });
+  });
+
   test('no password, token or code is stored as it was sent', async () => {
     const { email, token } = await signUp();
     const { rows } = await server.db.execute(

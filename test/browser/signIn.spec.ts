@@ -38,7 +38,7 @@ test('check 1: a new account opens on an empty Home with no handicap', async ({ 
   await button(page, 'Create account').click();
   await expect(page.getByRole('alert')).toContainText('too easy to guess');
   await expectAccessible(page);
-  await createAccount(page, email);
+  await createAccount(page, `typo.${email}`);
 
   await expect(radio(page, 'Yards')).toBeChecked();
   await button(page, 'Let’s play').click();
@@ -57,6 +57,11 @@ test('check 1: a new account opens on an empty Home with no handicap', async ({ 
   await expect(page).toHaveURL('/');
 
   await button(page, /Confirm your e-mail/).click();
+  await button(page, 'Wrong address?').click();
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Send a code there').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await field(page, 'Code').fill(await latestCode(server, email));
   await expectAccessible(page);
   await button(page, 'Confirm').click();

@@ -1,11 +1,11 @@
 import type { authRoutes } from '@parlark/contract/auth';
-import type { User } from '@parlark/rules/golfer';
 import { invalidField } from '@parlark/rules/refusal';
 import { desc, eq, sql } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import type { Handlers } from '../http/handlers';
+import { confirmAddress, correctAddress } from './address';
 import { mailCode, redeemCode } from './codes';
 import { hashNewPassword, withPassword } from './passwords';
 import { endSessions, otherSessionsOf, type Caller } from './sessions';
@@ -16,11 +16,6 @@ async function replacePassword(tx: Database, caller: Caller, passwordHash: strin
   await tx.update(users).set({ passwordHash }).where(eq(users.id, caller.user.id));
   await endSessions(tx, otherSessionsOf(caller));
   return { ok: true };
-}
-
-async function confirmAddress(tx: Database, { user }: Caller): Promise<{ user: User }> {
-  await tx.update(users).set({ emailConfirmed: true }).where(eq(users.id, user.id));
-  return { user: { ...user, emailConfirmed: true } };
 }
 
 export function authHandlers(context: Context): Handlers<typeof authRoutes> {
@@ -39,6 +34,8 @@ export function authHandlers(context: Context): Handlers<typeof authRoutes> {
       await endSessions(db, eq(sessions.id, caller.sessionId));
       return { ok: true };
     },
+
+    'PUT /me/email': ({ caller, body }) => correctAddress(context, caller, body),
 
     async 'POST /me/email/code'({ caller }) {
       await mailCode(context, caller.user.email, 'confirm');

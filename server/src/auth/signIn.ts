@@ -1,7 +1,7 @@
 import type { SignedIn, authRoutes } from '@parlark/contract/auth';
 import { UNNAMED } from '@parlark/rules/golfer';
 import { LIMITS } from '@parlark/rules/limits';
-import { Refusal, invalidField } from '@parlark/rules/refusal';
+import { invalidField } from '@parlark/rules/refusal';
 import Bowser from 'bowser';
 import { eq } from 'drizzle-orm';
 import type { Request } from 'express';
@@ -11,7 +11,8 @@ import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { HttpError } from '../http/errors';
 import type { Checked } from '../http/handlers';
-import { issueCode, redeemCode } from './codes';
+import { addressTaken, askToConfirmAddress } from './address';
+import { redeemCode } from './codes';
 import { forgiveGuesses, hashNewPassword, withPassword } from './passwords';
 import { endSessions, openSession } from './sessions';
 import { sessions } from './tables';
@@ -38,13 +39,8 @@ export async function signUp(context: Context, asked: Asked<'POST /auth/signup'>
   const { email, password, displayName = UNNAMED } = asked.body;
   const values = { email, displayName, passwordHash: await hashNewPassword(password, email) };
   const [row] = await context.db.insert(users).values(values).onConflictDoNothing().returning();
-  const taken = 'This address already has an account. Sign in instead.';
-  if (!row) throw new Refusal('conflict', taken, { email: taken });
-
-  // Slow or failing mail never keeps a golfer off the tee; Home offers a new code.
-  const noteFailure = (error: unknown): void => context.log.warn({ error }, 'mailing a confirmation code');
-  const mail = await issueCode(context, email, 'confirm').catch(noteFailure);
-  if (mail) context.services.mailer.send(mail).catch(noteFailure);
+  if (!row) throw addressTaken();
+  await askToConfirmAddress(context, email);
   return admit(context.db, row, asked);
 }
 

@@ -1,9 +1,11 @@
 import { CODE } from '@parlark/rules/credentials';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { CorrectAddressSheet } from '../../components/account/CorrectAddressSheet';
 import { CodeField } from '../../components/account/CredentialFields';
 import { ResendCode } from '../../components/account/ResendCode';
 import { SubmitButton } from '../../components/account/SubmitButton';
+import { ActionButton } from '../../components/common/ActionButton';
 import { notify } from '../../components/common/feedback';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
@@ -15,6 +17,7 @@ import { go } from '../../navigation/go';
 
 export function ConfirmEmailScreen(): ReactNode {
   const [{ api, profile }, { email }] = [useAccount(), useMe()];
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const form = useForm({ defaultValues: { code: '' } });
   const confirm = useSubmit(form, async (body) => {
     await profile.adopt((await api('POST /me/email/confirm', { body })).user);
@@ -31,6 +34,8 @@ export function ConfirmEmailScreen(): ReactNode {
       <CodeField control={form.control} name="code" onSubmitEditing={confirm.submit} />
       <SubmitButton label="Confirm" of={confirm} />
       <ResendCode send={() => api('POST /me/email/code', {})} />
+      <ActionButton kind="quiet" label="Wrong address?" onPress={() => setIsCorrecting(true)} />
+      {isCorrecting && <CorrectAddressSheet onClose={() => setIsCorrecting(false)} />}
     </Page>
   );
 }

@@ -1,28 +1,27 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { ProfileFields, profileValuesOf } from '../../components/account/ProfileFields';
-import { askToConfirm, notify, reportFailure } from '../../components/common/feedback';
+import { notify, reportFailure } from '../../components/common/feedback';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { useMainAction } from '../../components/Footer/mainAction';
 import { useAccount } from '../../contexts/appContexts';
-import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 
 export function ProfileScreen(): ReactNode {
   const { profile } = useAccount();
   const { control, formState, handleSubmit } = useForm({ defaultValues: profileValuesOf(useMe()) });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
+  const markSaved = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit(async (values) => {
     await profile.update(profileValuesOf(values));
+    markSaved();
     notify('Profile saved.');
     go.back();
   });
   useMainAction({ label: 'Save', icon: 'check', onPress: () => void save().catch(reportFailure) });
-
-  useConfirmLeaving(isDirty && !isSubmitting && !isSubmitSuccessful, 'Your changes to your profile will be lost.');
 
   return (
     <Page header={<PageHeader title="Profile" />}>

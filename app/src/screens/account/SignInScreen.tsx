@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { EmailField, PasswordField } from '../../components/account/CredentialFields';
 import { EntrancePage } from '../../components/account/EntrancePage';
 import { SubmitButton } from '../../components/account/SubmitButton';
@@ -11,14 +12,17 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { go } from '../../navigation/go';
 import { deviceName } from '../../services/session/deviceName';
 
+const CUT_OFF = 'This device was signed out. Any scores not yet sent are safe, and go once you sign in.';
+
 export function SignInScreen(): ReactNode {
   const session = useSession();
+  const wasCutOff = useStore(session.state, (state) => state.status === 'signedOut' && state.wasEndedByServer);
   const form = useEntranceForm();
   const signIn = useSubmit(form, async ({ email, password }) =>
     session.signIn(await session.publicApi('POST /auth/login', { body: { email, password, deviceName } })),
   );
   return (
-    <EntrancePage title="Sign in">
+    <EntrancePage title="Sign in" detail={wasCutOff ? CUT_OFF : undefined}>
       <EmailField control={form.control} name="email" onSubmitEditing={signIn.submit} />
       <PasswordField control={form.control} name="password" onSubmitEditing={signIn.submit} />
       <SubmitButton label="Sign in" of={signIn} />

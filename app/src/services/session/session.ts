@@ -10,7 +10,8 @@ import { openAccount, type Account } from './account';
 import { profileShelf } from './profile';
 
 export type SessionState =
-  | { status: 'opening' | 'signedOut'; account?: undefined }
+  | { status: 'opening'; account?: undefined }
+  | { status: 'signedOut'; wasEndedByServer?: boolean; account?: undefined }
   | { status: 'failed'; error: unknown; account?: undefined }
   | { status: 'signedIn'; account: Account };
 
@@ -42,7 +43,7 @@ export function createSession(
 
   async function enter(token: string, user: User): Promise<void> {
     const onSignedOut = (): void => {
-      if (state.getState().account?.token === token) end('keep').catch(onError);
+      if (state.getState().account?.token === token) end('keep', true).catch(onError);
     };
     const [storage, device] = [openAccountStorage(store, user.id), await openDevice(store, newId)];
     const tab = newId().slice(0, 8);
@@ -61,11 +62,11 @@ export function createSession(
     await enter(token, user);
   }
 
-  async function end(data: 'keep' | 'erase'): Promise<void> {
+  async function end(data: 'keep' | 'erase', wasEndedByServer?: true): Promise<void> {
     const { account } = state.getState();
     await vault.clear();
     await signIns.remove('current');
-    become({ status: 'signedOut' });
+    become({ status: 'signedOut', wasEndedByServer });
     if (data === 'erase') await account?.storage.erase();
   }
 
