@@ -81,7 +81,10 @@ test('check 1: a new account opens on an empty Home with no handicap', async ({ 
   });
 });
 
-test('a golfer who has forgotten the password gets in by code, and by a reset', async ({ page, server }) => {
+test('a golfer who has forgotten the password gets in by code and by a reset, and a 401 leads back to Sign in', async ({
+  page,
+  server,
+}) => {
   const email = `${randomUUID()}@parlark.test`;
   const { token } = await server.signedOut('POST /auth/signup', { body: { email, password: PASSWORD } });
   await server.as(token)('PUT /me', { body: { gender: 'male' } });
@@ -118,7 +121,11 @@ test('a golfer who has forgotten the password gets in by code, and by a reset', 
   await field(page, 'E-mail').fill(email);
   await enterMailedCode();
   await setPassword('lag putt uphill');
-  await server.signedOut('POST /auth/login', { body: { email, password: 'lag putt uphill' } });
+
+  const elsewhere = await server.signedOut('POST /auth/login', { body: { email, password: 'lag putt uphill' } });
+  await server.as(elsewhere.token)('DELETE /me/devices');
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await expect(shown(page, 'This device was signed out.')).toBeVisible();
 });
 
 test.describe('in Germany', () => {

@@ -38,7 +38,7 @@ test("the dev panel's inbox shows the code that was mailed", async ({ page }) =>
   await page.getByRole('textbox', { name: 'E-mail' }).fill('inbox@parlark.test');
   await button(page, 'Send code').click();
   await button(page, 'Dev panel').click();
-  const [code] = /\d{6}/.exec(await shown(page, /\d{6} is your Parlark sign-in code/).innerText());
+  const [code] = /\d{6}/.exec(await shown(page, /\d{6} is your Parlark sign-in code\s+To inbox@/).innerText());
   await button(page, 'Close').click();
   await page.getByRole('textbox', { name: 'Code' }).fill(code);
   await button(page, 'Sign in').click();

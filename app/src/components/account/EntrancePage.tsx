@@ -13,13 +13,12 @@ import { DawnHills } from './DawnHills';
 
 /** The scene takes what a form of this height leaves of the screen. */
 const FORM_HEIGHT = 444;
-const SCENE_HEIGHT = { least: 240, most: 400 };
+const TALLEST_SCENE = 400;
 
 function Scene(): ReactNode {
   const room = useWindowDimensions().height - useSafeAreaInsets().top - FORM_HEIGHT;
-  const height = Math.min(SCENE_HEIGHT.most, Math.max(SCENE_HEIGHT.least, room));
   return (
-    <View style={[styles.scene, { height }]}>
+    <View style={[styles.scene, { minHeight: Math.min(TALLEST_SCENE, room) }]}>
       <DawnHills />
       <Row gap={SPACE.xs}>
         <Logo size={56} />
@@ -73,7 +72,7 @@ export function EntrancePage({
 const styles = StyleSheet.create({
   page: { flex: 1 },
   // The hills scale with the width, and so does a percentage of padding.
-  scene: { alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, paddingBottom: '38%' },
+  scene: { alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, paddingTop: SPACE.md, paddingBottom: '44%' },
   name: { fontSize: 44, lineHeight: 52, letterSpacing: -1, marginTop: SPACE.sm },
   heading: { gap: SPACE.xs },
   form: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.md, gap: SPACE.md },
