@@ -20,6 +20,11 @@ const CREDITS = [
     url: 'https://www.openstreetmap.org/copyright',
   },
   {
+    title: 'Town names',
+    detail: 'GeoNames, under a Creative Commons Attribution licence',
+    url: 'https://www.geonames.org/',
+  },
+  {
     title: 'Satellite pictures',
     detail: '© Google and its imagery providers',
     url: 'https://www.google.com/help/terms_maps/',

@@ -6,14 +6,14 @@ import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { useMainAction } from '../../components/Footer/mainAction';
 import { useAccount } from '../../contexts/appContexts';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
 import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 
 export function ProfileScreen(): ReactNode {
   const { profile } = useAccount();
   const { control, formState, handleSubmit } = useForm({ defaultValues: profileValuesOf(useMe()) });
-  const markSaved = useLeaveGuard(formState.isDirty);
+  const markSaved = useConfirmLeaving(formState.isDirty, 'Your changes to your profile will be lost.');
 
   const save = handleSubmit(async (values) => {
     await profile.update(profileValuesOf(values));
