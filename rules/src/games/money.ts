@@ -7,26 +7,27 @@ export interface Payment {
   cents: number;
 }
 
+function credit(money: Money, playerIds: readonly string[], cents: number): Money {
+  for (const id of playerIds) money[id] = (money[id] ?? 0) + cents;
+  return money;
+}
+
 export function addUp(parts: readonly Money[], playerIds: readonly string[] = []): Money {
-  const total: Money = Object.fromEntries(playerIds.map((id) => [id, 0]));
+  const total = credit({}, playerIds, 0);
   for (const part of parts) {
-    for (const [id, cents] of Object.entries(part)) total[id] = (total[id] ?? 0) + cents;
+    for (const id in part) total[id] = (total[id] ?? 0) + (part[id] ?? 0);
   }
   return total;
 }
 
-function each(playerIds: readonly string[], cents: number): Money {
-  return Object.fromEntries(playerIds.map((id) => [id, cents]));
-}
-
-/** Every loser pays every winner. */
+/** Every loser pays every winner, once for each time they are listed. */
 export function allPayAll(losers: readonly string[], winners: readonly string[], cents: number): Money {
-  return addUp([each(winners, cents * losers.length), each(losers, -cents * winners.length)]);
+  return credit(credit({}, winners, cents * losers.length), losers, -cents * winners.length);
 }
 
 /** Between equal sides: each loser pays once, and each winner collects once. */
 export function sidePaysSide(losers: readonly string[], winners: readonly string[], cents: number): Money {
-  return addUp([each(winners, cents), each(losers, -cents)]);
+  return credit(credit({}, winners, cents), losers, -cents);
 }
 
 /** Each puts in the stake, and the pot is split by shares. Odd cents go to the earliest winners; no winner, no pot. */
@@ -38,7 +39,7 @@ export function splitPot(playerIds: readonly string[], stake: number, sharesOf: 
   const wholeCentsOf = (id: string): number => Math.floor((pot * sharesOf(id)) / shares);
   const oddCents = pot - sum(winners.map(wholeCentsOf));
   const winnings = winners.map((id, position) => ({ [id]: wholeCentsOf(id) + (position < oddCents ? 1 : 0) }));
-  return addUp([each(playerIds, -stake), ...winnings]);
+  return credit(addUp(winnings, playerIds), playerIds, -stake);
 }
 
 /** The biggest debtor pays the biggest creditor until all are level, which takes fewer payments than there are players. */

@@ -31,7 +31,7 @@ function play(card: GameCard): SkinsOutcome {
     if (winner && best.length === 1) {
       const { playerId } = winner;
       const payers = open.flat().filter((id) => id !== playerId);
-      const money = settings.pot ? {} : addUp(payers.map((payer) => allPayAll([payer], [playerId], stake)));
+      const money = settings.pot ? {} : allPayAll(payers, [playerId], stake);
       steps.push({
         hole,
         text: `${names(playerId)} wins ${countOf(open.length, 'skin')} with ${withScore(winner)}`,

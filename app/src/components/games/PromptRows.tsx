@@ -39,7 +39,8 @@ export function PromptRows({ prompts, make, tone, isIntroduced }: Props): ReactN
               label={label}
               isOn={call.isOn}
               onPress={() => make([gameId], { ...call, isOn: !call.isOn })}
-              style={styles.answer}
+              // Namesakes differ only after the space, so they are never cut short.
+              style={label.includes(' ') ? undefined : styles.answer}
             />
           ))}
         </Row>

@@ -1,12 +1,17 @@
 import { scorePrompts } from '@parlark/rules/games/prompts';
 import type { RoundRecord } from '@parlark/rules/round/types';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCalls } from '../../hooks/useCalls';
 import { SPACE } from '../../theme/theme';
 import { PromptRows } from './PromptRows';
 
-export function ScoreSheetCalls({ record, hole }: { record: RoundRecord; hole: number }): ReactNode {
+interface Props {
+  record: RoundRecord;
+  hole: number;
+}
+
+const Rows = memo(function Rows({ record, hole }: Props): ReactNode {
   const { callable, make } = useCalls(record);
   const prompts = scorePrompts(record, hole, callable);
   if (prompts.length === 0) return null;
@@ -15,6 +20,11 @@ export function ScoreSheetCalls({ record, hole }: { record: RoundRecord; hole: n
       <PromptRows prompts={prompts} make={make} />
     </View>
   );
+});
+
+/** A score is drawn first, and the games catch up with it just after. */
+export function ScoreSheetCalls({ record, hole }: Props): ReactNode {
+  return <Rows record={useDeferredValue(record)} hole={hole} />;
 }
 
 const styles = StyleSheet.create({

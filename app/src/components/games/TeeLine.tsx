@@ -2,7 +2,7 @@ import { teePrompts, type GamePrompt } from '@parlark/rules/games/prompts';
 import { teeLineFor } from '@parlark/rules/games/teeLine';
 import { findOwnCard } from '@parlark/rules/round/access';
 import type { RoundRecord } from '@parlark/rules/round/types';
-import { useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../contexts/appContexts';
 import { useCalls } from '../../hooks/useCalls';
@@ -17,16 +17,20 @@ const SHORT_LINE = 60;
 
 const isWolfPick = ({ answers }: GamePrompt): boolean => answers.some(({ call }) => call.kind === 'wolf');
 
-/** Over the map: who gets a stroke, what is riding, and the calls that can be made on the tee. */
-export function TeeLine({ record, hole }: { record: RoundRecord; hole: number }): ReactNode {
+interface Props {
+  record: RoundRecord;
+  hole: number;
+}
+
+const Pill = memo(function Pill({ record, hole }: Props): ReactNode {
   const { callable, make } = useCalls(record);
   const [foldedHole, setFoldedHole] = useState<number | null>(null);
   const { hillFoot } = useColors();
   const line = teeLineFor(record, hole, findOwnCard(record.players, useAccount().userId)?.id);
   // A pick that is in shows in the line, and gives its room back to the map. The score sheet can still change it.
-  const prompts = teePrompts(record, hole, callable).filter(
-    (prompt) => !isWolfPick(prompt) || prompt.answers.every(({ call }) => !call.isOn),
-  );
+  const prompts = teePrompts(record, hole, callable)
+    .filter((prompt) => !isWolfPick(prompt) || prompt.answers.every(({ call }) => !call.isOn))
+    .sort((a, b) => Number(isWolfPick(b)) - Number(isWolfPick(a)));
   if (!line) return null;
 
   const isFolded = foldedHole === hole;
@@ -60,6 +64,11 @@ export function TeeLine({ record, hole }: { record: RoundRecord; hole: number })
       )}
     </View>
   );
+});
+
+/** Over the map: who gets a stroke, what is riding, and the calls of the tee. It never holds up the drawing of a score. */
+export function TeeLine({ record, hole }: Props): ReactNode {
+  return <Pill record={useDeferredValue(record)} hole={useDeferredValue(hole)} />;
 }
 
 const styles = StyleSheet.create({
