@@ -1,4 +1,6 @@
+import { createPlatforms } from '@parlark/server/official/platforms';
 import { zipSync } from 'fflate';
+import { startGolfBoxServer } from '../standIns/golfBoxServer';
 import { button, expect, expectAccessible, goOffline, mainAction, shown, test } from '../support/browser';
 import { garminExport } from '../support/historyFiles';
 import { FIVES } from '../support/official';
@@ -127,10 +129,33 @@ test('a nine is posted hole by hole with no signal, and bad input is refused', a
   expect(scores.at(-1)).toMatchObject({ hole: 18, strokes: 4, putts: 2, gir: true });
 });
 
+test('GolfBox is linked from profile setup, by way of its own page', async ({ page, server, openAs }) => {
+  const golfBox = await startGolfBoxServer();
+  const { services } = server.context;
+  const standIns = services.platforms;
+  services.platforms = createPlatforms({ ...golfBox.environment, PUBLIC_URL: server.url });
+  try {
+    await openAs(await server.addGolfer({ gender: null }));
+    await button(page, /official handicap/i).click();
+    await radio(page, 'Platform', /^GolfBox/).click();
+    await page.getByLabel('DGU number').fill('12-345');
+    await button(page, 'Link GolfBox').click();
+    await page.getByRole('link', { name: 'Approve as 12-345' }).click();
+    await expect(shown(page, '15.8')).toBeVisible();
+    await expect(page).toHaveURL('/my/handicap/link');
+    await expectAccessible(page);
+    await button(page, 'Back').click();
+    await expect(button(page, /official handicap/i)).toBeVisible();
+  } finally {
+    services.platforms = standIns;
+    golfBox.close();
+  }
+});
+
 test('posting asks for a marker, and for a tee that is in doubt', async ({ page, server, openAs }) => {
   const { golfer, course } = await addGolferAtHome(server, { tees: [{ name: 'Yellow', rating: 69 }] });
   const { round } = await playRound(course, golfer, [FIVES]);
-  await golfer.api('PUT /official/link', { body: { system: 'international', memberId: '12-345' } });
+  await golfer.api('PUT /official/link', { body: { system: 'international', memberId: '12-678' } });
   await golfer.api('POST /official/link/sync');
   await openAs(golfer, `/round/${round.id}`);
   await expect(mainAction(page)).toHaveText('Post');

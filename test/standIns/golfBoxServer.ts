@@ -47,6 +47,10 @@ export async function startGolfBoxServer() {
   };
 
   const app = express();
+  app.get('/connect/authorize', ({ originalUrl, query }, response) => {
+    const back = new URLSearchParams(golfBox.approve(url + originalUrl, '12-345'));
+    response.send(`<a href="${query.redirect_uri}?${back}">Approve as 12-345</a>`);
+  });
   app.post('/connect/token', express.urlencoded(), ({ body }, response) => {
     const { request, member } = grants.get(body.code) ?? {};
     grants.delete(body.code);
