@@ -1,3 +1,4 @@
+import { formatCode } from '@parlark/rules/together/inviteCode';
 import { button, expect, expectAccessible, mainAction, shown, test, webFolder } from '../support/browser';
 import { PARS } from '../support/golf';
 import { addCourse, sendScores, startRoundOn } from '../support/play';
@@ -110,4 +111,33 @@ test('an invite link survives sign-up and claims a guest’s card; the owner the
   await button(page, 'Pass it').click();
   await expect(button(newcomer, /^Invite to this round/)).toBeVisible();
   await expect(shown(spectator, 'This leaderboard is no longer shared.')).toBeVisible();
+});
+
+test('a golfer declines a card, then joins late by typing the code', async ({ page, server, openAs }) => {
+  const [ann, bo] = await addGolfers(server, 'Ann', 'Bo');
+  const course = await addCourse(ann, { tees: [{}, { name: 'Red', rating: 68 }] });
+  const view = await startRoundOn(course, ann, { others: [{ userId: bo.id }] });
+  const params = { id: view.round.id };
+  const { invite } = await ann.api('POST /rounds/:id/invite', { params });
+  const players = async () => (await ann.api('GET /rounds/:id', { params })).players;
+
+  await openAs(bo);
+  await button(page, 'Decline').click();
+  await button(sheet(page), 'Decline').click();
+  await expect.poll(players).toMatchObject([{}, { userId: null }]);
+
+  await button(page, 'Join a round by its code').click();
+  await page.getByRole('textbox').fill('00000-00000');
+  await button(page, 'Find the round').click();
+  await expect(page.getByRole('alert')).toContainText('This invite is wrong, has expired or was withdrawn.');
+  await page.getByRole('textbox').fill(formatCode(invite.code).toLowerCase());
+  await button(page, 'Find the round').click();
+  await radio(page, 'Card', /^I’m not on the card yet/).click();
+  await radio(page, 'Tee', /^Red/).click();
+  await button(page, 'Join the round').click();
+  await expect(mainAction(page)).toHaveText('Hole 1');
+  expect(await players()).toMatchObject([{}, {}, { userId: bo.id, tee: { name: 'Red' } }]);
+
+  await ann.api('DELETE /rounds/:id/players/:playerId', { params: { ...params, playerId: (await players())[2].id } });
+  await expect(shown(page, 'This round was deleted, or you are not in it.')).toBeVisible();
 });

@@ -34,7 +34,7 @@ function useReading(threadId: string, newestSeq: number | undefined): void {
   useEffect(() => {
     if (!isLooking) return;
     liveState.setState({ openThreadId: threadId });
-    return () => liveState.setState({ openThreadId: null });
+    return () => liveState.setState((live) => (live.openThreadId === threadId ? { openThreadId: null } : live));
   }, [isLooking, threadId]);
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { requireOwnCard } from '@parlark/rules/round/access';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { boardOf } from '@parlark/rules/together/board';
+import { useNetworkState } from 'expo-network';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { MenuRow } from '../../components/common/MenuRow';
@@ -21,7 +22,8 @@ import { liveState } from '../../services/realtime/liveState';
 function LiveBoard({ record }: { record: RoundRecord }): ReactNode {
   const roundId = record.round.id;
   const own = requireOwnCard(record.players, useAccount().userId);
-  const isLive = useStore(liveState, (state) => state.isConnected);
+  const hasNetwork = useNetworkState().isConnected !== false;
+  const isLive = useStore(liveState, (state) => state.isConnected) && hasNetwork;
   useRoundAction(record);
   return (
     <Page header={<RoundTabs current="Leaderboard" roundId={roundId} />}>
@@ -33,7 +35,7 @@ function LiveBoard({ record }: { record: RoundRecord }): ReactNode {
         <MenuRow
           icon="account-group"
           title="Players"
-          detail="Tees, handicaps and who keeps the card"
+          detail="Tees, handicaps and scorers"
           onPress={() => go.to('RoundGroup', { roundId })}
         />
         <LinkRows round={record.round} />
