@@ -1,7 +1,7 @@
 import type { CourseDetail, Hole } from '@parlark/rules/course/types';
 import { planeAt } from '@parlark/rules/distance/plane';
 import { metresBetween, type Point } from '@parlark/rules/distance/point';
-import { boxAround } from '@parlark/rules/distance/shapes';
+import { boxAround, overlaps, type Box } from '@parlark/rules/distance/shapes';
 import { and, between, eq } from 'drizzle-orm';
 import { findCourse } from '../courses/queries';
 import { courses } from '../courses/tables';
@@ -28,14 +28,19 @@ type CourseInHand = { name: string; greens: Map<number, GreenInHand> };
 
 /** A course is filed by one point, which may lie a few kilometres from its farthest green. */
 const REACH_DEGREES = 0.1;
+const SURROUNDS_DEGREES = 0.001;
 /** The largest real greens are about 100 m long; anything far beyond that is a mistake in the course data. */
 const LARGEST_RADIUS_METRES = 100;
 
-async function coursesNear(db: Database, corners: Point[]): Promise<CourseDetail[]> {
-  const { min, max } = boxAround(
-    corners.map(({ lat, lng }) => ({ x: lng, y: lat })),
-    REACH_DEGREES,
+function degreesAround(points: Point[], margin: number): Box {
+  return boxAround(
+    points.map(({ lat, lng }) => ({ x: lng, y: lat })),
+    margin,
   );
+}
+
+async function coursesNear(db: Database, corners: Point[]): Promise<CourseDetail[]> {
+  const { min, max } = degreesAround(corners, REACH_DEGREES);
   const near = await db
     .select({ id: courses.id })
     .from(courses)
@@ -49,6 +54,7 @@ async function readGreen(
   earlier?: GreenInHand,
 ): Promise<GreenInHand | undefined> {
   if (earlier?.surface || !greenCentre || green.length === 0) return earlier;
+  if (!overlaps(degreesAround(green, SURROUNDS_DEGREES), degreesAround(model.corners, 0))) return earlier;
   if (green.some((point) => metresBetween(point, greenCentre) > LARGEST_RADIUS_METRES)) return undefined;
   const site = siteAround(green, greenCentre);
   const read = await model.heightsAt(site.spots.map(planeAt(site.origin).toPoint));
