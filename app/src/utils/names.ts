@@ -1,14 +1,11 @@
+import { distinctName } from '@parlark/rules/names';
 import type { Player } from '@parlark/rules/round/types';
 
 type Named = Pick<Player, 'userId' | 'name'>;
 
-export const firstWord = ({ name }: Pick<Named, 'name'>): string => name.split(' ')[0] || name;
-
-/** What a group calls a player: "You", or a first name unless two share it. */
+/** What a group calls a player, or "You". */
 export function shortName(player: Named, group: readonly Named[], userId: string): string {
-  if (player.userId === userId) return 'You';
-  const namesakes = group.filter((other) => other.userId !== userId && firstWord(other) === firstWord(player));
-  return namesakes.length > 1 ? player.name : firstWord(player);
+  return player.userId === userId ? 'You' : distinctName(player.name, group);
 }
 
 /** The golfer first, then the rest in their order. */

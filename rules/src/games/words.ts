@@ -1,4 +1,5 @@
 import { countOf } from '../format';
+import { distinctName } from '../names';
 import type { Player } from '../round/types';
 import { DEFAULT_CURRENCY, formatMoney } from './currencies';
 import type { GameTerms } from './types';
@@ -29,21 +30,8 @@ export function listOf(items: readonly string[]): string {
 /** Names one player, or several as "Ann & Bo". */
 export type Namer = (...playerIds: string[]) => string;
 
-/** A first name, then with an initial, then in full. */
-function formsOf(name: string): string[] {
-  const [first = name, second] = name.split(' ');
-  return [first, second ? `${first} ${[...second][0]}` : name, name];
-}
-
-/** The shortest names that tell the group apart. */
 export function namerOf(players: readonly Pick<Player, 'id' | 'name'>[]): Namer {
-  const names = new Map(
-    players.map(({ id, name }) => {
-      const isTaken = (form: string): boolean =>
-        players.some((other) => other.id !== id && formsOf(other.name).includes(form));
-      return [id, formsOf(name).find((form) => !isTaken(form)) ?? name];
-    }),
-  );
+  const names = new Map(players.map(({ id, name }) => [id, distinctName(name, players)]));
   return (...playerIds) => listOf(playerIds.map((id) => names.get(id) ?? ''));
 }
 

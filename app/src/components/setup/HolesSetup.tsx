@@ -12,6 +12,8 @@ import { Sheet } from '../common/Sheet';
 interface Props {
   /** How many holes the course has. */
   holeCount: number;
+  /** A club's own names for its nines. */
+  loops?: readonly (string | null)[];
   /** With its holes in play order. */
   round: Routing;
   onChange: (changes: Partial<Plan>) => void;
@@ -31,7 +33,7 @@ function WaysRound({ holeCount, round, onChange }: Props): ReactNode {
   );
 }
 
-function ClubNines({ holeCount, round, onChange }: Props): ReactNode {
+function ClubNines({ holeCount, loops = [], round, onChange }: Props): ReactNode {
   const nines = span(0, nineCount(holeCount) - 1).map((value) => ({
     value,
     label: `${value * 9 + 1}–${value * 9 + 9}`,
@@ -40,14 +42,14 @@ function ClubNines({ holeCount, round, onChange }: Props): ReactNode {
   const second = round.holes.length > 9 ? nineOf(round.groundHoles.slice(9)) : null;
   return (
     <>
-      <AppText type="label">First nine</AppText>
+      <AppText type="label">{['First nine', loops[first]].filter(Boolean).join(' · ')}</AppText>
       <Choice
         label="First nine"
         options={nines}
         value={first}
         onChange={(nine) => onChange({ routing: routingOverNines(nine, second) })}
       />
-      <AppText type="label">Second nine</AppText>
+      <AppText type="label">{['Second nine', second !== null && loops[second]].filter(Boolean).join(' · ')}</AppText>
       <Choice<number | null>
         label="Second nine"
         options={[...nines, { value: null, label: 'None' }]}

@@ -51,7 +51,7 @@ export function PlanEditor({ plan, detail, onChange }: Props): ReactNode {
   const holeCount = detail.tees.find(({ id }) => id === request.teeId)?.holes.length ?? 0;
   return (
     <>
-      <HolesSetup holeCount={holeCount} round={record.round} onChange={onChange} />
+      <HolesSetup holeCount={holeCount} loops={detail.loops} round={record.round} onChange={onChange} />
       <MissingFigures record={record} />
       <GroupSetup
         planned={plan.players}

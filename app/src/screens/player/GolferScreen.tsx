@@ -1,3 +1,4 @@
+import { firstName } from '@parlark/rules/names';
 import type { Golfer } from '@parlark/contract/friends';
 import type { RouteReply } from '@parlark/contract/routes';
 import type { ReactNode } from 'react';
@@ -22,7 +23,6 @@ import { useServer } from '../../hooks/useServer';
 import { go } from '../../navigation/go';
 import { isFinalRefusal } from '../../services/api/errors';
 import { SPACE } from '../../theme/theme';
-import { firstWord } from '../../utils/names';
 
 function NotYetFriends({ golfer }: { golfer: Golfer }): ReactNode {
   const { request, accept, decline, unblock, isBusy: busy } = useFriendship(golfer);
@@ -50,7 +50,7 @@ function Profile({ golfer, comparison }: RouteReply<'GET /golfers/:id'>): ReactN
   const chat = useChatActions();
   const message = useAction(async () => go.to('Chat', { threadId: (await chat.open([golfer.id])).id }));
   useMainAction(comparison && { label: 'Message', icon: 'message-outline', onPress: () => message.mutate() });
-  const name = firstWord(golfer);
+  const name = firstName(golfer.name);
   const [ownIndex, theirIndex] = [comparison?.own.estimate ?? null, comparison?.theirs.estimate ?? null];
 
   return (

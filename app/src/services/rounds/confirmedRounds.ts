@@ -10,15 +10,17 @@ export interface ConfirmedRounds {
   /** The whole records that are in memory: those asked for with `load`. */
   records: ReadonlyMap<string, RoundRecord>;
   load(roundId: string): Promise<void>;
-  adopt(record: RoundRecord): Promise<void>;
+  adopt(...records: RoundRecord[]): Promise<void>;
   /** `revision` is the round's after these scores, or null when more of the same change is to come. */
   adoptScores(roundId: string, scores: HoleScore[], revision: number | null): Promise<void>;
   remove(roundId: string): Promise<void>;
   close(): void;
 }
 
+type Update = (held: RoundRecord | undefined) => RoundRecord | undefined;
+
 interface Listeners {
-  onChange: (roundId: string) => void;
+  onChange: (roundIds: string[]) => void;
   onError: (error: unknown) => void;
 }
 
@@ -57,19 +59,25 @@ export async function openConfirmedRounds(
     else records.delete(roundId);
   }
 
-  /** Starts from storage, not memory, because another tab may have written since. */
-  function update(roundId: string, next: (held: RoundRecord | undefined) => RoundRecord | undefined): Promise<void> {
+  /** Starts from storage, not memory, because another tab may have written since. Screens hear of it all at once. */
+  function update(changes: [roundId: string, next: Update][]): Promise<void> {
     return storage.exclusive('rounds', async () => {
-      const held = await recordShelf.get(roundId);
-      const record = next(held ?? records.get(roundId));
-      const digest = record && digestOf(record, userId);
-      if (!digest) return;
-      if (record !== held) {
-        await recordShelf.put(roundId, record);
-        await digestShelf.put(roundId, digest);
-      }
-      remember(roundId, record, digest);
-      onChange(roundId);
+      const roundIds = changes.map(([roundId]) => roundId);
+      const stored = await recordShelf.getMany(roundIds);
+      const storing = changes.map(async ([roundId, next]) => {
+        const record = next(stored.get(roundId) ?? records.get(roundId));
+        const digest = record && digestOf(record, userId);
+        if (!digest) return;
+        if (record !== stored.get(roundId)) {
+          await recordShelf.put(roundId, record);
+          await digestShelf.put(roundId, digest);
+        }
+        remember(roundId, record, digest);
+      });
+      // The lock is held until every write has ended, even when one fails.
+      await Promise.allSettled(storing);
+      onChange(roundIds);
+      await Promise.all(storing);
     });
   }
 
@@ -86,21 +94,22 @@ export async function openConfirmedRounds(
     records,
     load(roundId) {
       wanted.add(roundId);
-      return records.has(roundId) ? Promise.resolve() : update(roundId, (held) => held);
+      return records.has(roundId) ? Promise.resolve() : update([[roundId, (held) => held]]);
     },
-    adopt: (record) => update(record.round.id, (held) => newerOf(held, record)),
-    adoptScores: (roundId, scores, revision) => update(roundId, (held) => held && withScores(held, scores, revision)),
+    adopt: (...incoming) => update(incoming.map((record) => [record.round.id, (held) => newerOf(held, record)])),
+    adoptScores: (roundId, scores, revision) =>
+      update([[roundId, (held) => held && withScores(held, scores, revision)]]),
     remove: (roundId) =>
       storage.exclusive('rounds', async () => {
         await recordShelf.remove(roundId);
         await digestShelf.remove(roundId);
         remember(roundId, undefined);
-        onChange(roundId);
+        onChange([roundId]);
       }),
     close: digestShelf.onOutsideChange((roundId) => {
       const reread = async (): Promise<void> => {
         remember(roundId, await recordShelf.get(roundId));
-        onChange(roundId);
+        onChange([roundId]);
       };
       storage.exclusive('rounds', reread).catch(onError);
     }),

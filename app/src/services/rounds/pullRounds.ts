@@ -13,10 +13,8 @@ interface PullParts {
 export function fetchRounds({ api, storage, confirmed }: PullParts, ids: string[]): Promise<void> {
   return storage.exclusive('sync', async () => {
     const { rounds } = await api('GET /rounds/batch', { query: { ids: ids.join(',') } });
-    for (const id of ids) {
-      const record = rounds.find(({ round }) => round.id === id);
-      await (record ? confirmed.adopt(record) : confirmed.remove(id));
-    }
+    await confirmed.adopt(...rounds);
+    for (const id of ids) if (!rounds.some(({ round }) => round.id === id)) await confirmed.remove(id);
   });
 }
 

@@ -77,7 +77,7 @@ async function keepReply(confirmed: ConfirmedRounds, sent: SentWrite): Promise<v
 
 export async function openRoundBook({ userId, api, storage, outbox, device, onError }: BookParts): Promise<RoundBook> {
   const shown = createShownRounds(userId);
-  const confirmed = await openConfirmedRounds(storage, userId, { onChange: (id) => redraw([id]), onError });
+  const confirmed = await openConfirmedRounds(storage, userId, { onChange: redraw, onError });
   const serially = createSerially();
   const pullParts = { api, storage, confirmed };
   const recordOf = (roundId: string): RoundRecord | undefined => shown.state.getState().records[roundId];

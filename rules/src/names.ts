@@ -1,0 +1,15 @@
+export function firstName(name: string): string {
+  return name.split(' ')[0] || name;
+}
+
+/** A first name, then with an initial, then in full. */
+function formsOf(name: string): string[] {
+  const [initial] = name.split(' ')[1] ?? '';
+  return [firstName(name), initial ? `${firstName(name)} ${initial}` : name, name];
+}
+
+/** The shortest form of a player's name that nobody else in their group answers to. */
+export function distinctName(name: string, group: readonly { name: string }[]): string {
+  const isShared = (form: string): boolean => group.filter((other) => formsOf(other.name).includes(form)).length > 1;
+  return formsOf(name).find((form) => !isShared(form)) ?? name;
+}
