@@ -73,6 +73,23 @@ test('an entry is safe to send twice, is replaced by the golfer’s next, and ou
   expect(await entriesOn(links)).toHaveLength(1);
 });
 
+test('a correction replaces its tee, and is offered beside it to others; another name makes a second tee', async () => {
+  const [links, [ann, bo], white] = [await importedCourse(), await addGolfers(server, 'Ann', 'Bo'), tee()];
+  await send(ann, links, white);
+  await approve(server.db, (await entriesOn(links))[0]);
+  const edited = async (figures) => standings(await send(bo, links, { ...tee(figures), teeId: white.teeId }));
+
+  expect(await edited({ slope: 120 })).toEqual([['White', 120, 'own']]);
+  expect(standings(await seenBy(ann, links))).toEqual([
+    ['White', 113, 'confirmed'],
+    ['White', 120, 'offered'],
+  ]);
+  expect(await edited({ name: 'Blue' })).toEqual([
+    ['White', 113, 'confirmed'],
+    ['Blue', 113, 'own'],
+  ]);
+});
+
 test('any two nines of a club play to their own ratings', async () => {
   const [club, ann] = [await importedCourse(span(1, 27).map((ref) => ({ ref }))), await server.addGolfer()];
   const nines = [

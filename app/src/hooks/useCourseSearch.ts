@@ -69,8 +69,9 @@ export function useCourseSearch(): CourseSearch {
   const { data, error, refetch } = useServer('GET /courses', { query: { q, ...from } }, { holdPrevious: true });
 
   const isIdle = q === '' && !position;
-  const isOffline = error instanceof OfflineError;
+
   const own = isIdle ? onDevice : rankCourses(filterCourses(onDevice, q), q, from);
+  const isOffline = error instanceof OfflineError || (error !== null && own.length > 0);
 
   function merged(found: Course[]): Course[] {
     if (isIdle) return [...own, ...(found.length <= SMALL_CATALOGUE ? found : [])];
@@ -79,7 +80,7 @@ export function useCourseSearch(): CourseSearch {
     return q ? [...listed, ...filterCourses([...listed, ...own], q)] : listed;
   }
 
-  const shown = data && !error ? merged(data.courses) : isOffline || (own.length > 0 && !error) ? own : undefined;
+  const shown = data && !error ? merged(data.courses) : isOffline || own.length > 0 ? own : undefined;
   return {
     text,
     setText,

@@ -15,6 +15,11 @@ export function teeIdentity({ name, gender }: Pick<TeeFigures, 'name' | 'gender'
   return `${gender}:${name.trim().toLowerCase()}`;
 }
 
+/** Figures under another name or gender are a second tee, and leave the first alone. */
+export function correctsTee(tee: TeeFigures, figures: TeeFigures): boolean {
+  return teeIdentity({ name: tee.name, gender: tee.gender ?? figures.gender }) === teeIdentity(figures);
+}
+
 /** Of two changes with the same subject, the later replaces the earlier. */
 export function subjectOf(change: CourseChange): string {
   if (change.kind === 'tee') return `tee:${teeIdentity(change.figures)}`;

@@ -1,5 +1,5 @@
 import type { correctionRoutes } from '@parlark/contract/corrections';
-import { subjectOf } from '@parlark/rules/course/changes';
+import { correctsTee, subjectOf } from '@parlark/rules/course/changes';
 import { checkChange } from '@parlark/rules/course/checks';
 import type { CourseChange } from '@parlark/rules/course/types';
 import { Refusal } from '@parlark/rules/refusal';
@@ -12,6 +12,8 @@ import type { Handlers } from '../http/handlers';
 import { confirmAgreed } from './decisions';
 import { corrections, type Correction } from './tables';
 
+type NewCorrection = Omit<Correction, 'status' | 'changedAt'> & { userId: string };
+
 const MOST_WAITING_TEES = 20;
 
 function replaces(change: CourseChange, earlier: CourseChange): boolean {
@@ -19,13 +21,24 @@ function replaces(change: CourseChange, earlier: CourseChange): boolean {
   return isSameTee || subjectOf(change) === subjectOf(earlier);
 }
 
+/** Were it to keep the id of a different tee, confirming it would take that tee from everyone. */
+async function withSafeId(db: Database, { id, courseId, change }: NewCorrection): Promise<CourseChange> {
+  if (change.kind !== 'tee') return change;
+  const confirmed = (await requireCourse(db, courseId, null)).tees.find((tee) => tee.id === change.teeId);
+  return confirmed && !correctsTee(confirmed, change.figures) ? { ...change, teeId: id } : change;
+}
+
 /** A golfer has one waiting entry on each subject: their latest. */
-function record(db: Database, entry: Omit<Correction, 'status' | 'changedAt'> & { userId: string }): Promise<void> {
+function record(db: Database, entry: NewCorrection): Promise<void> {
   const { courseId, userId, status } = corrections;
   const ownWaiting = and(eq(courseId, entry.courseId), eq(userId, entry.userId), eq(status, 'waiting'));
   return db.transaction(async (tx) => {
     const earlier = await tx.select().from(corrections).where(ownWaiting);
-    const added = await tx.insert(corrections).values(entry).onConflictDoNothing().returning({ id: corrections.id });
+    const added = await tx
+      .insert(corrections)
+      .values({ ...entry, change: await withSafeId(tx, entry) })
+      .onConflictDoNothing()
+      .returning({ id: corrections.id });
     if (added.length === 0) return;
 
     const replaced = earlier.filter(({ change }) => replaces(entry.change, change)).map(({ id }) => id);

@@ -38,7 +38,7 @@ export function SearchControls({ search }: { search: CourseSearch }): ReactNode 
       )}
       {isOffline && results.data?.length !== 0 && (
         <AppText role="status" type="detail" tone="onSurfaceVariant">
-          You’re offline, so only downloaded courses show.
+          No connection, so only downloaded courses show.
         </AppText>
       )}
     </>

@@ -1,5 +1,5 @@
 // A tee as the text in its form, and back.
-import { teeIdentity } from '@parlark/rules/course/changes';
+import { correctsTee, teeIdentity } from '@parlark/rules/course/changes';
 import { ratingProblems, teeProblems, under } from '@parlark/rules/course/checks';
 import { isStandInTee, isStrangersTee } from '@parlark/rules/course/detail';
 import type { CourseDetail, Tee, TeeFigures } from '@parlark/rules/course/types';
@@ -80,10 +80,11 @@ export function teeFiguresOf(values: TeeValues, units: Units): TeeFigures {
   };
 }
 
-/** Giving a tee another gender, or a confirmed one another name, makes a second tee and leaves the first alone. */
+/** Only a golfer's own tee can be renamed. */
 export function isSameTee(original: Tee | undefined, figures: TeeFigures): original is Tee {
-  if (!original || (original.gender ?? figures.gender) !== figures.gender) return false;
-  return original.isOwn || teeIdentity({ ...original, gender: figures.gender }) === teeIdentity(figures);
+  return (
+    original !== undefined && correctsTee(original.isOwn ? { ...original, name: figures.name } : original, figures)
+  );
 }
 
 export function teeFormProblems(values: TeeValues, units: Units, others: readonly Tee[]): FieldProblems {

@@ -18,7 +18,7 @@ const ONE_HOLE = /\b(hole|green|fairway) (no )?\d{1,2}$/;
 
 const BUILDING = /\b(club ?house|pro ?shop)( at)?\b|クラブハウス|클럽하우스/gi;
 
-const NO_NAME = /^(unnamed|unknown|untitled|noname)$/;
+const NO_NAME = /^(unnamed|unknown|untitled|noname|(sub|grand)?totals?)$/;
 
 /** Words that set apart courses of one club. */
 const MARKER =

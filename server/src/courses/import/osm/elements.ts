@@ -57,13 +57,14 @@ async function survey(source: ElementSource): Promise<{ cells: IdSet; golfParts:
     if (element.type === 'relation' && kind) {
       for (const id of outerWays(element)) (isGolf(element) ? golfParts : otherParts).add(id);
     } else if (element.type === 'way' && (kind === 'hole' || kind === 'green')) {
-      anchors.push(paths.add(kind === 'hole' ? element.refs : element.refs.slice(0, 1)));
+      anchors.push(paths.add([kind === 'hole' ? element.refs : element.refs.slice(0, 1)]));
     }
   });
 
   await paths.locate(source);
   for (const anchor of anchors) {
-    const around = paths.read(anchor).points.flatMap((to, at, line) => {
+    const line = paths.read(anchor).flatMap(({ points }) => points);
+    const around = line.flatMap((to, at) => {
       const from = line[at - 1] ?? to;
       return [0.2, 0.4, 0.6, 0.8, 1].flatMap((share) => {
         const cell = cellOf(from.lat + (to.lat - from.lat) * share, from.lng + (to.lng - from.lng) * share);
@@ -83,7 +84,7 @@ class OsmFeature implements MapFeature {
     element: OsmElement,
     readonly kind: FeatureKind,
     readonly form: Form,
-    private readonly handles: readonly number[],
+    private readonly handle: number,
     private readonly paths: Paths,
   ) {
     this.id = ['course', 'hole', 'green'].includes(kind) ? `${element.type}/${element.id}` : undefined;
@@ -93,8 +94,8 @@ class OsmFeature implements MapFeature {
   /** Half a hole or green would give wrong yardages, so those must be whole. */
   parts(): Point[][] {
     const mustBeWhole = this.kind === 'hole' || this.kind === 'green';
-    return this.handles
-      .map((handle) => this.paths.read(handle))
+    return this.paths
+      .read(this.handle)
       .filter(({ points, isWhole }) => points.length > 0 && (isWhole || !mustBeWhole))
       .map(({ points }) => points);
   }
@@ -109,8 +110,8 @@ async function collect(source: ElementSource, paths: Paths): Promise<MapFeature[
   await source((element) => {
     const found = classifyElement(element);
     const keep = (refs: number[][], form = found?.form): void => {
-      const handles = refs.map((part) => paths.add(part));
-      if (found && form && refs.length > 0) features.push(new OsmFeature(element, found.kind, form, handles, paths));
+      if (found && form && refs.length > 0)
+        features.push(new OsmFeature(element, found.kind, form, paths.add(refs), paths));
     };
     if (element.type === 'node') {
       const isNear = cells.has(cellOf(element.lat, element.lon));

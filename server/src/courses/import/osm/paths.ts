@@ -6,6 +6,12 @@ import { IdSet } from './idSet';
 const MISSING = -(2 ** 31);
 const UNITS_PER_DEGREE = 1e7;
 
+/** Nodes that the file lacks are left out. */
+interface Part {
+  points: Point[];
+  isWhole: boolean;
+}
+
 /** Lists of node ids, and later those nodes' positions, in about fifteen bytes a node. */
 export class Paths {
   private readonly packed = new Pbf();
@@ -13,14 +19,17 @@ export class Paths {
   private lats = new Int32Array(0);
   private lngs = new Int32Array(0);
 
-  /** Returns the handle by which to read it back. */
-  add(refs: readonly number[]): number {
+  /** Takes the parts of one feature, and returns the handle by which to read them back. */
+  add(parts: readonly (readonly number[])[]): number {
     const handle = this.packed.pos;
-    this.packed.writeVarint(refs.length);
-    refs.forEach((ref, at) => {
-      this.packed.writeSVarint(ref - (refs[at - 1] ?? 0));
-      this.nodes.add(ref);
-    });
+    this.packed.writeVarint(parts.length);
+    for (const refs of parts) {
+      this.packed.writeVarint(refs.length);
+      refs.forEach((ref, at) => {
+        this.packed.writeSVarint(ref - (refs[at - 1] ?? 0));
+        this.nodes.add(ref);
+      });
+    }
     return handle;
   }
 
@@ -37,9 +46,12 @@ export class Paths {
     });
   }
 
-  /** Nodes that the file lacks are left out. */
-  read(handle: number): { points: Point[]; isWhole: boolean } {
+  read(handle: number): Part[] {
     this.packed.pos = handle;
+    return Array.from({ length: this.packed.readVarint() }, () => this.readPart());
+  }
+
+  private readPart(): Part {
     const count = this.packed.readVarint();
     const points: Point[] = [];
     for (let at = 0, ref = 0; at < count; at++) {
