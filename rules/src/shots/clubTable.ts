@@ -1,5 +1,6 @@
 import { planeAt } from '../distance/plane';
-import { mean, median } from '../numbers';
+import { isWithin, LIMITS } from '../limits';
+import { mean, median, sum } from '../numbers';
 import type { PlayedRound } from '../round/played';
 import { CLUB_IDS, type ClubId } from './clubs';
 import { endOf, isAroundGreen, lengthOf, startOf } from './played';
@@ -34,14 +35,26 @@ export interface ClubLine {
 /** Swings change, so only a club's latest shots speak for it. */
 export const SHOTS_A_CLUB = 50;
 
-/** Two marks this close are a slip of the thumb or a shot that is still to be dragged into place. */
-const LEAST_SHOT_METRES = 5;
+/** Where the card has more strokes to the green than were marked, one of the hole's lengths spans two shots. */
+function lacksAShot({ holes, shots }: PlayedRound, row: number): boolean {
+  const { strokes = null, putts = null, penalties } = holes.find(({ hole }) => hole === row) ?? {};
+  const marked = shots.filter(({ hole }) => hole === row);
+  const struck = marked.findIndex(({ lie }) => lie === 'green');
+  if (strokes === null || putts === null || struck < 0) return false;
+  return strokes - putts - Math.max(penalties ?? 0, sum(marked.map((shot) => shot.penalties))) > struck;
+}
 
 /** Chips, bunker shots and punch-outs say nothing of how far a club goes. */
 function fullShotOf(shot: Shot, { id: roundId, date, courseName }: PlayedRound): FullShot | null {
   const { id, hole, isMishit, lie, ground } = shot;
   const [metres, end] = [lengthOf(shot), endOf(shot)];
-  if (metres === null || metres < LEAST_SHOT_METRES || lie === 'sand' || lie === 'recovery' || isAroundGreen(ground))
+  if (
+    metres === null ||
+    !isWithin(metres, LIMITS.clubMetres) ||
+    lie === 'sand' ||
+    lie === 'recovery' ||
+    isAroundGreen(ground)
+  )
     return null;
   const offLine = ground && end && planeAt(startOf(shot), ground.aim).toXY(end).x;
   return { id, hole, isMishit, roundId, date, courseName, metres, offLine };
@@ -62,7 +75,7 @@ export function clubTable(career: readonly PlayedRound[]): ClubLine[] {
     for (const shot of [...round.shots].reverse()) {
       const kept = shot.club && byClub.get(shot.club);
       const full = kept && kept.length < SHOTS_A_CLUB && fullShotOf(shot, round);
-      if (full) kept.push(full);
+      if (full && !lacksAShot(round, shot.hole)) kept.push(full);
     }
   }
   const lines = [...byClub]

@@ -5,7 +5,7 @@ import { metresBetween, type Point } from '../distance/point';
 import { dotted } from '../distance/shapes';
 import { likelyClub } from './advice';
 import type { BagClub } from './clubs';
-import { startOf } from './played';
+import { isAroundGreen, startOf } from './played';
 import type { Ground, Lie, Shot, ShotChanges, ShotEdit } from './types';
 
 export interface TrackedHole {
@@ -37,6 +37,7 @@ function newShot(tracked: TrackedHole, start: Point, isFirst: boolean): ShotEdit
 
 /** Further from the tee than this, and on no tee box, a golfer has already driven. */
 const TEEING_GROUND_METRES = 80;
+const LONG_DRIVE_METRES = 290;
 
 /** A tap at the ball, whose shot is the last edit. A golfer who forgot to tap on the tee gets their drive too. */
 export function markAtBall(tracked: TrackedHole, ball: Point): ShotEdit[] {
@@ -44,9 +45,9 @@ export function markAtBall(tracked: TrackedHole, ball: Point): ShotEdit[] {
   const [tee, ground] = [teeOf(tracked), tracked.groundAt(ball)];
   const advance = ((tee && tracked.groundAt(tee))?.toPinMetres ?? 0) - (ground?.toPinMetres ?? Infinity);
   const hasDriven = ground?.lie !== 'tee' && advance > TEEING_GROUND_METRES;
-  return tee && hasDriven
-    ? [newShot(tracked, tee, true), newShot(tracked, ball, false)]
-    : [newShot(tracked, ball, true)];
+  if (!tee || !hasDriven) return [newShot(tracked, ball, true)];
+  const mayBeSeveral = advance > LONG_DRIVE_METRES || (tracked.par !== 3 && isAroundGreen(ground));
+  return [{ ...newShot(tracked, tee, true), isGuessed: mayBeSeveral }, newShot(tracked, ball, false)];
 }
 
 const SAME_SPOT_METRES = 3;

@@ -89,6 +89,12 @@ describe('marking', () => {
     expect(hole.told().map(([lie]) => lie)).toEqual(['tee', 'fairway']);
   });
 
+  test('a first tap on the green does not pass for a 378 m drive', () => {
+    const hole = onTheHole();
+    hole.tap(up(398));
+    expect(hole.told()[0]).toEqual(['tee', 'driver', null]);
+  });
+
   test('a second tap on the spot or on the green marks nothing, except to tee up again', () => {
     const hole = onTheHole();
     hole.tap(up(20));
@@ -183,7 +189,7 @@ describe('clubs', () => {
       { id: 'a', start, ground: groundAt(start), club, lie: 'fairway', ...changes },
       { id: 'b', start: end },
     ];
-    return { id: 'round', date: '2026-06-01', shots: shotsOf(send(aRound({ A: {} }), 'phone', 1, edits)) };
+    return { holes: [], id: 'round', date: '2026-06-01', shots: shotsOf(send(aRound({ A: {} }), 'phone', 1, edits)) };
   }
   const sevens = [130, 134, 147].map((metres) => struck('7i', metres));
   const notFullShots = [
@@ -210,6 +216,13 @@ describe('clubs', () => {
       gap: expect.closeTo(34),
     });
     expect(table[1].shots[0].offLine).toBeCloseTo(-28, 1);
+  });
+
+  test('take nothing from a hole where the card shows that a shot was not marked', () => {
+    const hole = onTheHole();
+    hole.tap(up(20), up(398));
+    const scored = (strokes) => clubTable([{ holes: [{ hole: 1, strokes, putts: 2 }], shots: hole.tracked().shots }]);
+    expect([scored(4).length, scored(3).length]).toEqual([0, 1]);
   });
 
   test('go by their latest 50 shots', () => {

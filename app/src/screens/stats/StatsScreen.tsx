@@ -34,7 +34,7 @@ function Overview({ career }: { career: PlayedRound[] }): ReactNode {
         figure={figureOf('scoringAverage')}
         remark={
           change === null
-            ? `For 18 holes, from the ${holes} you played`
+            ? `From ${countOf(holes, 'hole')}`
             : changeSince(periodBefore(period), 'scoringAverage', change)
         }
       >
