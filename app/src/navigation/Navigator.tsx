@@ -7,16 +7,13 @@ import { Footer } from '../components/Footer/Footer';
 import { useServices } from '../contexts/appContexts';
 import { useColors } from '../theme/theme';
 import { navigationRef } from './go';
-import { lazyScreen } from './lazyScreen';
+import { RouteScreen, usePreloadedScreens } from './RouteScreen';
 import { screens } from './screens';
-import type { ScreenSpec } from './screenTable';
 import type { WaitingLink } from './waitingLink';
 
 const Stack = createStackNavigator();
 
-const ALL_SCREENS = Object.entries(screens as Record<keyof typeof screens, ScreenSpec<object>>).map(([name, spec]) => {
-  return { name, ...spec, ...lazyScreen(spec.load) };
-});
+const ALL_SCREENS = Object.entries(screens).map(([name, spec]) => ({ name, ...spec }));
 
 const SCREENS_FOR = {
   golfer: ALL_SCREENS.filter(({ audience }) => audience === undefined || audience === 'anyone'),
@@ -42,20 +39,6 @@ function leadsPastHome(path: string): boolean {
 function openPath(path: string | undefined): void {
   const state = path && getStateFromPath(path, pathsFor('golfer'));
   if (state) navigationRef.resetRoot(state);
-}
-
-const PRELOAD_AFTER_MS = 1000;
-
-/** Once the first screen is up, fetches the rest, so that they open at once and with no signal. */
-function usePreloadedScreens(): void {
-  useEffect(() => {
-    // A screen that fails to arrive now is fetched again, with its error shown, when it is opened.
-    const timer = setTimeout(
-      () => void Promise.allSettled(ALL_SCREENS.map(({ preload }) => preload())),
-      PRELOAD_AFTER_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
 }
 
 export function Navigator({ audience, waitingLink }: { audience: Audience; waitingLink: WaitingLink }): ReactNode {
@@ -93,8 +76,8 @@ export function Navigator({ audience, waitingLink }: { audience: Audience; waiti
           animation: Platform.OS === 'web' ? 'none' : 'fade',
         }}
       >
-        {offered.map(({ name, title, Component }) => (
-          <Stack.Screen key={name} name={name} component={Component} options={{ title }} />
+        {offered.map(({ name, title }) => (
+          <Stack.Screen key={name} name={name} component={RouteScreen} options={{ title }} />
         ))}
       </Stack.Navigator>
     ),

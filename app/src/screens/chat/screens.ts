@@ -9,34 +9,9 @@ export interface ChatParams {
 }
 
 export const chatScreens: ScreenTable<ChatParams> = {
-  Chats: {
-    path: 'my/chats',
-    title: 'Chats',
-    footer: 'home',
-    load: async () => (await import('../socialScreens')).ChatsScreen,
-  },
-  NewChat: {
-    path: 'my/chats/new',
-    title: 'New chat',
-    footer: 'home',
-    load: async () => (await import('../socialScreens')).NewChatScreen,
-  },
-  Chat: {
-    path: 'chat/:threadId',
-    title: 'Chat',
-    footer: 'none',
-    load: async () => (await import('../socialScreens')).ChatScreen,
-  },
-  SharedCard: {
-    path: 'chat/:threadId/card/:messageId',
-    title: 'Scorecard',
-    footer: 'home',
-    load: async () => (await import('../socialScreens')).SharedCardScreen,
-  },
-  Notifications: {
-    path: 'my/notifications',
-    title: 'Notifications',
-    footer: 'me',
-    load: async () => (await import('../socialScreens')).NotificationsScreen,
-  },
+  Chats: { path: 'my/chats', title: 'Chats', footer: 'home' },
+  NewChat: { path: 'my/chats/new', title: 'New chat', footer: 'home' },
+  Chat: { path: 'chat/:threadId', title: 'Chat', footer: 'none' },
+  SharedCard: { path: 'chat/:threadId/card/:messageId', title: 'Scorecard', footer: 'home' },
+  Notifications: { path: 'my/notifications', title: 'Notifications', footer: 'me' },
 };

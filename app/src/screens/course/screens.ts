@@ -9,34 +9,9 @@ export interface CourseParams {
 }
 
 export const courseScreens: ScreenTable<CourseParams> = {
-  CourseSearch: {
-    path: 'find-course',
-    title: 'Courses',
-    footer: 'lists',
-    load: async () => (await import('./CourseSearchScreen')).CourseSearchScreen,
-  },
-  Course: {
-    path: 'course/:courseId',
-    title: 'Course',
-    footer: 'lists',
-    load: async () => (await import('./CourseScreen')).CourseScreen,
-  },
-  TeeEditor: {
-    path: 'course/:courseId/tee',
-    title: 'Tee',
-    footer: 'lists',
-    load: async () => (await import('./TeeEditorScreen')).TeeEditorScreen,
-  },
-  NumberHoles: {
-    path: 'course/:courseId/numbers',
-    title: 'Number the holes',
-    footer: 'lists',
-    load: async () => (await import('./NumberHolesScreen')).NumberHolesScreen,
-  },
-  Downloads: {
-    path: 'my/downloads',
-    title: 'Downloads',
-    footer: 'lists',
-    load: async () => (await import('./DownloadsScreen')).DownloadsScreen,
-  },
+  CourseSearch: { path: 'find-course', title: 'Courses', footer: 'lists' },
+  Course: { path: 'course/:courseId', title: 'Course', footer: 'lists' },
+  TeeEditor: { path: 'course/:courseId/tee', title: 'Tee', footer: 'lists' },
+  NumberHoles: { path: 'course/:courseId/numbers', title: 'Number the holes', footer: 'lists' },
+  Downloads: { path: 'my/downloads', title: 'Downloads', footer: 'lists' },
 };

@@ -9,28 +9,8 @@ export interface HandicapParams {
 }
 
 export const handicapScreens: ScreenTable<HandicapParams> = {
-  Handicap: {
-    path: 'my/handicap',
-    title: 'Handicap',
-    footer: 'progress',
-    load: async () => (await import('./HandicapScreen')).HandicapScreen,
-  },
-  PostScore: {
-    path: 'post-score',
-    title: 'Post score',
-    footer: 'home',
-    load: async () => (await import('./PostScoreScreen')).PostScoreScreen,
-  },
-  OfficialLink: {
-    path: 'my/handicap/link',
-    title: 'Official handicap',
-    footer: 'progress',
-    load: async () => (await import('./OfficialLinkScreen')).OfficialLinkScreen,
-  },
-  ImportHistory: {
-    path: 'my/import',
-    title: 'Bring your history',
-    footer: 'me',
-    load: async () => (await import('./ImportHistoryScreen')).ImportHistoryScreen,
-  },
+  Handicap: { path: 'my/handicap', title: 'Handicap', footer: 'progress' },
+  PostScore: { path: 'post-score', title: 'Post score', footer: 'home' },
+  OfficialLink: { path: 'my/handicap/link', title: 'Official handicap', footer: 'progress' },
+  ImportHistory: { path: 'my/import', title: 'Bring your history', footer: 'me' },
 };

@@ -5,5 +5,5 @@ export interface HoleParams {
 }
 
 export const holeScreens: ScreenTable<HoleParams> = {
-  Hole: { path: 'round/:roundId/hole', title: 'Hole', load: async () => (await import('./HoleScreen')).HoleScreen },
+  Hole: { path: 'round/:roundId/hole', title: 'Hole' },
 };

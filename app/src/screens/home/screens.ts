@@ -6,11 +6,6 @@ export interface HomeParams {
 }
 
 export const homeScreens: ScreenTable<HomeParams> = {
-  Home: { path: '', title: 'Parlark', footer: 'home', load: async () => (await import('./HomeScreen')).HomeScreen },
-  Unsent: {
-    path: 'my/unsent',
-    title: 'Unsent changes',
-    footer: 'home',
-    load: async () => (await import('./UnsentScreen')).UnsentScreen,
-  },
+  Home: { path: '', title: 'Parlark', footer: 'home' },
+  Unsent: { path: 'my/unsent', title: 'Unsent changes', footer: 'home' },
 };

@@ -5,10 +5,5 @@ export interface PhotoParams {
 }
 
 export const photoScreens: ScreenTable<PhotoParams> = {
-  ScorecardPhoto: {
-    path: 'post-score/photo',
-    title: 'Scorecard photo',
-    footer: 'home',
-    load: async () => (await import('./ScorecardPhotoScreen')).ScorecardPhotoScreen,
-  },
+  ScorecardPhoto: { path: 'post-score/photo', title: 'Scorecard photo', footer: 'home' },
 };

@@ -8,22 +8,8 @@ export interface RoundParams {
 }
 
 export const roundScreens: ScreenTable<RoundParams> = {
-  RoundList: {
-    path: 'my/rounds',
-    title: 'Rounds',
-    footer: 'lists',
-    load: async () => (await import('./RoundListScreen')).RoundListScreen,
-  },
-  RoundSetup: {
-    path: 'play',
-    title: 'New round',
-    load: async () => (await import('./RoundSetupScreen')).RoundSetupScreen,
-  },
-  Card: { path: 'round/:roundId/card', title: 'Card', load: async () => (await import('./CardScreen')).CardScreen },
-  RoundSummary: {
-    path: 'round/:roundId',
-    title: 'Round',
-    footer: 'lists',
-    load: async () => (await import('./RoundSummaryScreen')).RoundSummaryScreen,
-  },
+  RoundList: { path: 'my/rounds', title: 'Rounds', footer: 'lists' },
+  RoundSetup: { path: 'play', title: 'New round' },
+  Card: { path: 'round/:roundId/card', title: 'Card' },
+  RoundSummary: { path: 'round/:roundId', title: 'Round', footer: 'lists' },
 };

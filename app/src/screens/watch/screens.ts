@@ -5,10 +5,5 @@ export interface WatchParams {
 }
 
 export const watchScreens: ScreenTable<WatchParams> = {
-  Watch: {
-    path: 'my/watch',
-    title: 'Watch',
-    footer: 'me',
-    load: async () => (await import('./WatchScreen')).WatchScreen,
-  },
+  Watch: { path: 'my/watch', title: 'Watch', footer: 'me' },
 };
