@@ -17,9 +17,7 @@ export interface SeasonGolfer {
 }
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const DAYS_BETWEEN_ROUNDS = 9;
-const ROUNDS = 28;
-const TRACKED_ROUNDS = 16;
+const USUAL_SEASON = { rounds: 28, trackedRounds: 16, daysApart: 9 };
 const ROTA = ['heronPoint', 'oldQuarry', 'heronPoint', 'larkMeadow', 'heronPoint', 'oldQuarry', 'heronPoint'] as const;
 const GUESTS = Object.entries({ Ann: 14.2, Bo: 19.6, Cy: 22.1 });
 
@@ -35,16 +33,17 @@ export function seasonOf(
   friend: SeasonGolfer,
   courses: DemoCourses,
   random: Random,
+  { rounds, trackedRounds, daysApart } = USUAL_SEASON,
 ): RoundRecord[] {
   const latest = Date.now() - (2 + Math.floor(random() * 4)) * DAY_MS;
-  return span(0, ROUNDS - 1).flatMap((age) => {
+  return span(0, rounds - 1).flatMap((age) => {
     const course = courses[ROTA[age % ROTA.length] ?? 'heronPoint'];
     const entryFor = ({ user, handicap }: SeasonGolfer): PlannedPlayer => ({
       id: randomUUID(),
       userId: user.id,
       name: user.displayName,
       teeId: likelyTee(course.tees, user.gender)?.id ?? null,
-      handicapIndex: toTenths(handicap + (3 * age) / ROUNDS) / 10,
+      handicapIndex: toTenths(handicap + (3 * age) / rounds) / 10,
     });
     const guests = GUESTS.map(([name, handicapIndex]) => ({
       id: randomUUID(),
@@ -55,13 +54,13 @@ export function seasonOf(
     }));
     const company = [guests, [entryFor(friend)], guests.slice(1, 2), guests, []][age % 5] ?? [];
     const players = [entryFor(golfer), ...company];
-    const games = company.length > 0 && age < ROUNDS / 2 ? gamesFor(golfer) : [];
+    const games = company.length > 0 && age < rounds / 2 ? gamesFor(golfer) : [];
     const plan = { courseId: course.course.id, routing: null, firstHole: null, players, games };
-    const now = latest - age * DAYS_BETWEEN_ROUNDS * DAY_MS;
+    const now = latest - age * daysApart * DAY_MS;
     const request = requestFor(plan, course, { roundId: randomUUID(), gender: golfer.user.gender, now });
     if (!request) return [];
     const played = playOut({ ...request, startedAt: new Date(now).toISOString() }, golfer.user.id, random);
-    const isTracked = golfer.user.isPro && age < TRACKED_ROUNDS;
-    return isTracked ? withTrackedShots(played, golfer.user.id, course, randomLcg(age / ROUNDS)) : played;
+    const isTracked = golfer.user.isPro && age < trackedRounds;
+    return isTracked ? withTrackedShots(played, golfer.user.id, course, randomLcg(age / rounds)) : played;
   });
 }
