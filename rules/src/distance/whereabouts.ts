@@ -5,7 +5,7 @@ import { planeAt, type XY } from './plane';
 import type { Point } from './point';
 import { gapToArea, gapToLine } from './shapes';
 
-export const OFF_COURSE_METRES = 1000;
+const OFF_COURSE_METRES = 1000;
 
 /** Allows for the error of a good fix, and for tees that are mapped as a single point. */
 const BY_THE_TEE_METRES = 8;

@@ -1,7 +1,7 @@
 import type { Units } from '../golfer';
 import type { Putt } from './slope';
 
-export interface PuttFigure {
+interface PuttFigure {
   figure: string;
   caption: string;
 }

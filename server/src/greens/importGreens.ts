@@ -11,7 +11,7 @@ import type { HeightUnit } from './projection';
 import { siteAround, surveyGreen } from './survey';
 import { greenMaps } from './tables';
 
-export interface CourseReport {
+interface CourseReport {
   name: string;
   /** Hole numbers. */
   mapped: number[];

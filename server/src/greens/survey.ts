@@ -8,7 +8,7 @@ import { span, toTenths } from '@parlark/rules/numbers';
 import { contours } from 'd3-contour';
 
 /** The grid of spots, a metre apart, whose heights a green's map is made from. */
-export interface Site {
+interface Site {
   origin: Point;
   columns: number;
   spots: XY[];

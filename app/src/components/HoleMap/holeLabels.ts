@@ -11,7 +11,7 @@ import { HANDLE_SIZE } from './Handle';
 import { placeLabels, type Label, type PlacedLabel } from './labels';
 import type { Aim } from './useAim';
 
-export interface Wording {
+interface Wording {
   distance: (metres: number) => string;
   /** "~" while the fix is rough. */
   doubt: string;

@@ -5,7 +5,7 @@ import type { LABELS } from '../../theme/mapColors';
 import { heldWithin, type Size } from './camera';
 import type { Viewport } from './framing';
 
-export type LabelKind = keyof typeof LABELS;
+type LabelKind = keyof typeof LABELS;
 
 export interface Label {
   key: string;

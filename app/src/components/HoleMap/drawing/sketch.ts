@@ -14,7 +14,7 @@ interface Shape {
   box: Box;
 }
 
-export interface Grove {
+interface Grove {
   path: string;
   /** The width of each crown, in metres. */
   width: number;
