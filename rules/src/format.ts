@@ -1,5 +1,5 @@
 import { LIMITS, isWithin } from './limits';
-import { toTenths } from './numbers';
+import { roundHalfUp, toTenths } from './numbers';
 
 export function formatToPar(toPar: number): string {
   if (toPar === 0) return 'E';
@@ -10,6 +10,12 @@ export function formatToPar(toPar: number): string {
 export function formatHandicap(index: number): string {
   const tenths = toTenths(index);
   return `${tenths < 0 ? '+' : ''}${(Math.abs(tenths) / 10).toFixed(1)}`;
+}
+
+/** Whole strokes, with a plus sign for a golfer who gives them back. */
+export function formatCourseHandicap(handicap: number): string {
+  const strokes = roundHalfUp(handicap);
+  return strokes < 0 ? `+${-strokes}` : String(strokes);
 }
 
 export const HANDICAP_PROBLEM = `Enter a handicap up to ${LIMITS.handicapIndex.max}, such as 12.4, or +1.5 for a plus.`;
@@ -33,4 +39,14 @@ export function scoreName(strokes: number, par: number): string {
 
 export function countOf(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** "Ann, Bo & Cy". */
+export function listOf(items: readonly string[], conjunction = '&'): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
+}
+
+/** "71.2 / 128". */
+export function formatRating({ rating, slope }: { rating: number | null; slope: number | null }): string {
+  return rating === null || slope === null ? 'Unrated' : `${rating.toFixed(1)} / ${slope}`;
 }

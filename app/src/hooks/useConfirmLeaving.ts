@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { askToConfirm } from '../components/common/feedback';
+import { askToDiscard } from '../components/common/feedback';
 
 /**
  * Asks before the screen is left with unsaved work. The message says what would be lost. A screen that saves and moves
@@ -11,13 +11,9 @@ export function useConfirmLeaving(hasUnsavedWork: boolean, message: string): () 
   const isSaved = useRef(false);
   usePreventRemove(hasUnsavedWork, ({ data }) => {
     if (isSaved.current) return navigation.dispatch(data.action);
-    void askToConfirm({
-      title: 'Leave without saving?',
-      message,
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      danger: true,
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    void askToDiscard('Leave without saving?', message).then(
+      (isConfirmed) => isConfirmed && navigation.dispatch(data.action),
+    );
   });
   return () => {
     isSaved.current = true;

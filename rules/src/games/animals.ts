@@ -1,8 +1,9 @@
+import { listOf } from '../format';
 import { latestCall, type Entry, type GameCard, type GameHole } from './gameCard';
 import { needsTwoPlayers, type GameRules, type Outcome, type Prompt, type Step } from './gameRules';
 import { allPayAll } from './money';
 import type { Animal } from './types';
-import { listOf, type Namer } from './words';
+import type { Namer } from './words';
 
 interface AnimalsOutcome extends Outcome {
   holders: Map<Animal, string>;

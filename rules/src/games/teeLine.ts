@@ -1,8 +1,9 @@
+import { listOf } from '../format';
 import type { RoundRecord } from '../round/types';
 import { GAMES } from './catalogue';
 import type { GameHole } from './gameCard';
 import { resultsOf, type GameResult } from './results';
-import { listOf, namerOf } from './words';
+import { namerOf } from './words';
 
 /** Each playable game with its own view of the hole. */
 export function gamesOn(record: RoundRecord, hole: number): { result: GameResult; gameHole: GameHole }[] {

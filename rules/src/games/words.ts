@@ -1,4 +1,4 @@
-import { countOf } from '../format';
+import { countOf, listOf } from '../format';
 import { distinctName } from '../names';
 import type { Player } from '../round/types';
 import { DEFAULT_CURRENCY, formatMoney } from './currencies';
@@ -21,10 +21,6 @@ export function formatAmount(amount: number, { stakeCents, settings }: Staked): 
 
 export function signOf(amount: number): string {
   return amount === 0 ? '' : amount > 0 ? '+' : '−';
-}
-
-export function listOf(items: readonly string[]): string {
-  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} & ${items.at(-1)}`;
 }
 
 /** Names one player, or several as "Ann & Bo". */

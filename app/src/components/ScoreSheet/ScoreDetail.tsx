@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { Choice, type Option } from '../common/Choice';
+import { ErrorText } from '../common/ErrorText';
 import { Fill, Row } from '../common/Row';
 import { Counter } from './Counter';
 import type { Change } from './sitting';
@@ -76,9 +77,7 @@ export function ScoreDetail({ entry, onChange }: { entry: CardHole; onChange: (c
         </Row>
       </Line>
       {!isDetailPossible(entry) && (
-        <AppText type="detail" tone="error" role="alert">
-          With the tee shot, that is more than {entry.strokes} strokes.
-        </AppText>
+        <ErrorText message={`With the tee shot, that is more than ${entry.strokes} strokes.`} />
       )}
     </View>
   );

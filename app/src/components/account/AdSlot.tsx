@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAccount, useServices } from '../../contexts/appContexts';
 import { useIsPro } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 import type { Ad } from '../../services/ads/types';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
-import { reportFailure } from '../common/feedback';
 import { Icon } from '../common/Icon';
+import { openLink } from '../common/openLink';
 import { useHasOverlay } from '../common/Overlay';
 import { Fill, Row } from '../common/Row';
 import { Tap } from '../common/Tap';
@@ -36,7 +36,7 @@ function AdCard(): ReactNode {
   if (isPending) return null;
 
   const { sponsor, headline, detail, url } = booked[Math.floor(draw * booked.length)] ?? OWN_AD;
-  const open = (): void => (url ? void Linking.openURL(url).catch(reportFailure) : go.to('Upgrade'));
+  const open = (): void => (url ? openLink(url) : go.to('Upgrade'));
   return (
     <Tap role="link" testID="ad" onPress={open} style={[styles.card, { backgroundColor, opacity }]}>
       <Row gap={SPACE.md}>

@@ -1,28 +1,16 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../theme/theme';
-import { AppText } from '../common/AppText';
 import { Choice } from '../common/Choice';
+import { ErrorText } from '../common/ErrorText';
+import { Labelled } from '../common/Labelled';
 
 export function LabelledChoice<Value>({
   error,
   ...choice
 }: ComponentProps<typeof Choice<Value>> & { error?: string }): ReactNode {
   return (
-    <View style={styles.group}>
-      <AppText type="label" tone="onSurfaceVariant">
-        {choice.label}
-      </AppText>
+    <Labelled label={choice.label}>
       <Choice {...choice} />
-      {error ? (
-        <AppText role="alert" type="detail" tone="error">
-          {error}
-        </AppText>
-      ) : null}
-    </View>
+      <ErrorText message={error} />
+    </Labelled>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { gap: SPACE.xs, marginBottom: SPACE.xs },
-});

@@ -29,7 +29,9 @@ export function ProHero({
   const [isPro, { proExpiresAt }] = [useIsPro(), useMe()];
   const running = subscription && subscription.status !== 'expired' ? subscription.status : 'active';
   const standing = (subscription ?? proExpiresAt) ? STANDINGS[isPro ? running : 'expired'] : null;
-  const day = proExpiresAt && new Date(proExpiresAt).toLocaleDateString('en-GB', { dateStyle: 'long' });
+  const day =
+    proExpiresAt &&
+    new Date(proExpiresAt).toLocaleDateString('en-GB', { day: 'numeric', month: 'long', year: 'numeric' });
   return (
     <HeroPanel>
       <Row gap={SPACE.md}>

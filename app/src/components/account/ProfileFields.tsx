@@ -1,4 +1,5 @@
-import type { User } from '@parlark/rules/golfer';
+import { UNIT_NAMES } from '@parlark/rules/distance/units';
+import { UNITS, type User } from '@parlark/rules/golfer';
 import { LIMITS } from '@parlark/rules/limits';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -23,10 +24,7 @@ const HAND_OPTIONS = [
   { value: 'left', label: 'Left-handed' },
 ] as const;
 
-export const UNIT_OPTIONS = [
-  { value: 'yards', label: 'Yards' },
-  { value: 'metres', label: 'Metres' },
-] as const;
+export const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: UNIT_NAMES[value] }));
 
 export function profileValuesOf({
   displayName,

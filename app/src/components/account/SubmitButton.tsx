@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
 import type { Submission } from '../../hooks/useSubmit';
 import { ActionButton } from '../common/ActionButton';
-import { AppText } from '../common/AppText';
+import { ErrorText } from '../common/ErrorText';
 
 export function SubmitButton({ label, of }: { label: string; of: Submission }): ReactNode {
   return (
     <>
-      {of.problem ? (
-        <AppText role="alert" type="detail" tone="error">
-          {of.problem}
-        </AppText>
-      ) : null}
+      <ErrorText message={of.problem} />
       <ActionButton label={label} busy={of.isBusy} onPress={of.submit} />
     </>
   );

@@ -1,4 +1,5 @@
 // Thin bars that picture a figure written beside them.
+import { clamp } from '@parlark/rules/numbers';
 import type { ReactNode } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 import type { Tone } from '../../theme/colors';
@@ -13,7 +14,7 @@ interface Props {
   track?: Tone;
 }
 
-const along = (place: number): number => 100 * Math.min(1, Math.max(0, place));
+const along = (place: number): number => 100 * clamp(place, 0, 1);
 
 export function Bar({ from = 0, to, tick, tone = 'secondary', track = 'tile' }: Props): ReactNode {
   const colors = useColors();

@@ -5,7 +5,7 @@ import { useAccount } from '../../contexts/appContexts';
 import { useChatActions } from '../../hooks/useChatActions';
 import { SPACE, TOUCH, useColors } from '../../theme/theme';
 import { TYPE } from '../../theme/type';
-import { AppText } from '../common/AppText';
+import { ErrorText } from '../common/ErrorText';
 import { reportFailure } from '../common/feedback';
 import { IconAction } from '../common/IconAction';
 import { Row } from '../common/Row';
@@ -61,9 +61,9 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
   return (
     <View style={styles.composer}>
       {excess > 0 && (
-        <AppText type="detail" tone="error" role="alert">
-          A message holds {LONGEST.toLocaleString('en')} characters. This one is {excess} over.
-        </AppText>
+        <ErrorText
+          message={`A message holds ${LONGEST.toLocaleString('en')} characters. This one is ${excess} over.`}
+        />
       )}
       <Row gap={SPACE.xs} style={styles.row}>
         <TextInput

@@ -47,3 +47,8 @@ export function reportFailure(error: unknown): void {
   if (error instanceof ApiError && error.code === 'pro_required') go.to('Upgrade');
   else notify(messageOf(error));
 }
+
+/** Asks before something that was typed is thrown away. */
+export function askToDiscard(title: string, message: string): Promise<boolean> {
+  return askToConfirm({ title, message, confirmLabel: 'Discard', cancelLabel: 'Keep editing', danger: true });
+}

@@ -10,9 +10,9 @@ import { useFindPosition } from '../../hooks/useGps';
 import { useSubmit } from '../../hooks/useSubmit';
 import { addCourse } from '../../services/courses/courseActions';
 import { LabelledChoice } from '../account/LabelledChoice';
-import { ActionButton } from '../common/ActionButton';
+import { SubmitButton } from '../account/SubmitButton';
 import { AppText } from '../common/AppText';
-import { askToConfirm } from '../common/feedback';
+import { askToDiscard } from '../common/feedback';
 import { FormField } from '../common/FormField';
 import { Sheet } from '../common/Sheet';
 import { HOLE_COUNTS } from './teeForm';
@@ -36,7 +36,7 @@ export function AddCourseSheet({ name, onAdded, onClose }: Props): ReactNode {
   const [isThere, setIsThere] = useState(false);
   const { isDirty } = form.formState;
 
-  const { submit, isBusy, problem } = useSubmit(form, async (typed) => {
+  const submission = useSubmit(form, async (typed) => {
     const { lat, lng } = isThere ? await findPosition() : UNPLACED;
     const holes = span(1, holeCount).map((number) => ({ number, par: null }));
     const request: NewCourse = {
@@ -53,8 +53,7 @@ export function AddCourseSheet({ name, onAdded, onClose }: Props): ReactNode {
   });
 
   async function close(): Promise<void> {
-    const question = { title: 'Discard this course?', message: 'It hasn’t been added yet.', confirmLabel: 'Discard' };
-    if (!isDirty || (await askToConfirm({ ...question, cancelLabel: 'Keep editing', danger: true }))) onClose();
+    if (!isDirty || (await askToDiscard('Discard this course?', 'It hasn’t been added yet.'))) onClose();
   }
 
   const text = { control: form.control, maxLength: LIMITS.courseNameLength.max, autoCapitalize: 'words' } as const;
@@ -73,12 +72,7 @@ export function AddCourseSheet({ name, onAdded, onClose }: Props): ReactNode {
         {isThere ? 'Your position places it on the map.' : 'The first green you map will place it.'} You can play it
         straight away, and other golfers will see it as unconfirmed.
       </AppText>
-      {problem ? (
-        <AppText role="alert" type="detail" tone="error">
-          {problem}
-        </AppText>
-      ) : null}
-      <ActionButton label="Add course" busy={isBusy} onPress={submit} />
+      <SubmitButton label="Add course" of={submission} />
     </Sheet>
   );
 }

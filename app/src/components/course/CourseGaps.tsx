@@ -2,25 +2,12 @@ import { isStandInTee } from '@parlark/rules/course/detail';
 import { isOpenToNumbering } from '@parlark/rules/course/checks';
 import type { CourseDetail } from '@parlark/rules/course/types';
 import { countOf } from '@parlark/rules/format';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useCorrectCourse } from '../../hooks/useCourse';
 import { go } from '../../navigation/go';
-import { ActionButton } from '../common/ActionButton';
-import { AppText } from '../common/AppText';
 import { notify } from '../common/feedback';
-import { Panel } from '../common/Panel';
-
-function Gap({ children, ...action }: { children: ReactNode } & ComponentProps<typeof ActionButton>): ReactNode {
-  return (
-    <Panel tone="notice">
-      <AppText type="detail" tone="onNotice">
-        {children}
-      </AppText>
-      <ActionButton kind="outlined" {...action} />
-    </Panel>
-  );
-}
+import { NoticePanel } from '../common/NoticePanel';
 
 /** What the course lacks, or other golfers have entered, each with the one thing to do about it. */
 export function CourseGaps({ detail }: { detail: CourseDetail }): ReactNode {
@@ -46,25 +33,27 @@ export function CourseGaps({ detail }: { detail: CourseDetail }): ReactNode {
   return (
     <>
       {offered.some(({ kind }) => kind === 'course') && !course.confirmed && (
-        <Gap label="This course is real" busy={vouch.isPending} onPress={vouch.mutate}>
+        <NoticePanel action={{ label: 'This course is real', busy: vouch.isPending, onPress: vouch.mutate }}>
           A golfer added this course, and it isn’t confirmed yet. You can still play it.
-        </Gap>
+        </NoticePanel>
       )}
       {mapping.length > 0 && (
-        <Gap label="Use their entry" busy={pick.isPending} onPress={pick.mutate}>
+        <NoticePanel action={{ label: 'Use their entry', busy: pick.isPending, onPress: pick.mutate }}>
           A golfer has {done.filter(Boolean).join(' and ')} here. Their entry isn’t confirmed yet.
-        </Gap>
+        </NoticePanel>
       )}
       {unnumbered.length > 0 && holes.some((hole) => isOpenToNumbering(hole) && !hole.numberedFrom) && (
-        <Gap label="Number the holes" onPress={() => go.to('NumberHoles', { courseId: course.id })}>
+        <NoticePanel
+          action={{ label: 'Number the holes', onPress: () => go.to('NumberHoles', { courseId: course.id }) }}
+        >
           The map doesn’t say which hole is which. Tap them in order once, and you get yardages.
-        </Gap>
+        </NoticePanel>
       )}
       {tees.every(isStandInTee) && (
-        <Gap label="Type in the card" onPress={() => go.to('TeeEditor', { courseId: course.id })}>
+        <NoticePanel action={{ label: 'Type in the card', onPress: () => go.to('TeeEditor', { courseId: course.id }) }}>
           No rating or slope yet. Type them from the paper card once, or play unrated: that counts for your stats, but
           not your handicap.
-        </Gap>
+        </NoticePanel>
       )}
     </>
   );

@@ -1,8 +1,8 @@
 import { measuredMetres } from '@parlark/rules/course/detail';
-import { nineNames } from '@parlark/rules/course/labels';
+import { nineNames, totalLength } from '@parlark/rules/course/labels';
 import type { CourseDetail, Tee, TeeHole } from '@parlark/rules/course/types';
-import { inUnits } from '@parlark/rules/distance/units';
-import type { Units } from '@parlark/rules/golfer';
+import { inUnits, UNIT_NAMES } from '@parlark/rules/distance/units';
+import { formatRating } from '@parlark/rules/format';
 import { sumIfKnown } from '@parlark/rules/numbers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,11 +11,6 @@ import { SPACE, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Panel } from '../common/Panel';
 import { Row } from '../common/Row';
-
-/** The sum of the lengths as they are shown, so that the column adds up. */
-export function totalLength(holes: readonly TeeHole[], units: Units): number | null {
-  return sumIfKnown(holes.map(({ metres }) => metres && inUnits(metres, units)));
-}
 
 const LOOKS = {
   heading: { fill: 'header', tone: 'onHeader', type: 'label' },
@@ -66,12 +61,12 @@ export function HoleTable({ detail, tee }: { detail: CourseDetail; tee: Tee }): 
         {names.length > 1 && (
           <AppText type="label" tone="onSurfaceVariant">
             {name}
-            {rated && ` · rated ${rated.rating.toFixed(1)} / ${rated.slope}`}
+            {rated && ` · rated ${formatRating(rated)}`}
           </AppText>
         )}
         <Panel flush>
           <View role="table" aria-label={name}>
-            <Line look="heading" cells={['Hole', 'Par', 'Index', units === 'yards' ? 'Yards' : 'Metres']} />
+            <Line look="heading" cells={['Hole', 'Par', 'Index', UNIT_NAMES[units]]} />
             {holes.map((hole, at) => (
               <Line
                 key={at}

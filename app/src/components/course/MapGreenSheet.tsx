@@ -10,6 +10,7 @@ import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
+import { ErrorText } from '../common/ErrorText';
 import { messageOf, notify, reportFailure } from '../common/feedback';
 import { Icon } from '../common/Icon';
 import { Fill, Row } from '../common/Row';
@@ -107,11 +108,7 @@ function GreenMarks({ detail, hole, onClose }: Omit<Props, 'courseId'> & { detai
         </Row>
       ))}
       <Signal />
-      {problem ? (
-        <AppText role="alert" type="detail" tone="error">
-          {problem}
-        </AppText>
-      ) : null}
+      <ErrorText message={problem} />
       <ActionButton
         label="Save green"
         disabled={!canSave}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { CourseSearch } from '../../hooks/useCourseSearch';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
+import { ErrorText } from '../common/ErrorText';
 import { Field } from '../common/Field';
 import { Fill, Row } from '../common/Row';
 
@@ -32,9 +33,7 @@ export function SearchControls({ search }: { search: CourseSearch }): ReactNode 
         />
       </Row>
       {locating.error && !locating.isBusy && (
-        <AppText role="alert" type="detail" tone="error">
-          {locating.error.message} You can still search by name or town.
-        </AppText>
+        <ErrorText message={`${locating.error.message} You can still search by name or town.`} />
       )}
       {isOffline && results.data?.length !== 0 && (
         <AppText role="status" type="detail" tone="onSurfaceVariant">

@@ -1,3 +1,4 @@
+import { UNIT_NAMES } from '@parlark/rules/distance/units';
 import type { ReactNode } from 'react';
 import { useController, useFormState, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -5,6 +6,7 @@ import { useMe } from '../../hooks/useMe';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../theme/theme';
 import { TYPE } from '../../theme/type';
 import { AppText } from '../common/AppText';
+import { ErrorText } from '../common/ErrorText';
 import { Row } from '../common/Row';
 import type { TeeValues } from './teeForm';
 
@@ -71,7 +73,7 @@ export function TeeGrid({ form, inputs, holes }: Props): ReactNode {
   const columns: [Column, string][] = [
     ['par', 'Par'],
     ['strokeIndex', 'Stroke index'],
-    ['metres', useMe().units === 'yards' ? 'Yards' : 'Metres'],
+    ['metres', UNIT_NAMES[useMe().units]],
   ];
   return (
     <View style={styles.grid}>
@@ -97,11 +99,7 @@ export function TeeGrid({ form, inputs, holes }: Props): ReactNode {
                 <Cell key={column} form={form} inputs={inputs} hole={hole} column={column} heading={heading} />
               ))}
             </Row>
-            {problem ? (
-              <AppText role="alert" type="detail" tone="error">
-                {problem}
-              </AppText>
-            ) : null}
+            <ErrorText message={problem} />
           </View>
         );
       })}

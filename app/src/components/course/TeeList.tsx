@@ -1,7 +1,7 @@
 import { isRated, isStandInTee } from '@parlark/rules/course/detail';
-import { teeLabel } from '@parlark/rules/course/labels';
+import { formatTeeLength, teeLabel } from '@parlark/rules/course/labels';
 import type { Tee } from '@parlark/rules/course/types';
-import { UNIT_SYMBOL } from '@parlark/rules/distance/units';
+import { formatRating } from '@parlark/rules/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
@@ -12,14 +12,10 @@ import { Panel } from '../common/Panel';
 import { Fill, Row } from '../common/Row';
 import { Tag } from '../common/Tag';
 import { Tap } from '../common/Tap';
-import { totalLength } from './HoleTable';
 
 function TeeRow({ tee, isChosen, onPress }: { tee: Tee; isChosen: boolean; onPress: () => void }): ReactNode {
   const [{ units }, colors] = [useMe(), useColors()];
-  const length = totalLength(tee.holes, units);
-  const facts = [tee.par && `Par ${tee.par}`, length && `${length.toLocaleString()} ${UNIT_SYMBOL[units]}`].filter(
-    Boolean,
-  );
+  const facts = [tee.par && `Par ${tee.par}`, formatTeeLength(tee, units)].filter(Boolean);
   return (
     <Tap
       role="radio"
@@ -38,7 +34,7 @@ function TeeRow({ tee, isChosen, onPress }: { tee: Tee; isChosen: boolean; onPre
         {tee.rating !== null && tee.slope !== null ? (
           <View>
             <AppText type="figureSmall" align="right">
-              {tee.rating.toFixed(1)} / {tee.slope}
+              {formatRating(tee)}
             </AppText>
             <AppText type="caption" tone="onSurfaceVariant" align="right">
               rating / slope

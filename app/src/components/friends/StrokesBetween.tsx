@@ -1,5 +1,6 @@
+import { describeTee } from '@parlark/rules/course/labels';
 import type { Tee } from '@parlark/rules/course/types';
-import { countOf } from '@parlark/rules/format';
+import { countOf, formatCourseHandicap } from '@parlark/rules/format';
 import { strokesGiven } from '@parlark/rules/together/rivalry';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,15 +15,13 @@ import { Panel } from '../common/Panel';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
 import { CoursePicker } from '../course/CoursePicker';
-import { OptionList, teeOption } from '../together/OptionList';
+import { TeeChoice } from '../course/TeeChoice';
 
 interface Props {
   name: string;
   ownIndex: number;
   theirIndex: number;
 }
-
-const signed = (handicap: number): string => (handicap < 0 ? `+${-handicap}` : `${handicap}`);
 
 function Terms({ name, ownIndex, theirIndex, tee }: Props & { tee: Tee }): ReactNode {
   const { own, theirs, given, holes } = strokesGiven(ownIndex, theirIndex, tee);
@@ -34,7 +33,7 @@ function Terms({ name, ownIndex, theirIndex, tee }: Props & { tee: Tee }): React
         {given === 0 ? 'You play level' : given > 0 ? `You give ${name} ${strokes}` : `${name} gives you ${strokes}`}
       </AppText>
       <AppText type="detail" tone="onSurfaceVariant">
-        You play off {signed(own)} and {name} off {signed(theirs)}
+        You play off {formatCourseHandicap(own)} and {name} off {formatCourseHandicap(theirs)}
         {tee.rating === null ? ', unadjusted because this tee has no rating.' : '.'}
         {where && ` On ${holes.length > 1 ? 'holes' : 'hole'} ${where}.`}
       </AppText>
@@ -43,7 +42,7 @@ function Terms({ name, ownIndex, theirIndex, tee }: Props & { tee: Tee }): React
 }
 
 export function StrokesBetween(props: Props): ReactNode {
-  const { homeCourseId } = useMe();
+  const { homeCourseId, units } = useMe();
   const lastRound = useRecordedRounds().data?.find((round) => round.courseId);
   const [courseId, setCourseId] = useState(homeCourseId ?? lastRound?.courseId);
   const [teeId, setTeeId] = useState(lastRound?.teeId);
@@ -69,7 +68,7 @@ export function StrokesBetween(props: Props): ReactNode {
                   <MenuRow
                     icon="ruler"
                     title={`${tee.name} tee`}
-                    detail={teeOption(tee).detail}
+                    detail={describeTee(tee, units)}
                     onPress={() => setChoosing('tee')}
                   />
                   <Terms {...props} tee={tee} />
@@ -92,10 +91,9 @@ export function StrokesBetween(props: Props): ReactNode {
       )}
       {choosing === 'tee' && (
         <Sheet flush title="Choose a tee" onClose={close}>
-          <OptionList
-            label="Tee"
-            options={tees.map(teeOption)}
-            chosenId={tee?.id}
+          <TeeChoice
+            tees={tees}
+            teeId={tee?.id}
             onChoose={(id) => {
               setTeeId(id);
               close();

@@ -1,11 +1,11 @@
-import { countOf } from '@parlark/rules/format';
+import { countOf, listOf } from '@parlark/rules/format';
 import { balancesOf, hasStakes } from '@parlark/rules/games/balances';
 import { formatMoney } from '@parlark/rules/games/currencies';
 import { paymentsFor, type Payment } from '@parlark/rules/games/money';
 import { holesLackingCall } from '@parlark/rules/games/prompts';
 import { resultsOf } from '@parlark/rules/games/results';
 import { currencyOf } from '@parlark/rules/games/setup';
-import { listOf, namerOf } from '@parlark/rules/games/words';
+import { namerOf } from '@parlark/rules/games/words';
 import { findOwnCard } from '@parlark/rules/round/access';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import type { ReactNode } from 'react';

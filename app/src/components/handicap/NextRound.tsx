@@ -1,11 +1,10 @@
 import type { TeeFigures } from '@parlark/rules/course/types';
-import { formatHandicap } from '@parlark/rules/format';
+import { formatCourseHandicap, formatHandicap, formatRating } from '@parlark/rules/format';
 import { SCORES_ON_RECORD } from '@parlark/rules/handicap/average';
 import { formatDifferential } from '@parlark/rules/handicap/differential';
 import { estimateAtWorst, nextToDrop, scoreToLower, usualTees } from '@parlark/rules/handicap/outlook';
 import type { HandicapRecord } from '@parlark/rules/handicap/replay';
 import { courseHandicapOn } from '@parlark/rules/handicap/strokes';
-import { roundHalfUp } from '@parlark/rules/numbers';
 import { ratingFor, teeForCard, usualGroundHoles } from '@parlark/rules/round/layout';
 import { likelyTee } from '@parlark/rules/round/plan';
 import { ALL_ROWS, FRONT_ROWS } from '@parlark/rules/round/rows';
@@ -39,7 +38,7 @@ function Tile({ figure, caption, isMain }: { figure: string | number; caption: s
 }
 
 function Targets({ record, tee }: { record: HandicapRecord; tee: TeeFigures }): ReactNode {
-  const strokes = roundHalfUp(courseHandicapOn(usePlayingIndex() ?? 0, tee, ALL_ROWS));
+  const strokes = courseHandicapOn(usePlayingIndex() ?? 0, tee, ALL_ROWS);
   const [whole, front] = [ratingFor(tee, ALL_ROWS), ratingFor(tee, FRONT_ROWS)];
   if (!whole) return null;
   const [target, overNine] = [scoreToLower(record, whole), front && scoreToLower(record, front, 9)];
@@ -52,7 +51,7 @@ function Targets({ record, tee }: { record: HandicapRecord; tee: TeeFigures }): 
           target && <Tile isMain figure={target} caption="or better lowers your estimate" />
         )}
         <Tile figure={formatHandicap(estimateAtWorst(record) ?? 0)} caption="is the highest it can go" />
-        <Tile figure={strokes < 0 ? `+${-strokes}` : strokes} caption="is your course handicap" />
+        <Tile figure={formatCourseHandicap(strokes)} caption="is your course handicap" />
       </Row>
       {typeof overNine === 'number' && (
         <MenuRow
@@ -97,7 +96,6 @@ export function NextRound({ record }: { record: HandicapRecord }): ReactNode {
       }
     : usual;
   const courseId = chosen?.courseId ?? usual?.courseId;
-  const figures = shown?.tee.rating ? `${shown.tee.rating.toFixed(1)} / ${shown.tee.slope}` : 'Unrated';
 
   return (
     <Section title="Your next round">
@@ -105,7 +103,7 @@ export function NextRound({ record }: { record: HandicapRecord }): ReactNode {
         <MenuRow
           icon="golf-tee"
           title={shown?.courseName ?? 'Choose a course'}
-          detail={shown && `${shown.tee.name} · ${figures}`}
+          detail={shown && `${shown.tee.name} · ${formatRating(shown.tee)}`}
           onPress={() => setChoosing(courseId ? 'tee' : 'course')}
         />
         {shown && <Targets record={record} tee={shown.tee} />}

@@ -1,4 +1,4 @@
-import { formatHandicap } from '@parlark/rules/format';
+import { formatCourseHandicap, formatHandicap } from '@parlark/rules/format';
 import { formatDifferential, roundedDifferential } from '@parlark/rules/handicap/differential';
 import type { WorkedRound } from '@parlark/rules/handicap/replay';
 import { STANDARD_SLOPE } from '@parlark/rules/handicap/strokes';
@@ -49,7 +49,7 @@ function lineFor({ hole, strokes, counted, why }: AdjustedHole): LineProps {
 function describeCaps({ indexInEffect, courseHandicap }: Working): string {
   if (indexInEffect === null || courseHandicap === null)
     return 'With no handicap yet, a hole counts for par + 5 at most';
-  const strokes = courseHandicap < 0 ? `+${-courseHandicap}` : courseHandicap;
+  const strokes = formatCourseHandicap(courseHandicap);
   return `Net double bogey at most, off ${strokes} (your estimate was ${formatHandicap(indexInEffect)})`;
 }
 

@@ -3,32 +3,17 @@ import { countOf, formatHandicap } from '@parlark/rules/format';
 import { sum } from '@parlark/rules/numbers';
 import { useState, type ReactNode } from 'react';
 import { formatDay } from '../../utils/dates';
-import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { HeroPanel } from '../common/HeroPanel';
+import { LongList } from '../common/LongList';
 import { MenuRow } from '../common/MenuRow';
+import { NoticePanel } from '../common/NoticePanel';
 import { Panel } from '../common/Panel';
 import { Section } from '../common/Section';
 import { HeadlineNote } from '../handicap/HeadlineFigure';
 import { PlaceSheet } from './PlaceSheet';
 
-const ROWS_AT_A_TIME = 25;
-
-function LongList<Item>({
-  items,
-  children,
-}: {
-  items: Item[];
-  children: (item: Item, at: number) => ReactNode;
-}): ReactNode {
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
-  return (
-    <Panel flush>
-      {items.slice(0, shown).map(children)}
-      {items.length > shown && <ActionButton kind="quiet" label="Show more" onPress={() => setShown(shown * 2)} />}
-    </Panel>
-  );
-}
+const PAGING = { shownAtFirst: 25, moreLabel: 'Show more' };
 
 function describePlace({ rounds, unrated, course, teeName }: HistoryPlace): string {
   const match = course
@@ -77,33 +62,35 @@ export function ImportPreview({
     <>
       <Headline {...summary} />
       {unrated > 0 && (
-        <Panel tone="notice">
-          <AppText type="detail" tone="onNotice">
-            {countOf(unrated, 'round has', 'rounds have')} no rating and slope, and will count only in your stats. Tap a
-            course to give it a tee.
-          </AppText>
-        </Panel>
+        <NoticePanel>
+          {countOf(unrated, 'round has', 'rounds have')} no rating and slope, and will count only in your stats. Tap a
+          course to give it a tee.
+        </NoticePanel>
       )}
       {places.length > 0 && (
         <Section title="Courses">
-          <LongList items={places}>
-            {(place) => (
-              <MenuRow
-                key={place.key}
-                icon={place.unrated > 0 ? 'alert-circle-outline' : 'check-circle'}
-                title={place.courseName}
-                detail={describePlace(place)}
-                onPress={() => setOpenKey(place.key)}
-              />
-            )}
-          </LongList>
+          <Panel flush>
+            <LongList items={places} {...PAGING}>
+              {(place) => (
+                <MenuRow
+                  key={place.key}
+                  icon={place.unrated > 0 ? 'alert-circle-outline' : 'check-circle'}
+                  title={place.courseName}
+                  detail={describePlace(place)}
+                  onPress={() => setOpenKey(place.key)}
+                />
+              )}
+            </LongList>
+          </Panel>
         </Section>
       )}
       {skipped.length > 0 && (
         <Section title={`${skipped.length} left out`}>
-          <LongList items={skipped}>
-            {({ where, reason }, at) => <MenuRow key={at} title={where} detail={reason} />}
-          </LongList>
+          <Panel flush>
+            <LongList items={skipped} {...PAGING}>
+              {({ where, reason }, at) => <MenuRow key={at} title={where} detail={reason} />}
+            </LongList>
+          </Panel>
         </Section>
       )}
       {opened && <PlaceSheet place={opened} onChoose={onChoose} onClose={() => setOpenKey(null)} />}

@@ -8,9 +8,9 @@ import { useOfficialLink } from '../../hooks/useOfficialLink';
 import { useSubmit } from '../../hooks/useSubmit';
 import { openApprovalPage } from '../../services/official/openApprovalPage';
 import { SubmitButton } from '../account/SubmitButton';
-import { AppText } from '../common/AppText';
 import { FormField } from '../common/FormField';
 import { MenuRow } from '../common/MenuRow';
+import { NoticePanel } from '../common/NoticePanel';
 import { Panel } from '../common/Panel';
 import { OptionList } from '../together/OptionList';
 
@@ -64,11 +64,7 @@ export function LinkForm({ last, available }: { last: HandicapLink | null; avail
           />
         </>
       ) : (
-        <Panel tone="notice">
-          <AppText type="detail" tone="onNotice">
-            {name} is not available in Parlark yet. Your handicap estimate works without it.
-          </AppText>
-        </Panel>
+        <NoticePanel>{name} is not available in Parlark yet. Your handicap estimate works without it.</NoticePanel>
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { formatRating } from '@parlark/rules/format';
 import { suits } from '@parlark/rules/official/match';
 import { PLATFORMS } from '@parlark/rules/official/platforms';
 import { postableRows } from '@parlark/rules/official/postable';
@@ -17,7 +18,7 @@ import { Loaded } from '../common/Loaded';
 import { MenuRow } from '../common/MenuRow';
 import { Sheet } from '../common/Sheet';
 import { StateMessage } from '../common/StateMessage';
-import { OptionList } from '../together/OptionList';
+import { OptionList, type ListOption } from '../together/OptionList';
 
 interface Props {
   round: PlayedRound;
@@ -25,13 +26,9 @@ interface Props {
   onClose: () => void;
 }
 
-function optionFor({ id, name, layout, nine, rating, slope }: OfficialTee): {
-  id: string;
-  title: string;
-  detail: string;
-} {
+function optionFor({ id, name, layout, nine, ...rated }: OfficialTee): ListOption {
   const holes = layout ?? (nine === null ? '18 holes' : `${nine === 0 ? 'Front' : 'Back'} nine`);
-  return { id, title: name, detail: `${holes} · ${rating.toFixed(1)} / ${slope}` };
+  return { id, title: name, detail: `${holes} · ${formatRating(rated)}` };
 }
 
 function Courses({ round, onPick }: { round: PlayedRound; onPick: (course: OfficialCourse) => void }): ReactNode {

@@ -5,7 +5,7 @@ import { RADIUS, SPACE, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { Tap } from '../common/Tap';
-import { ScoreMark } from '../round/ScoreMark';
+import { ScoreMark, spokenScore } from '../round/ScoreMark';
 
 interface Props {
   holes: CardHole[];
@@ -24,7 +24,7 @@ export function HoleGrid({ holes, current, onPick }: Props): ReactNode {
           {nine.map(({ hole, par, strokes, pickedUp }) => (
             <Tap
               key={hole}
-              aria-label={`Hole ${hole}, ${strokes ?? (pickedUp ? 'picked up' : 'blank')}`}
+              aria-label={`Hole ${hole}, ${spokenScore({ strokes, pickedUp, received: null })}`}
               onPress={() => onPick(hole)}
               style={[
                 styles.cell,

@@ -1,16 +1,16 @@
+import { describeTee } from '@parlark/rules/course/labels';
 import type { CourseDetail } from '@parlark/rules/course/types';
 import { useState, type ReactNode } from 'react';
 import { useMe } from '../../hooks/useMe';
 import type { PastRoundDraft } from '../../hooks/usePastRoundDraft';
 import { go } from '../../navigation/go';
-import { AppText } from '../common/AppText';
 import { DateInput } from '../common/DateInput';
+import { ErrorText } from '../common/ErrorText';
 import { Loaded } from '../common/Loaded';
 import { MenuRow } from '../common/MenuRow';
 import { Panel } from '../common/Panel';
 import { StateMessage } from '../common/StateMessage';
 import { CoursePicker } from '../course/CoursePicker';
-import { describeTee } from '../round/PlayerForm';
 import { RoutingChoice } from '../setup/HolesSetup';
 import { TeeSheet } from './TeeSheet';
 
@@ -66,11 +66,7 @@ export function PastRoundFields({ draft }: { draft: PastRoundDraft }): ReactNode
           }
         />
       </Panel>
-      {draft.dateProblem && (
-        <AppText role="alert" type="detail" tone="error" align="right">
-          {draft.dateProblem}
-        </AppText>
-      )}
+      <ErrorText message={draft.dateProblem} align="right" />
       {draft.courseId ? (
         <Loaded from={course}>{(detail) => <Holes draft={draft} {...detail} />}</Loaded>
       ) : (

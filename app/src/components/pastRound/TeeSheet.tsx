@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useCourse } from '../../hooks/useCourse';
-import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 import { Loaded } from '../common/Loaded';
 import { MenuRow } from '../common/MenuRow';
 import { Sheet } from '../common/Sheet';
-import { describeTee } from '../round/PlayerForm';
-import { OptionList } from '../together/OptionList';
+import { TeeChoice } from '../course/TeeChoice';
 
 interface Props {
   courseId: string;
@@ -15,17 +13,9 @@ interface Props {
 }
 
 export function TeeOptions({ courseId, teeId, onChoose }: Props): ReactNode {
-  const { units } = useMe();
   return (
     <Loaded from={useCourse(courseId)}>
-      {({ tees }) => (
-        <OptionList
-          label="Tee"
-          options={tees.map((tee) => ({ id: tee.id, title: tee.name, detail: describeTee(tee, units) }))}
-          chosenId={teeId}
-          onChoose={onChoose}
-        />
-      )}
+      {({ tees }) => <TeeChoice tees={tees} teeId={teeId} onChoose={onChoose} />}
     </Loaded>
   );
 }

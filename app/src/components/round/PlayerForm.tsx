@@ -1,22 +1,16 @@
-import { GENDER_LABELS } from '@parlark/rules/course/labels';
 import type { Tee } from '@parlark/rules/course/types';
-import { UNIT_SYMBOL, inUnits } from '@parlark/rules/distance/units';
 import { HANDICAP_PROBLEM, formatHandicap, parseHandicap } from '@parlark/rules/format';
-import type { Units } from '@parlark/rules/golfer';
 import { LIMITS } from '@parlark/rules/limits';
-import { sumIfKnown } from '@parlark/rules/numbers';
 import type { PlannedPlayer } from '@parlark/rules/round/plan';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useMe } from '../../hooks/useMe';
 import { SPACE } from '../../theme/theme';
 import { ActionButton } from '../common/ActionButton';
-import { askToConfirm } from '../common/feedback';
+import { askToDiscard } from '../common/feedback';
 import { FormField } from '../common/FormField';
-import { MenuRow } from '../common/MenuRow';
 import { Sheet } from '../common/Sheet';
-import { Tap } from '../common/Tap';
+import { TeeChoice } from '../course/TeeChoice';
 
 interface Props {
   /** A guest with an empty name is a new one. */
@@ -27,20 +21,8 @@ interface Props {
   onClose: () => void;
 }
 
-export function describeTee({ gender, rating, slope, holes, confirmed }: Tee, units: Units): string {
-  const metres = sumIfKnown(holes.map((hole) => hole.metres));
-  const parts = [
-    gender && GENDER_LABELS[gender],
-    metres && `${inUnits(metres, units).toLocaleString()} ${UNIT_SYMBOL[units]}`,
-    rating === null ? 'Unrated' : `${rating.toFixed(1)} / ${slope}`,
-    !confirmed && 'A golfer’s entry, unconfirmed',
-  ];
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** A sheet for one player's name, handicap and tee. Only a guest can be named. */
 export function PlayerForm({ player, tees, onSave, onRemove, onClose }: Props): ReactNode {
-  const { units } = useMe();
   const [teeId, setTeeId] = useState(player.teeId);
   const handicap = player.handicapIndex === null ? '' : formatHandicap(player.handicapIndex);
   const { control, handleSubmit, formState } = useForm({ defaultValues: { name: player.name, handicap } });
@@ -51,8 +33,7 @@ export function PlayerForm({ player, tees, onSave, onRemove, onClose }: Props): 
   const save = (): void => void submit();
 
   async function close(): Promise<void> {
-    const question = { title: 'Discard your changes?', message: 'They are not saved yet.', confirmLabel: 'Discard' };
-    if (!isChanged || (await askToConfirm({ ...question, cancelLabel: 'Keep editing', danger: true }))) onClose();
+    if (!isChanged || (await askToDiscard('Discard your changes?', 'They are not saved yet.'))) onClose();
   }
 
   return (
@@ -78,16 +59,8 @@ export function PlayerForm({ player, tees, onSave, onRemove, onClose }: Props): 
         rules={{ validate: (text) => parseHandicap(text) !== undefined || HANDICAP_PROBLEM }}
         onSubmitEditing={save}
       />
-      <View role="radiogroup" aria-label="Tee" style={styles.tees}>
-        {tees.map((tee) => (
-          <Tap key={tee.id} role="radio" aria-checked={tee.id === teeId} onPress={() => setTeeId(tee.id)}>
-            <MenuRow
-              icon={tee.id === teeId ? 'radiobox-marked' : 'radiobox-blank'}
-              title={tee.name}
-              detail={describeTee(tee, units)}
-            />
-          </Tap>
-        ))}
+      <View style={styles.tees}>
+        <TeeChoice tees={tees} teeId={teeId} onChoose={setTeeId} />
       </View>
       <ActionButton label={player.name ? 'Save' : 'Add guest'} onPress={save} />
       {onRemove && <ActionButton kind="danger" label="Remove from the round" onPress={onRemove} />}

@@ -1,3 +1,4 @@
+import { formatLength } from '@parlark/rules/distance/units';
 import { requireOwnCard } from '@parlark/rules/round/access';
 import { cardOf } from '@parlark/rules/round/card';
 import { gainedOnHole, TRACKING_GAPS } from '@parlark/rules/shots/gained';
@@ -12,7 +13,7 @@ import { notify } from '../common/feedback';
 import { IconAction } from '../common/IconAction';
 import { Fill, Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
-import { captionOf, formatLength } from './describeShot';
+import { captionOf } from './describeShot';
 import { KeyGrid } from './KeyGrid';
 import { ShotFields } from './ShotFields';
 import { useHoleShots, type HoleInRound } from './useHoleShots';

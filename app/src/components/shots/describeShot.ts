@@ -1,4 +1,4 @@
-import { inUnits, UNIT_SYMBOL } from '@parlark/rules/distance/units';
+import { formatLength } from '@parlark/rules/distance/units';
 import type { Units } from '@parlark/rules/golfer';
 import { CLUBS } from '@parlark/rules/shots/clubs';
 import { FOOT_METRES } from '@parlark/rules/shots/expectedStrokes';
@@ -20,10 +20,6 @@ export const PUTT_UNITS = {
     usual: [0.3, 0.6, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 10, 12, 14, 16, 20, 25],
   },
 };
-
-export function formatLength(metres: number, units: Units): string {
-  return `${inUnits(metres, units)} ${UNIT_SYMBOL[units]}`;
-}
 
 /** Such as "Driver 243 yd" or "Putt 15 ft"; null when nothing is known yet. */
 export function captionOf(shot: Shot, units: Units): string | null {

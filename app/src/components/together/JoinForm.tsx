@@ -10,7 +10,13 @@ import { AppText } from '../common/AppText';
 import { Panel } from '../common/Panel';
 import { Section } from '../common/Section';
 import { StateMessage } from '../common/StateMessage';
-import { OptionList, teeOption } from './OptionList';
+import { OptionList, type ListOption } from './OptionList';
+
+const RATED_FOR = { male: 'Rated for men', female: 'Rated for women' };
+
+function teeOption({ id, name, gender }: JoinChoices['tees'][number]): ListOption {
+  return { id, title: name, detail: gender ? RATED_FOR[gender] : undefined };
+}
 
 /** Claims a guest's card or starts a new one, then opens the round. */
 export function JoinForm({ code, choices }: { code: string; choices: JoinChoices }): ReactNode {

@@ -5,9 +5,8 @@ import { useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { Platform, Share } from 'react-native';
-import { useAccount } from '../../contexts/appContexts';
+import { useAccount, useServices } from '../../contexts/appContexts';
 import { useAction } from '../../hooks/useAction';
-import { findServerUrl } from '../../services/api/serverUrl';
 import { formatClock, formatDayOf } from '../../utils/clockTime';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
@@ -59,6 +58,7 @@ function LinkActions({ url, message }: { url: string; message: string }): ReactN
 /** Makes the round's invite or view-only link, if it has none, and offers every way to pass it on. */
 export function LinkSheet({ kind, round, onClose }: { kind: LinkKind; round: Round; onClose: () => void }): ReactNode {
   const { api, outbox } = useAccount();
+  const { serverUrl } = useServices();
   const { title, pitch, revoke: revokeLabel, pathOf } = KINDS[kind];
   const input = { params: { id: round.id } };
   const made = useQuery({
@@ -77,7 +77,7 @@ export function LinkSheet({ kind, round, onClose }: { kind: LinkKind; round: Rou
     <Sheet title={title} onClose={onClose}>
       <Loaded from={made}>
         {(links) => {
-          const url = findServerUrl() + pathOf(links);
+          const url = serverUrl + pathOf(links);
           const invite = kind === 'invite' ? links.invite : null;
           return (
             <>

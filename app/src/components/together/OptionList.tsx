@@ -1,10 +1,9 @@
-import type { Tee } from '@parlark/rules/course/types';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MenuRow } from '../common/MenuRow';
 import { Tap } from '../common/Tap';
 
-interface ListOption {
+export interface ListOption {
   id: string;
   title: string;
   detail?: string;
@@ -13,14 +12,8 @@ interface ListOption {
 interface Props {
   label: string;
   options: readonly ListOption[];
-  chosenId: string | undefined;
+  chosenId: string | null | undefined;
   onChoose: (id: string) => void;
-}
-
-const RATED_FOR = { male: 'Rated for men', female: 'Rated for women' };
-
-export function teeOption({ id, name, gender }: Pick<Tee, 'id' | 'name' | 'gender'>): ListOption {
-  return { id, title: name, detail: gender ? RATED_FOR[gender] : undefined };
 }
 
 /** One of several, a row each. */

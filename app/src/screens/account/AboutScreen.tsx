@@ -1,13 +1,12 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { ProsePage } from '../../components/account/ProsePage';
 import { AppText } from '../../components/common/AppText';
-import { reportFailure } from '../../components/common/feedback';
 import { HeroPanel } from '../../components/common/HeroPanel';
 import { Icon } from '../../components/common/Icon';
 import { Logo } from '../../components/common/Logo';
 import { MenuRow } from '../../components/common/MenuRow';
+import { openLink } from '../../components/common/openLink';
 import { Panel } from '../../components/common/Panel';
 import { Fill, Row } from '../../components/common/Row';
 import { Section } from '../../components/common/Section';
@@ -66,7 +65,7 @@ export function AboutScreen(): ReactNode {
               key={url}
               {...credit}
               end={<Icon name="open-in-new" tone="outline" size={20} />}
-              onPress={() => void Linking.openURL(url).catch(reportFailure)}
+              onPress={() => openLink(url)}
             />
           ))}
         </Panel>

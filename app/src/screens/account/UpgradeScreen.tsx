@@ -1,13 +1,12 @@
 import { STORE_TITLES, type PaidFeature, type StoreName } from '@parlark/rules/pro';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { Checkout, RestoreButton } from '../../components/account/Checkout';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { ProFeatures } from '../../components/account/ProFeatures';
 import { ProHero } from '../../components/account/ProHero';
 import { ActionButton } from '../../components/common/ActionButton';
-import { reportFailure } from '../../components/common/feedback';
+import { openLink } from '../../components/common/openLink';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { useServices } from '../../contexts/appContexts';
@@ -32,7 +31,7 @@ export function UpgradeScreen({ feature }: { feature?: PaidFeature }): ReactNode
           kind="tonal"
           icon="open-in-new"
           label={`Manage in ${STORE_TITLES[subscription.store]}`}
-          onPress={() => void Linking.openURL(MANAGE_AT[subscription.store]).catch(reportFailure)}
+          onPress={() => openLink(MANAGE_AT[subscription.store])}
         />
       )}
       <ProFeatures first={feature} />

@@ -43,15 +43,16 @@ function Numbering({ detail }: { detail: CourseDetail }): ReactNode {
   const next =
     given.length < pool.length ? (free.find(({ number }) => number >= skippedTo) ?? free[0])?.number : undefined;
 
+  const markSaved = useConfirmLeaving(given !== saved, 'The numbers you gave will be lost.');
   const save = useAction(async () => {
     if (given !== saved) {
       await correct({ kind: 'numbers', holes: given });
       notify('Hole numbers saved.');
     }
+    markSaved();
     go.back();
   });
   useMainAction({ label: 'Save', icon: 'check', onPress: () => void (save.isPending || save.mutate()) });
-  useConfirmLeaving(given !== saved && !save.isPending && !save.isSuccess, 'The numbers you gave will be lost.');
 
   function markerOf({ key, label: mapName, shapes }: UnnumberedHole): Marker {
     const number = given.find((one) => one.key === key)?.number;

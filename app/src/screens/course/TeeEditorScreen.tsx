@@ -78,18 +78,19 @@ function TeeEditor({ detail, teeId }: { detail: CourseDetail; teeId?: string }):
   const { value: gender, onChange: setGender } = useController({ control, name: 'gender' }).field;
   const { value: holeCount, onChange: setHoleCount } = useController({ control, name: 'holeCount' }).field;
 
+  const { isDirty, isSubmitting } = formState;
+  const markSaved = useConfirmLeaving(isDirty, 'The figures you typed will be lost.');
   const save = form.handleSubmit(
     async (values) => {
       const figures = teeFiguresOf(values, units);
       await correct({ kind: 'tee', teeId: isSameTee(original, figures) ? original.id : newId(), figures });
       notify(`${figures.name} tee saved.`);
+      markSaved();
       go.back();
     },
     () => notify('Check what’s marked in red.'),
   );
-  const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
   useMainAction({ label: 'Save', icon: 'check', onPress: () => void (isSubmitting || save().catch(reportFailure)) });
-  useConfirmLeaving(isDirty && !isSubmitting && !isSubmitSuccessful, 'The figures you typed will be lost.');
 
   const holes = span(1, holeCount);
   return (

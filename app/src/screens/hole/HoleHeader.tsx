@@ -1,6 +1,6 @@
 import { measuredMetres } from '@parlark/rules/course/detail';
 import type { Hole } from '@parlark/rules/course/types';
-import { UNIT_SYMBOL, inUnits } from '@parlark/rules/distance/units';
+import { formatLength } from '@parlark/rules/distance/units';
 import { teeHole } from '@parlark/rules/round/layout';
 import type { Player, RoundRecord } from '@parlark/rules/round/types';
 import { useState, type ReactNode } from 'react';
@@ -31,11 +31,7 @@ export function HoleHeader({ record, player, row, ground, onStep, onOpen }: Prop
   const { units } = useMe();
   const { par, strokeIndex, metres: printed } = teeHole(player.tee, row);
   const metres = printed ?? measuredMetres(ground?.line ?? []);
-  const facts = [
-    par && `Par ${par}`,
-    metres && `${inUnits(metres, units)} ${UNIT_SYMBOL[units]}`,
-    strokeIndex && `Index ${strokeIndex}`,
-  ];
+  const facts = [par && `Par ${par}`, metres && formatLength(metres, units), strokeIndex && `Index ${strokeIndex}`];
   const look = { paddingTop: useSafeAreaInsets().top + SPACE.sm, backgroundColor: useColors().header };
 
   return (

@@ -1,5 +1,5 @@
 import type { CourseDetail, TeeHole } from '@parlark/rules/course/types';
-import { inUnits } from '@parlark/rules/distance/units';
+import { inUnits, UNIT_NAMES } from '@parlark/rules/distance/units';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
@@ -45,7 +45,7 @@ export function UnmappedHole({ figures: { par, metres, strokeIndex }, course, vi
   const { units } = useMe();
   const facts = Object.entries({
     Par: par,
-    [units === 'yards' ? 'Yards' : 'Metres']: metres && inUnits(metres, units),
+    [UNIT_NAMES[units]]: metres && inUnits(metres, units),
     Index: strokeIndex,
   }).filter(([, figure]) => figure !== null);
   return (

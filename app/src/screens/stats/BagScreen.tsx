@@ -1,3 +1,4 @@
+import { formatLength } from '@parlark/rules/distance/units';
 import { countOf } from '@parlark/rules/format';
 import { trackedDistance } from '@parlark/rules/shots/advice';
 import { CLUBS, CLUB_IDS, clubsInBag, type BagClub, type ClubId } from '@parlark/rules/shots/clubs';
@@ -13,7 +14,6 @@ import { Panel } from '../../components/common/Panel';
 import { Row } from '../../components/common/Row';
 import { Section } from '../../components/common/Section';
 import { Tap } from '../../components/common/Tap';
-import { formatLength } from '../../components/shots/describeShot';
 import { useClubTable } from '../../components/shots/useBag';
 import { ClubAdviceSwitch } from '../../components/stats/ClubAdviceSwitch';
 import { ProOnly } from '../../components/stats/ProOnly';

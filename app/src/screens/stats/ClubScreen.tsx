@@ -1,4 +1,4 @@
-import { inUnits } from '@parlark/rules/distance/units';
+import { formatLength, inUnits } from '@parlark/rules/distance/units';
 import type { Units } from '@parlark/rules/golfer';
 import { median } from '@parlark/rules/numbers';
 import { CLUBS, CLUB_IDS } from '@parlark/rules/shots/clubs';
@@ -14,7 +14,6 @@ import { Panel } from '../../components/common/Panel';
 import { Section } from '../../components/common/Section';
 import { StateMessage } from '../../components/common/StateMessage';
 import { Tag } from '../../components/common/Tag';
-import { formatLength } from '../../components/shots/describeShot';
 import { useClubTable } from '../../components/shots/useBag';
 import { useEditShots } from '../../components/shots/useEditShots';
 import { Figures } from '../../components/stats/Figures';

@@ -1,6 +1,6 @@
 import { formatMoney } from '@parlark/rules/games/currencies';
 import { unpaidOn, type LedgerEntry, type Tab } from '@parlark/rules/games/ledger';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Ledger } from '../../../hooks/useLedger';
 import { SPACE, TOUCH } from '../../../theme/theme';
@@ -9,6 +9,7 @@ import { ActionButton } from '../../common/ActionButton';
 import { AppText } from '../../common/AppText';
 import { reportFailure } from '../../common/feedback';
 import { Icon } from '../../common/Icon';
+import { LongList } from '../../common/LongList';
 import { Fill } from '../../common/Row';
 import { Sheet } from '../../common/Sheet';
 import { Tap } from '../../common/Tap';
@@ -20,10 +21,7 @@ interface Props {
   onClose: () => void;
 }
 
-const ROUNDS_A_PAGE = 20;
-
 export function TabSheet({ tab: { name, balance, currency, entries }, mark, onClose }: Props): ReactNode {
-  const [shownCount, setShownCount] = useState(ROUNDS_A_PAGE);
   const format = (cents: number): string => formatMoney(cents, currency);
   const unpaid = entries.filter((entry) => unpaidOn(entry) !== 0);
   const owing = (cents: number): string =>
@@ -46,31 +44,30 @@ export function TabSheet({ tab: { name, balance, currency, entries }, mark, onCl
       </AppText>
       {unpaid.length > 0 && <ActionButton icon="check" label="Mark as paid" onPress={() => setPaid(unpaid, true)} />}
       <View>
-        {entries.slice(0, shownCount).map((entry) => {
-          const isPaid = unpaidOn(entry) === 0;
-          return (
-            <Tap
-              key={entry.roundId + entry.playerId}
-              role="checkbox"
-              aria-checked={isPaid}
-              onPress={() => setPaid([entry], !isPaid)}
-              style={styles.entry}
-            >
-              <Icon name={isPaid ? 'checkbox-marked' : 'checkbox-blank-outline'} />
-              <Fill>
-                <AppText numberOfLines={1}>{entry.courseName}</AppText>
-                <AppText type="detail" tone="onSurfaceVariant">
-                  {formatDay(entry.date)} · {stateOf(entry)}
-                </AppText>
-              </Fill>
-              <Amount value={entry.cents} format={format} />
-            </Tap>
-          );
-        })}
+        <LongList items={entries} shownAtFirst={20} moreLabel="Earlier rounds">
+          {(entry) => {
+            const isPaid = unpaidOn(entry) === 0;
+            return (
+              <Tap
+                key={entry.roundId + entry.playerId}
+                role="checkbox"
+                aria-checked={isPaid}
+                onPress={() => setPaid([entry], !isPaid)}
+                style={styles.entry}
+              >
+                <Icon name={isPaid ? 'checkbox-marked' : 'checkbox-blank-outline'} />
+                <Fill>
+                  <AppText numberOfLines={1}>{entry.courseName}</AppText>
+                  <AppText type="detail" tone="onSurfaceVariant">
+                    {formatDay(entry.date)} · {stateOf(entry)}
+                  </AppText>
+                </Fill>
+                <Amount value={entry.cents} format={format} />
+              </Tap>
+            );
+          }}
+        </LongList>
       </View>
-      {entries.length > shownCount && (
-        <ActionButton kind="quiet" label="Earlier rounds" onPress={() => setShownCount(shownCount + ROUNDS_A_PAGE)} />
-      )}
     </Sheet>
   );
 }

@@ -8,9 +8,9 @@ import { AppText } from '../../common/AppText';
 import { Choice } from '../../common/Choice';
 import { Icon } from '../../common/Icon';
 import { IconAction } from '../../common/IconAction';
+import { Labelled } from '../../common/Labelled';
 import { Fill, Row } from '../../common/Row';
 import { Tap } from '../../common/Tap';
-import { Setting } from './Setting';
 
 interface Props {
   group: Player[];
@@ -35,7 +35,7 @@ export function SidesEditor({ group, settings: { sides }, onChange }: Props): Re
   }
 
   return (
-    <Setting label="Sides">
+    <Labelled label="Sides">
       {group.map(({ id }) => (
         <Row key={id}>
           <Fill>
@@ -51,7 +51,7 @@ export function SidesEditor({ group, settings: { sides }, onChange }: Props): Re
           </View>
         </Row>
       ))}
-    </Setting>
+    </Labelled>
   );
 }
 
@@ -60,7 +60,7 @@ export function OrderEditor({ group, settings: { players }, onChange }: Props): 
   const names = namerOf(group);
   const sittingOut = group.map(({ id }) => id).filter((id) => !players.includes(id));
   return (
-    <Setting label="Players, in order">
+    <Labelled label="Players, in order">
       <View>
         {[...players, ...sittingOut].map((id, position) => {
           const isIn = position < players.length;
@@ -85,7 +85,7 @@ export function OrderEditor({ group, settings: { players }, onChange }: Props): 
           );
         })}
       </View>
-    </Setting>
+    </Labelled>
   );
 }
 

@@ -5,9 +5,9 @@ import { ANIMALS, type GameTerms, type Settings } from '@parlark/rules/games/typ
 import type { ReactNode } from 'react';
 import { SPACE } from '../../../theme/theme';
 import { LabelledChoice } from '../../account/LabelledChoice';
+import { Labelled } from '../../common/Labelled';
 import { Row } from '../../common/Row';
 import { ToggleChip } from '../ToggleChip';
-import { Setting } from './Setting';
 
 interface Props {
   settings: Settings;
@@ -91,7 +91,7 @@ export function PressEditor({ game, settings, onChange, onAllow }: PressProps): 
 
 export function AnimalsEditor({ settings: { animals }, onChange }: Props): ReactNode {
   return (
-    <Setting label="Animals in play">
+    <Labelled label="Animals in play">
       <Row wrap gap={SPACE.xs}>
         {ANIMALS.map((animal) => (
           <ToggleChip
@@ -104,6 +104,6 @@ export function AnimalsEditor({ settings: { animals }, onChange }: Props): React
           />
         ))}
       </Row>
-    </Setting>
+    </Labelled>
   );
 }

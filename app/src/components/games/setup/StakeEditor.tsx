@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../theme/theme';
 import { ActionButton } from '../../common/ActionButton';
 import { Field } from '../../common/Field';
+import { Labelled } from '../../common/Labelled';
 import { Fill, Row } from '../../common/Row';
 import { ToggleChip } from '../ToggleChip';
-import { Setting } from './Setting';
 
 interface Props {
   /** What one stake buys. */
@@ -50,13 +50,13 @@ export function StakeEditor({ unit, text, problem, currency, onType, onCurrency 
         />
       </Row>
       {isChoosing && (
-        <Setting label="Currency for all this round’s games">
+        <Labelled label="Currency for all this round’s games">
           <Row wrap gap={SPACE.xs}>
             {CURRENCIES.map((code) => (
               <ToggleChip key={code} label={code} isOn={code === currency} onPress={() => choose(code)} />
             ))}
           </Row>
-        </Setting>
+        </Labelled>
       )}
     </>
   );
