@@ -83,6 +83,35 @@ test('a refused round is set aside with its scores in sight, and holds back noth
   expect([app.unsent(), app.shownRound(refused.id)]).toEqual([[], undefined]);
 });
 
+test('scores that waited go as one request, and one that is refused does not take the rest with it', async () => {
+  const [scorer, partner] = await Promise.all([server.addGolfer(), server.addGolfer()]);
+  const sent = [];
+  let hasSignal = false;
+  const app = await open(scorer, (request) =>
+    hasSignal ? (sent.push(request), server.transport(request)) : noSignal(),
+  );
+  const { id, playerId } = await playHoles(app, Array(16).fill(4));
+  hasSignal = true;
+  await app.outbox.flush();
+  expect(sent.map(({ method }) => method)).toEqual(['POST', 'PUT']);
+
+  const joined = { id: randomUUID(), userId: partner.id, tee: aTee() };
+  await app.rounds.adopt(await scorer.api('POST /rounds/:id/players', { params: { id }, body: joined }));
+  await partner.api('POST /rounds/:id/complete-own', { params: { id } });
+  hasSignal = false;
+  for (const cell of [
+    { playerId, hole: 17 },
+    { playerId: joined.id, hole: 17 },
+    { playerId, hole: 18 },
+  ]) {
+    await app.rounds.score(id, [{ ...cell, changes: { strokes: 4 } }]);
+  }
+  hasSignal = true;
+  await app.outbox.flush();
+  expect(await storedStrokes(scorer, id)).toEqual(Array(18).fill(4));
+  expect(app.unsent()).toMatchObject([{ refusal: { code: 'forbidden' } }]);
+});
+
 test('one damaged entry costs only that entry, and the golfer is told', async () => {
   const golfer = await server.addGolfer();
   const first = await open(golfer, noSignal);

@@ -6,6 +6,7 @@ import { isFinalRefusal, type ApiError } from '../api/errors';
 import type { AccountStorage } from '../storage/accountStorage';
 import type { Device } from './device';
 import { splitOffPaidParts } from './paidParts';
+import { runFrom } from './scoreRuns';
 import type { WriteQueue } from './writeQueue';
 import { heldBack, nextToSend, type QueuedWrite, type SentWrite, type Write } from './writes';
 
@@ -53,23 +54,29 @@ export function createOutbox({ queue, storage, api, device }: OutboxParts): Outb
     await queue.replace({ ...free, key: write.key, madeAt: write.madeAt });
   }
 
-  async function send(write: QueuedWrite): Promise<void> {
+  async function send(write: QueuedWrite, run = [write]): Promise<void> {
     let reply: unknown;
     try {
       reply = await api(write.route, write.input);
     } catch (error) {
-      if (isFinalRefusal(error)) return setAside(write, error);
-      throw error;
+      if (!isFinalRefusal(error)) throw error;
+      if (run.length === 1) return setAside(write, error);
+      // One at a time, so that only what is refused is set aside.
+      for (const part of run) await send(part);
+      return;
     }
     for (const listener of listeners) await listener({ ...write, reply } as SentWrite);
-    await queue.remove([write.key]);
+    await queue.remove(run.map(({ key }) => key));
   }
 
   async function drain(): Promise<void> {
     waiting = null;
     clearTimeout(retryTimer);
     try {
-      for (let write; !isClosed && (write = nextToSend(queue.state.getState().writes));) await send(write);
+      for (let write; !isClosed && (write = nextToSend(queue.state.getState().writes));) {
+        const { joined, run } = runFrom(queue.state.getState().writes, write);
+        await send(joined, run);
+      }
       failures = 0;
     } catch {
       // No signal, a struggling server or a full disk: the write stays queued, and the screen shows it as waiting.
