@@ -12,21 +12,37 @@ function keepTabInside(dialog: HTMLElement, event: KeyboardEvent): void {
   stops[0]?.focus();
 }
 
-/** Moves the keyboard's focus into an overlay, keeps it there, closes on Escape, and gives the focus back. */
-export function useModalKeys(dialogRef: RefObject<View | null>, onClose: () => void): void {
+/** Moves the keyboard's focus into an overlay, keeps it there, closes on Escape or Back, and gives the focus back. */
+export function useModalKeys(
+  dialogRef: RefObject<View | null>,
+  onClose: () => void,
+  onKey?: (key: string) => void,
+): void {
   const close = useEffectEvent(onClose);
+  const hearKey = useEffectEvent((key: string) => onKey?.(key));
   useEffect(() => {
     const dialog = dialogRef.current as unknown as HTMLElement;
     const opener = document.activeElement as HTMLElement | null;
     if (!dialog.contains(opener)) dialog.focus();
+    const isOnTop = (): boolean => [...document.querySelectorAll('[aria-modal]')].at(-1) === dialog;
 
     function onKeyDown(event: KeyboardEvent): void {
-      if ([...document.querySelectorAll('[aria-modal]')].at(-1) !== dialog) return;
+      if (!isOnTop()) return;
       if (event.key === 'Escape') close();
       if (event.key === 'Tab') keepTabInside(dialog, event);
+      if (!(event.repeat || event.ctrlKey || event.metaKey || event.altKey)) hearKey(event.key);
     }
+
+    function onNavigate(event: NavigateEvent): void {
+      if (!isOnTop() || !event.userInitiated || event.navigationType !== 'traverse') return;
+      event.preventDefault();
+      close();
+    }
+
     document.addEventListener('keydown', onKeyDown, true);
+    window.navigation?.addEventListener('navigate', onNavigate);
     return () => {
+      window.navigation?.removeEventListener('navigate', onNavigate);
       document.removeEventListener('keydown', onKeyDown, true);
       opener?.focus();
     };

@@ -60,6 +60,11 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
     if (outcome === 'completed' || (outcome === 'corrected' && playerId)) onClose();
   }
 
+  function scoreByKey(key: string): void {
+    if (/^[1-9]$/.test(key)) score({ strokes: Number(key) });
+    if (key.toLowerCase() === 'x') score({ pickedUp: true });
+  }
+
   const actions = (
     <>
       {turn && isEntered(turn) && (
@@ -69,7 +74,12 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
     </>
   );
   return (
-    <Sheet title={par === null ? `Hole ${hole}` : `Hole ${hole} · Par ${par}`} actions={actions} onClose={onClose}>
+    <Sheet
+      title={par === null ? `Hole ${hole}` : `Hole ${hole} · Par ${par}`}
+      actions={actions}
+      onClose={onClose}
+      onKey={scoreByKey}
+    >
       <ScoreSheetCalls record={record} hole={hole} />
       {caution && <AppText type="detail">{caution}</AppText>}
       <PlayerTiles entries={entries} turnId={turnId} onChoose={sitting.choose} />

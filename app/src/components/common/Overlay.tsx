@@ -11,6 +11,7 @@ interface Props {
   label: string;
   place: 'center' | 'flex-end';
   onClose: () => void;
+  onKey?: (key: string) => void;
   children: ReactNode;
 }
 
@@ -20,11 +21,11 @@ export function useHasOverlay(): boolean {
   return useStore(openOverlays, (count) => count > 0);
 }
 
-function Layer({ label, place, onClose, children }: Props): ReactNode {
+function Layer({ label, place, onClose, onKey, children }: Props): ReactNode {
   const dialog = useRef<View>(null);
   const backgroundColor = useColors().backdrop;
   const paddingTop = useSafeAreaInsets().top + SPACE.sm;
-  useModalKeys(dialog, onClose);
+  useModalKeys(dialog, onClose, onKey);
   useEffect(() => {
     openOverlays.setState((count) => count + 1);
     return () => openOverlays.setState((count) => count - 1);

@@ -10,6 +10,8 @@ import { Row } from './Row';
 interface Props {
   title: string;
   onClose: () => void;
+  /** Hears a computer's keyboard. */
+  onKey?: (key: string) => void;
   /** Controls beside the close button. */
   actions?: ReactNode;
   /** No side padding, for a sheet of `MenuRow`s. */
@@ -18,11 +20,11 @@ interface Props {
 }
 
 /** A sheet over the foot of the screen. Render it to open it, and close it before going to another screen. */
-export function Sheet({ title, onClose, actions, flush, children }: Props): ReactNode {
+export function Sheet({ title, onClose, onKey, actions, flush, children }: Props): ReactNode {
   const colors = useColors();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACE.lg);
   return (
-    <Overlay label={title} place="flex-end" onClose={onClose}>
+    <Overlay label={title} place="flex-end" onClose={onClose} onKey={onKey}>
       <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
         <Row gap={0} style={styles.head}>
           <AppText type="section" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
