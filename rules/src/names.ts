@@ -1,3 +1,5 @@
+import type { Player } from './round/types';
+
 export function firstName(name: string): string {
   return name.split(' ')[0] || name;
 }
@@ -12,4 +14,16 @@ function formsOf(name: string): string[] {
 export function distinctName(name: string, group: readonly { name: string }[]): string {
   const isShared = (form: string): boolean => group.filter((other) => formsOf(other.name).includes(form)).length > 1;
   return formsOf(name).find((form) => !isShared(form)) ?? name;
+}
+
+type Named = Pick<Player, 'userId' | 'name'>;
+
+/** What a group calls a player, or "You". */
+export function shortName(player: Named, group: readonly Named[], userId: string): string {
+  return player.userId === userId ? 'You' : distinctName(player.name, group);
+}
+
+/** The golfer first, then the rest in their order. */
+export function ownFirst<Entry extends Named>(group: readonly Entry[], userId: string): Entry[] {
+  return [...group].sort((a, b) => Number(b.userId === userId) - Number(a.userId === userId));
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from './calendar';
 import type { User } from './golfer';
 
 /** Everything that Pro pays for. The server's checks and the upgrade page both read this table. */
@@ -30,7 +31,7 @@ export function hasPro({ isPro, proExpiresAt }: ProStanding, now: number): boole
   return isPro && proExpiresAt !== null && Date.parse(proExpiresAt) > now;
 }
 
-const LATE_ARRIVAL_MS = 7 * 24 * 60 * 60 * 1000;
+const LATE_ARRIVAL_MS = 7 * DAY_MS;
 
 /** A round begun while subscribed keeps its paid parts for a week after expiry, so that offline play can arrive. */
 export function proCoversRound(standing: ProStanding, startedAt: string, now: number): boolean {

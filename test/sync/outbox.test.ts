@@ -65,6 +65,30 @@ test('a round played with no signal survives a restart and an expired token', as
   expect(await storedStrokes(golfer, id)).toEqual([4, 5, 3]);
 });
 
+test('a round played offline arrives although a partner has since left Parlark or blocked the scorer', async () => {
+  const [golfer, blocker] = await Promise.all([server.addGolfer(), server.addGolfer()]);
+  await blocker.api('PUT /blocks/:id', { params: { id: golfer.id } });
+  const app = await open(golfer, server.transport);
+  const players = Object.entries({ Sam: golfer.id, Bo: blocker.id, Cy: randomUUID() }).map(([name, userId]) => {
+    return { id: randomUUID(), userId, name, tee: aTee(), handicapIndex: null };
+  });
+  const { id } = await playHoles(app, [], { players });
+  await app.rounds.score(
+    id,
+    players.map((player, at) => ({ playerId: player.id, hole: 1, changes: { strokes: 4 + at } })),
+  );
+  await app.sync();
+
+  const stored = await golfer.api('GET /rounds/:id', { params: { id } });
+  expect(stored.players).toMatchObject([
+    { userId: golfer.id },
+    { name: 'Bo', userId: null },
+    { name: 'Cy', userId: null },
+  ]);
+  expect(strokesIn(stored).sort()).toEqual([4, 5, 6]);
+  expect((await blocker.api('GET /rounds', {})).rounds).toEqual([]);
+});
+
 test('a refused round is set aside with its scores in sight, and holds back nothing else', async () => {
   const golfer = await server.addGolfer();
   const app = await open(golfer, server.transport);

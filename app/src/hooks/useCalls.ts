@@ -1,14 +1,13 @@
 import { stampsOn } from '@parlark/rules/games/changes';
 import type { CallableIds } from '@parlark/rules/games/prompts';
 import type { Call } from '@parlark/rules/games/types';
+import { ownFirst } from '@parlark/rules/names';
 import { requirePlayer } from '@parlark/rules/round/access';
 import { cardsKeptBy } from '@parlark/rules/round/progress';
-import { timeAfter } from '@parlark/rules/round/stamp';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { reportFailure } from '../components/common/feedback';
 import { useAccount } from '../contexts/appContexts';
 import { paidGamesOf } from '../services/sync/paidParts';
-import { ownFirst } from '../utils/names';
 
 const SUBJECTS: Record<Call['kind'], string> = {
   wolf: 'Wolf pick',
@@ -32,7 +31,7 @@ export function useCalls(record: RoundRecord): Calls {
 
   function make(gameIds: string[], call: Call): void {
     const earlier = record.games.flatMap((game) => stampsOn(game, call.hole));
-    const editedAt = new Date(timeAfter(earlier, device.now())).toISOString();
+    const editedAt = device.timeOfEdit(earlier);
     const calls = gameIds.map((gameId) => ({ gameId, call, editedAt, seq: device.nextSeq() }));
     const { name } = requirePlayer(record.players, call.playerId);
     rounds

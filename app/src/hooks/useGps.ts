@@ -1,4 +1,5 @@
 import type { Fix } from '@parlark/rules/distance/fix';
+import { remembered } from '@parlark/rules/remembered';
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,16 +8,11 @@ import { findPosition } from '../services/location/findPosition';
 import { createGps, type Gps, type GpsReading } from '../services/location/gps';
 import type { LocationService } from '../services/location/types';
 
-const shared = new WeakMap<LocationService, Gps>();
-
-function gpsOf(location: LocationService): Gps {
-  const known = shared.get(location);
-  if (known) return known;
+const gpsOf = remembered((location: LocationService): Gps => {
   const gps = createGps(location);
   AppState.addEventListener('change', (state) => gps.setInFront(state !== 'background'));
-  shared.set(location, gps);
   return gps;
-}
+});
 
 /** Keeps the GPS on while the caller is mounted, without drawing it again for each fix. */
 export function useGpsKeptOn(isWanted = true): Gps {

@@ -1,18 +1,12 @@
 import { replayHandicap, type HandicapRecord } from '@parlark/rules/handicap/replay';
-import type { PlayedRound } from '@parlark/rules/round/played';
+import { remembered } from '@parlark/rules/remembered';
 import { useStore } from 'zustand';
 import type { Loadable } from '../components/common/Loaded';
 import { useAccount } from '../contexts/appContexts';
 import { useFinishedRounds } from './useRounds';
 
 /** Several screens read the record at once, and share one replay of each list of rounds. */
-const replayed = new WeakMap<PlayedRound[], HandicapRecord>();
-
-function recordOf(rounds: PlayedRound[]): HandicapRecord {
-  const record = replayed.get(rounds) ?? replayHandicap(rounds);
-  replayed.set(rounds, record);
-  return record;
-}
+const recordOf = remembered(replayHandicap);
 
 /** Worked out from the rounds on this device, so it is up to date with no signal. */
 export function useHandicapRecord(): Loadable<HandicapRecord> {

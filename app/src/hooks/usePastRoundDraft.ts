@@ -2,7 +2,7 @@ import type { CourseDetail, Tee } from '@parlark/rules/course/types';
 import { teeForCard } from '@parlark/rules/round/layout';
 import { pastDateProblem } from '@parlark/rules/round/past';
 import { likelyTee } from '@parlark/rules/round/plan';
-import { routingsOf, type Routing } from '@parlark/rules/round/routing';
+import { routingOn, type Routing } from '@parlark/rules/round/routing';
 import { useState } from 'react';
 import type { Loadable } from '../components/common/Loaded';
 import { useCourse } from './useCourse';
@@ -31,8 +31,7 @@ export interface PastRoundDraft {
 }
 
 function outingOn({ course }: CourseDetail, tee: Tee, date: string, routing: Chosen['routing']): PastOuting {
-  const fits = routing && Math.max(...routing.groundHoles) <= tee.holes.length;
-  const { holes, groundHoles } = fits ? routing : routingsOf(tee.holes.length)[0];
+  const { holes, groundHoles } = routingOn(tee.holes.length, routing);
   const place = { course: { id: course.id, name: course.name }, teeId: tee.id, tee: teeForCard(tee, groundHoles) };
   return { ...place, date, holes, groundHoles };
 }

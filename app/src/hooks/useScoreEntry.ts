@@ -51,6 +51,6 @@ export function useScoreEntry(outing: PastOuting | null): ScoreEntry {
   const scores = mode === 'holes' ? holes.map((row) => byRow[row] ?? null) : [];
   const round = { ...outing, source: 'manual' as const, adjustedGross: mode === 'total' ? Number(total) : undefined };
   const cards = [{ id: 'own', userId, name: 'You', scores }];
-  const card = ownCardOfPast({ ...round, id: 'unsaved', cards }, { userId, at: new Date(device.now()).toISOString() });
+  const card = ownCardOfPast({ ...round, id: 'unsaved', cards }, { userId, at: device.timeOfEdit() });
   return { ...entry, round: { ...round, scores }, card, problem: card.totals.gross ? null : 'Enter your hole scores.' };
 }

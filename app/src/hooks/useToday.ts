@@ -1,4 +1,4 @@
-import { localDate } from '@parlark/rules/round/layout';
+import { localDate } from '@parlark/rules/calendar';
 import { useAccount } from '../contexts/appContexts';
 
 /** Today's date at a course, or where the device is. */

@@ -1,4 +1,4 @@
-import { localDate } from '@parlark/rules/round/layout';
+import { localDate } from '@parlark/rules/calendar';
 import { formatDay } from './dates';
 
 const CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });

@@ -1,4 +1,6 @@
 // A round's date is a calendar day with no zone, so it is read and written as UTC.
+import { DAY_MS } from '@parlark/rules/calendar';
+
 const THIS_YEAR = new Intl.DateTimeFormat(undefined, {
   weekday: 'short',
   day: 'numeric',
@@ -12,7 +14,7 @@ const ANY_YEAR = new Intl.DateTimeFormat(undefined, {
   timeZone: 'UTC',
 });
 
-const RECENT_MS = 300 * 24 * 60 * 60 * 1000;
+const RECENT_MS = 300 * DAY_MS;
 
 /** A YYYY-MM-DD date in the device's language: with its weekday while it is recent, and its year after that. */
 export function formatDay(date: string): string {

@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import type { RoundRecord } from '../round/types';
 import { GAMES, nameOf, seatingOf } from './catalogue';
 import { gameCardOf, type GameCard } from './gameCard';
@@ -32,10 +33,4 @@ function resultOf(record: RoundRecord, game: Game): GameResult {
 }
 
 /** A record never changes, and several parts of a screen ask about the same one on every tap. */
-const known = new WeakMap<RoundRecord, GameResult[]>();
-
-export function resultsOf(record: RoundRecord): GameResult[] {
-  const results = known.get(record) ?? record.games.map((game) => resultOf(record, game));
-  known.set(record, results);
-  return results;
-}
+export const resultsOf = remembered((record: RoundRecord) => record.games.map((game) => resultOf(record, game)));

@@ -1,6 +1,7 @@
 import { strokesReceived } from '../handicap/strokes';
 import { roundHalfUp, sumIfKnown } from '../numbers';
 import { teeHole } from '../round/layout';
+import { inCardOrder } from '../round/rows';
 import type { Player } from '../round/types';
 import type { Settings } from './types';
 
@@ -30,8 +31,8 @@ export function playingHandicaps(players: readonly Player[], rows: readonly numb
 
 /** Lays a playing handicap over the rows in play, by the stroke indexes of the player's own tee. */
 export function strokesByRow({ tee }: Player, handicap: number, rows: readonly number[]): Map<number, number> {
-  const inCardOrder = [...rows].sort((a, b) => a - b);
-  const indexes = inCardOrder.map((row) => teeHole(tee, row).strokeIndex);
+  const ordered = inCardOrder(rows);
+  const indexes = ordered.map((row) => teeHole(tee, row).strokeIndex);
   const received = strokesReceived(handicap, indexes);
-  return new Map(inCardOrder.map((row, position) => [row, received[position] ?? 0]));
+  return new Map(ordered.map((row, position) => [row, received[position] ?? 0]));
 }

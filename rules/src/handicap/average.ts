@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { roundHalfUp, sum, toTenths } from '../numbers';
+import { clamp, roundHalfUp, sum, toTenths } from '../numbers';
 
 export const SCORES_ON_RECORD = 20;
 export const FEWEST_SCORES = 3;
@@ -36,5 +36,6 @@ export function handicapFrom(differentials: readonly number[]): number | null {
   if (!averaging) return null;
   const best = tenths.sort((a, b) => a - b).slice(0, averaging.lowest);
   const average = roundHalfUp(sum(best) / best.length) + toTenths(averaging.adjustment);
-  return Math.min(LIMITS.handicapIndex.max, average / 10);
+  // The floor keeps a mistyped card from giving an estimate that no new card, theirs or a friend's, may carry.
+  return clamp(average / 10, LIMITS.handicapIndex.min, LIMITS.handicapIndex.max);
 }

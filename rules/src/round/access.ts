@@ -1,4 +1,4 @@
-import { Refusal } from '../refusal';
+import { invalidField, Refusal } from '../refusal';
 import type { Player, RoundRecord } from './types';
 
 /** The part of a player that decides what they may do. */
@@ -21,8 +21,7 @@ export function requireOwnCard<Card extends Seat>(players: readonly Card[], user
 
 export function requirePlayer<Card extends Seat>(players: readonly Card[], playerId: string): Card {
   const player = players.find(({ id }) => id === playerId);
-  const message = 'That player is not in this round.';
-  if (!player) throw new Refusal('invalid', message, { playerId: message });
+  if (!player) throw invalidField('playerId', 'That player is not in this round.');
   return player;
 }
 
@@ -42,6 +41,10 @@ export function requireEditable(editor: Seat, card: Seat, at: number): void {
   if (mayEditCard(editor, card, at)) return;
   const who = card.completedAt !== null && card.userId !== null ? card.name : `${card.name} or the scorer`;
   throw new Refusal('forbidden', `Only ${who} can change this card.`);
+}
+
+export function requireHoleByHole({ totalOnly }: Pick<Player, 'totalOnly'>): void {
+  if (totalOnly !== null) throw new Refusal('conflict', 'This round was entered as a total, so it has no holes.');
 }
 
 /** The round as one golfer may see it. */

@@ -3,6 +3,7 @@ import { holeCap, strokesReceived } from '../handicap/strokes';
 import { roundHalfUp, sum, sumIfKnown } from '../numbers';
 import { teeHole } from './layout';
 import { BLANK_VALUES } from './merge';
+import { inCardOrder } from './rows';
 import type { Player, RoundRecord, ScoreValues } from './types';
 
 /** One row of one player's card. */
@@ -30,6 +31,7 @@ export interface Card {
   /** In the order of the card's rows, not of play. */
   holes: CardHole[];
   totals: Totals;
+  isFinished: boolean;
 }
 
 /** A pick-up on a hole of unknown par must not flatter the total, so it is capped as the longest usual hole. */
@@ -63,7 +65,7 @@ function receivedByRow({ courseHandicap, tee }: Player, rows: readonly number[])
 }
 
 function holesOf({ round, scores }: Pick<RoundRecord, 'round' | 'scores'>, player: Player): CardHole[] {
-  const rows = [...round.holes].sort((a, b) => a - b);
+  const rows = inCardOrder(round.holes);
   const byRow = new Map(scores.filter(({ playerId }) => playerId === player.id).map((score) => [score.hole, score]));
   const strokesByRow = receivedByRow(player, rows);
   return rows.map((row, position) => {
@@ -120,7 +122,7 @@ export function cardOf(record: Pick<RoundRecord, 'round' | 'scores'>, player: Pl
   const allowance = isFull && player.courseHandicap !== null ? roundHalfUp(player.courseHandicap) : undefined;
   const totals =
     player.totalOnly === null ? totalsOf(holes, allowance) : totalsFrom(holes, player.totalOnly, allowance);
-  return { player, holes, totals };
+  return { player, holes, totals, isFinished: player.completedAt !== null };
 }
 
 export function cardsOf(record: RoundRecord): Card[] {

@@ -65,10 +65,3 @@ export function teeForCard(tee: TeeFigures, groundHoles: readonly number[]): Tee
 export function ratingFor(cardTee: TeeFigures, rows: readonly number[]): Rating | null {
   return rows.length === CARD_ROWS ? wholeRating(cardTee) : nineRating(cardTee, nineOf(rows));
 }
-
-/** The calendar date at a moment in a time zone; the device's own zone when the course's is unknown. */
-export function localDate(at: number, timeZone: string | null): string {
-  const options = { timeZone: timeZone ?? undefined, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(at).split('/');
-  return `${year}-${month}-${day}`;
-}

@@ -1,11 +1,14 @@
 // A round that is being set up. It holds only what the golfer has chosen, and the rest follows from the course.
+import { localDate } from '../calendar';
 import { isStrangersTee } from '../course/detail';
 import type { CourseDetail, Tee, TeeFigures } from '../course/types';
 import { repeatGames } from '../games/setup';
 import type { Game } from '../games/types';
 import type { Gender } from '../golfer';
-import { localDate, ratingFor, startingOn, teeForCard, teeHole } from './layout';
-import { routingsOf, type Routing } from './routing';
+import { ownFirst } from '../names';
+import { ratingFor, startingOn, teeForCard, teeHole } from './layout';
+import { routingOn, type Routing } from './routing';
+import { inCardOrder } from './rows';
 import type { NewRound } from './start';
 import type { Player, RoundRecord } from './types';
 
@@ -32,9 +35,9 @@ export function planRepeating(record: RoundRecord, userId: string): Plan {
   }));
   return {
     courseId: round.courseId,
-    routing: { holes: [...round.holes].sort((a, b) => a - b), groundHoles: round.groundHoles },
+    routing: { holes: inCardOrder(round.holes), groundHoles: round.groundHoles },
     firstHole: null,
-    players: group.sort((a, b) => Number(b.userId === userId) - Number(a.userId === userId)),
+    players: ownFirst(group, userId),
     games: repeatGames(record),
   };
 }
@@ -76,8 +79,7 @@ export function requestFor(
   const chosenBy = (player?: PlannedPlayer): Tee | undefined => tees.find(({ id }) => id === player?.teeId);
   const ownTee = chosenBy(plan.players[0]) ?? likelyTee(tees, gender);
   if (!ownTee) return null;
-  const fitsCourse = plan.routing !== null && Math.max(...plan.routing.groundHoles) <= ownTee.holes.length;
-  const { holes, groundHoles } = (fitsCourse && plan.routing) || routingsOf(ownTee.holes.length)[0];
+  const { holes, groundHoles } = routingOn(ownTee.holes.length, plan.routing);
   return {
     id: roundId,
     courseId: course.id,

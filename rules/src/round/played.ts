@@ -1,7 +1,7 @@
 import { playedShots } from '../shots/played';
 import type { Shot } from '../shots/types';
 import { findOwnCard } from './access';
-import { cardOf, type CardHole, type Totals } from './card';
+import { cardOf, type Card, type CardHole, type Totals } from './card';
 import type { Player, Round, RoundRecord } from './types';
 
 /** One golfer's own card in one round: what the handicap, stats and trophies are worked out from. */
@@ -21,7 +21,7 @@ export interface PlayedRound
 export interface RoundDigest extends PlayedRound {
   revision: number;
   note: string;
-  group: (Pick<Player, 'id' | 'userId' | 'name' | 'teeId' | 'handicapIndex'> & { totals: Totals })[];
+  group: (Pick<Player, 'id' | 'userId' | 'name' | 'teeId' | 'handicapIndex'> & Pick<Card, 'totals' | 'isFinished'>)[];
 }
 
 export function playedRoundOf(record: Pick<RoundRecord, 'round' | 'scores'>, player: Player): PlayedRound {
@@ -51,7 +51,8 @@ export function digestOf(record: RoundRecord, userId: string): RoundDigest | nul
   if (!own) return null;
   const group = record.players.map((player) => {
     const { id, userId: golferId, name, teeId, handicapIndex } = player;
-    return { id, userId: golferId, name, teeId, handicapIndex, totals: cardOf(record, player).totals };
+    const { totals, isFinished } = cardOf(record, player);
+    return { id, userId: golferId, name, teeId, handicapIndex, totals, isFinished };
   });
   return { ...playedRoundOf(record, own), revision: record.round.revision, note: own.note, group };
 }

@@ -31,3 +31,8 @@ export function routingOverNines(first: number, second: number | null): Routing 
     groundHoles: [...holesOfNine(first), ...holesOfNine(second ?? first)],
   };
 }
+
+/** The routing that was chosen, or the usual one when there is none or it needs holes that this course lacks. */
+export function routingOn(holeCount: number, chosen: Routing | null | undefined): Routing {
+  return chosen && Math.max(...chosen.groundHoles) <= holeCount ? chosen : routingsOf(holeCount)[0];
+}

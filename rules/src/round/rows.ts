@@ -8,3 +8,7 @@ export const BACK_ROWS = ALL_ROWS.slice(9);
 export function ninesInPlayOrder([first = 1]: readonly number[]): number[][] {
   return BACK_ROWS.includes(first) ? [BACK_ROWS, FRONT_ROWS] : [FRONT_ROWS, BACK_ROWS];
 }
+
+export function inCardOrder(rows: readonly number[]): number[] {
+  return [...rows].sort((a, b) => a - b);
+}

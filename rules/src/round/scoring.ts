@@ -1,5 +1,5 @@
-import { Refusal, invalidField } from '../refusal';
-import { requireEditable, requireOwnCard, requirePlayer, type Seat } from './access';
+import { invalidField } from '../refusal';
+import { requireEditable, requireHoleByHole, requireOwnCard, requirePlayer, type Seat } from './access';
 import { withPlayer } from './lifecycle';
 import { mergeScores, scoreFromEdit } from './merge';
 import type { Cell, Player, RoundRecord, ScoreChanges, ScoreEdit } from './types';
@@ -30,8 +30,7 @@ export function requireEditsAllowed({ holes, players }: Scoreable, edits: readon
     const card = requirePlayer(players, playerId);
     if (!holes.includes(hole)) throw invalidField(`scores.${position}.hole`, `Hole ${hole} is not in this round.`);
     requireEditable(editor, card, at);
-    if (card.totalOnly !== null)
-      throw new Refusal('conflict', 'This round was entered as a total, so it has no holes.');
+    requireHoleByHole(card);
   });
 }
 

@@ -36,6 +36,7 @@ export interface NewRound extends Pick<Round, 'id' | 'courseId' | 'date' | 'sour
 export interface Known {
   courseName?: string;
   tees?: ReadonlyMap<string, TeeFigures>;
+  /** Those who may be given a card. */
   golfers?: ReadonlyMap<string, { name: string; handicapIndex: number | null }>;
 }
 
@@ -61,13 +62,20 @@ function cardTeeOf({ tee, teeId }: NewPlayer, { holes, groundHoles }: Rows, know
 export function newCard(entry: NewPlayer, rows: Rows, userId: string, known: Known = {}): Player {
   const golfer = known.golfers?.get(entry.userId ?? '');
   const name = golfer?.name ?? entry.name;
-  if (name === undefined) throw invalidField('players', 'Every player needs a name.');
+  if (name === undefined) {
+    throw invalidField(
+      'players',
+      entry.userId ? 'One of these golfers cannot be found.' : 'Every player needs a name.',
+    );
+  }
+  // The round may have been played offline, so a partner who has since left or blocked is kept as a guest.
+  const golferId = known.golfers && !golfer ? null : (entry.userId ?? null);
   const tee = cardTeeOf(entry, rows, known);
   const isUnstated = entry.handicapIndex === undefined && entry.courseHandicap === undefined;
   const handicapIndex = (isUnstated ? golfer?.handicapIndex : entry.handicapIndex) ?? null;
   return {
     id: entry.id,
-    userId: entry.userId ?? null,
+    userId: golferId,
     name,
     teeId: entry.teeId ?? null,
     tee,
@@ -75,7 +83,7 @@ export function newCard(entry: NewPlayer, rows: Rows, userId: string, known: Kno
     courseHandicap:
       entry.courseHandicap ?? (handicapIndex === null ? null : courseHandicapOn(handicapIndex, tee, rows.holes)),
     isScorer: false,
-    accepted: !entry.userId || entry.userId === userId,
+    accepted: golferId === null || golferId === userId,
     status: 'in_progress',
     completedAt: null,
     totalOnly: null,

@@ -1,11 +1,11 @@
 import { inUnits, toMetres, UNIT_SYMBOL } from '../distance/units';
 import type { Units } from '../golfer';
 import { sum } from '../numbers';
+import { remembered } from '../remembered';
 import type { CardHole } from '../round/card';
 import type { PlayedRound } from '../round/played';
 import { typicalToPar } from '../stats/benchmarks';
 import { roundsShortOf } from '../stats/holes';
-import { onceARound } from '../stats/onceARound';
 import { gainedOnHole, SHOT_CATEGORIES, type GainedShot, type HoleGained, type ShotCategory } from './gained';
 
 type ShotTest = (shot: GainedShot) => boolean;
@@ -39,7 +39,7 @@ function trackedHoles({ holes, shots }: PlayedRound): (CardHole & HoleGained)[] 
   });
 }
 
-const pricedHoles = onceARound((round): PricedHole[] =>
+const pricedHoles = remembered((round: PlayedRound): PricedHole[] =>
   trackedHoles(round).flatMap(({ par, shots }) => (shots && par !== null ? { par, shots } : [])),
 );
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
-import { Refusal, invalidField } from '../refusal';
-import { requireOwnCard } from '../round/access';
+import { invalidField } from '../refusal';
+import { requireHoleByHole, requireOwnCard } from '../round/access';
 import { holdToPresent } from '../round/futureStamps';
 import { withPlayer } from '../round/lifecycle';
 import { compareStamps, isLater, type Stamp } from '../round/stamp';
@@ -63,7 +63,7 @@ function linked(shots: StampedShot[]): StampedShot[] {
 /** Merges edits into the golfer's own shots: for each field the latest wins. A new shot with no `seq` goes last. */
 export function applyShotEdits(record: RoundRecord, { deviceId, shots: edits }: ShotBatch, actor: Actor): RoundRecord {
   const card = requireOwnCard(record.players, actor.userId);
-  if (card.totalOnly !== null) throw new Refusal('conflict', 'This round was entered as a total, so it has no holes.');
+  requireHoleByHole(card);
   const shots = new Map(card.shots.map((shot) => [shot.id, shot]));
   const lastSeq = new Map<number, number>();
   const noteSeq = ({ hole, seq }: StampedShot): unknown => lastSeq.set(hole, Math.max(seq, lastSeq.get(hole) ?? 0));

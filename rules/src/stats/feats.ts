@@ -1,8 +1,8 @@
 // Figures of one round that personal bests and trophies are both made of. Null means that the round cannot claim one.
 import { sum } from '../numbers';
+import { remembered } from '../remembered';
 import type { PlayedRound } from '../round/played';
 import { scoredHoles, type HoleTest } from './holes';
-import { onceARound } from './onceARound';
 
 export type Feat = (round: PlayedRound) => number | null;
 
@@ -18,7 +18,7 @@ export function fullScore(holes: 9 | 18): Feat {
 }
 
 export function holesWhere(test: HoleTest): Feat {
-  return onceARound((round) => scoredHoles(round).filter(test).length);
+  return remembered((round: PlayedRound) => scoredHoles(round).filter(test).length);
 }
 
 /** A blank hole breaks a run. */

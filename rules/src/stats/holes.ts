@@ -1,6 +1,6 @@
+import { remembered } from '../remembered';
 import { greenInRegulation } from '../round/card';
 import { countsOnRecord, oldestFirst, type PlayedRound } from '../round/played';
-import { onceARound } from './onceARound';
 
 /** A scored hole as the stats read it. Null is unknown, and keeps the hole out of any stat that needs the figure. */
 export interface StatHole {
@@ -41,7 +41,7 @@ function readHoles({ holes, playOrder, totalOnly }: PlayedRound): StatHole[] {
 }
 
 /** A round's scored holes in playing order; none for a round entered as a total. */
-export const scoredHoles = onceARound<readonly StatHole[]>(readHoles);
+export const scoredHoles = remembered<PlayedRound, readonly StatHole[]>(readHoles);
 
 /** The rounds that stats and trophies are made of, oldest first. */
 export function careerOf(rounds: readonly PlayedRound[]): PlayedRound[] {

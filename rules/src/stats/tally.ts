@@ -1,7 +1,7 @@
 // The ways a stat is counted. Each gives a sum and the holes behind it, so that a period is never an average of averages.
+import { remembered } from '../remembered';
 import type { PlayedRound } from '../round/played';
 import { scoredHoles, type HoleTest, type StatHole } from './holes';
-import { onceARound } from './onceARound';
 
 interface Count {
   amount: number;
@@ -27,7 +27,7 @@ function summed(countOf: (round: PlayedRound) => Count): Tally {
 /** Adds a figure up over the holes where it is known. */
 export function total(figure: HoleFigure, among: HoleTest = () => true): Tally {
   return summed(
-    onceARound((round) => {
+    remembered((round: PlayedRound) => {
       const count = { amount: 0, holes: 0 };
       for (const hole of scoredHoles(round)) {
         const amount = among(hole) ? figure(hole) : null;

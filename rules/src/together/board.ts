@@ -19,10 +19,10 @@ export interface Board {
 }
 
 export function boardOf(record: RoundRecord): Board {
-  const players = cardsOf(record).map(({ player, holes, totals }) => ({
+  const players = cardsOf(record).map(({ player, holes, totals, isFinished }) => ({
     id: player.id,
     name: player.name,
-    isFinished: player.completedAt !== null,
+    isFinished,
     totals,
     holes: holes.map(({ hole, par, strokes, pickedUp, gross }) => ({ hole, par, strokes, pickedUp, gross })),
   }));

@@ -33,6 +33,14 @@ describe('the leaderboard', () => {
     expect(boardOf(record).players[0].totals).toMatchObject({ gross: 85, net: 73 });
   });
 
+  test('a player who walks off early has no place once the others have played on', () => {
+    const players = { A: { scores: overPar(9) }, B: { scores: [3, 4, 3] }, C: { scores: PARS.slice(0, 17) }, D: {} };
+    expect(ranking(aRound(players), 'gross')).toEqual(['1 B', '2 C', '3 A', '– D']);
+    const finished = aRound(players, { isFinished: true });
+    expect(ranking(finished, 'gross')).toEqual(['1 A', '– C', '– B', '– D']);
+    expect(standingsOf(digestOf(finished, ACTOR.userId).group, 'gross')[0].entry.name).toBe('A');
+  });
+
   test('players on different holes rank by score to par, and ties share a place', () => {
     const record = aRound({ A: { scores: [5] }, B: { scores: [4, 4, 3] }, C: { scores: [4] } });
     expect(ranking(record, 'gross')).toEqual(['T1 B', 'T1 C', '3 A']);

@@ -1,5 +1,5 @@
 import type { adRoutes } from '@parlark/contract/ads';
-import { localDate } from '@parlark/rules/round/layout';
+import { localDate } from '@parlark/rules/calendar';
 import type { Context } from '../context';
 import type { Handlers } from '../http/handlers';
 

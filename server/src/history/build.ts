@@ -1,14 +1,8 @@
 import { teeFigures } from '@parlark/contract/courses';
+import { localDate } from '@parlark/rules/calendar';
 import type { TeeFigures } from '@parlark/rules/course/types';
 import type { User } from '@parlark/rules/golfer';
-import {
-  TWICE_ROUND_RATING,
-  UNKNOWN_HOLE,
-  localDate,
-  ratingFor,
-  teeForCard,
-  usualGroundHoles,
-} from '@parlark/rules/round/layout';
+import { TWICE_ROUND_RATING, UNKNOWN_HOLE, ratingFor, teeForCard, usualGroundHoles } from '@parlark/rules/round/layout';
 import { pastDateProblem, recordOfPast } from '@parlark/rules/round/past';
 import { ALL_ROWS } from '@parlark/rules/round/rows';
 import { totalProblem } from '@parlark/rules/round/start';

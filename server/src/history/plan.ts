@@ -1,8 +1,8 @@
 import type { HistoryPlace, HistoryRequest, HistorySummary } from '@parlark/contract/history';
+import { localDate } from '@parlark/rules/calendar';
 import { placeOf } from '@parlark/rules/course/labels';
 import type { User } from '@parlark/rules/golfer';
 import { replayHandicap } from '@parlark/rules/handicap/replay';
-import { localDate } from '@parlark/rules/round/layout';
 import { playedRoundOf, type PlayedRound } from '@parlark/rules/round/played';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import type { Database } from '../database/connect';

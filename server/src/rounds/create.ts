@@ -1,7 +1,7 @@
+import { localDate } from '@parlark/rules/calendar';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { requirePlayableGames } from '@parlark/rules/games/setup';
 import { invalidField } from '@parlark/rules/refusal';
-import { localDate } from '@parlark/rules/round/layout';
 import { startRound, type Known, type NewPlayer, type NewRound } from '@parlark/rules/round/start';
 import type { Caller } from '../auth/sessions';
 import { findCourse } from '../courses/queries';
@@ -26,7 +26,6 @@ export async function lookUpForCards(
   const course = courseId === null ? null : await findCourse(db, courseId, user.id);
   const otherIds = new Set(players.flatMap(({ userId }) => (userId && userId !== user.id ? userId : [])));
   const others = await findInvitableGolfers(db, user.id, [...otherIds]);
-  if (others.length < otherIds.size) throw invalidField('players', 'One of these golfers cannot be found.');
 
   const own = players.find(({ userId }) => userId === user.id);
   const needsEstimate = own !== undefined && own.handicapIndex === undefined && own.courseHandicap === undefined;

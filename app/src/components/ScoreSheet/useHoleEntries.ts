@@ -1,8 +1,8 @@
+import { ownFirst, shortName } from '@parlark/rules/names';
 import { cardOf, type CardHole } from '@parlark/rules/round/card';
 import { cardsKeptBy } from '@parlark/rules/round/progress';
 import type { Player, RoundRecord } from '@parlark/rules/round/types';
 import { useAccount } from '../../contexts/appContexts';
-import { ownFirst, shortName } from '../../utils/names';
 
 export interface HoleEntry extends CardHole {
   player: Player;

@@ -1,7 +1,7 @@
+import { ownFirst, shortName } from '@parlark/rules/names';
 import { cardOf, type Card } from '@parlark/rules/round/card';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { useAccount } from '../../contexts/appContexts';
-import { ownFirst, shortName } from '../../utils/names';
 
 export interface Column extends Card {
   name: string;

@@ -1,5 +1,5 @@
+import { localDate } from '@parlark/rules/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { localDate } from '@parlark/rules/round/layout';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useColors } from '../../theme/theme';

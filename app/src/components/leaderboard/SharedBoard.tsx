@@ -1,10 +1,10 @@
+import { shortName } from '@parlark/rules/names';
 import { UNKNOWN_HOLE } from '@parlark/rules/round/layout';
 import { BLANK_VALUES } from '@parlark/rules/round/merge';
 import type { Board } from '@parlark/rules/together/board';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { isFinalRefusal } from '../../services/api/errors';
-import { shortName } from '../../utils/names';
 import { Loaded } from '../common/Loaded';
 import { Panel } from '../common/Panel';
 import { Section } from '../common/Section';

@@ -1,11 +1,11 @@
 import { formatToPar } from '@parlark/rules/format';
+import { shortName } from '@parlark/rules/names';
 import type { RoundDigest } from '@parlark/rules/round/played';
 import { standingsOf } from '@parlark/rules/round/standings';
 import { memo, type ReactNode } from 'react';
 import { useAccount } from '../../contexts/appContexts';
 import { useRoundsInPlay } from '../../hooks/useRounds';
 import { go } from '../../navigation/go';
-import { shortName } from '../../utils/names';
 import { AppText } from '../common/AppText';
 import { Panel } from '../common/Panel';
 import { Fill, Row } from '../common/Row';

@@ -2,6 +2,7 @@ import { span } from '@parlark/rules/numbers';
 import { nineOf } from '@parlark/rules/round/layout';
 import type { Plan } from '@parlark/rules/round/plan';
 import { nineCount, routingOverNines, routingsOf, type Routing } from '@parlark/rules/round/routing';
+import { inCardOrder } from '@parlark/rules/round/rows';
 import { useState, type ReactNode } from 'react';
 import { AppText } from '../common/AppText';
 import { Choice } from '../common/Choice';
@@ -18,8 +19,6 @@ interface Props {
   round: Routing;
   onChange: (changes: Partial<Plan>) => void;
 }
-
-const inCardOrder = (holes: readonly number[]): number[] => [...holes].sort((a, b) => a - b);
 
 function WaysRound({ holeCount, round, onChange }: Props): ReactNode {
   const routings = routingsOf(holeCount);

@@ -28,7 +28,7 @@ export function PlanEditor({ plan, detail, onChange }: Props): ReactNode {
   const [roundId] = useState(useServices().newId);
   const requestNow = (): NewRound | null => requestFor(plan, detail, { roundId, gender, now: device.now() });
   const request = requestNow();
-  const record = request && startRound(request, { userId, at: new Date(device.now()).toISOString() });
+  const record = request && startRound(request, { userId, at: device.timeOfEdit() });
 
   const teeOff = useAction(async () => {
     const [body, problem] = [requestNow(), record && gameSetupProblems(record)[0]];

@@ -1,5 +1,4 @@
 import { requireOwnCard } from '@parlark/rules/round/access';
-import { timeAfter } from '@parlark/rules/round/stamp';
 import type { ShotEdit } from '@parlark/rules/shots/types';
 import { useCallback } from 'react';
 import { useAccount } from '../../contexts/appContexts';
@@ -15,7 +14,7 @@ export function useEditShots(): (roundId: string, edits: ShotEdit[]) => Promise<
         const replaced = Object.values(held.find(({ id }) => id === edit.id)?.stamps ?? {});
         return {
           ...edit,
-          editedAt: new Date(timeAfter(replaced, device.now())).toISOString(),
+          editedAt: device.timeOfEdit(replaced),
           editSeq: device.nextSeq(),
         };
       });

@@ -1,7 +1,7 @@
 import { LIMITS } from '@parlark/rules/limits';
 import { requireOwnCard } from '@parlark/rules/round/access';
 import type { RoundRecord } from '@parlark/rules/round/types';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useAccount } from '../../contexts/appContexts';
 import { reportFailure } from '../common/feedback';
 import { Field } from '../common/Field';
@@ -14,9 +14,18 @@ export function NoteField({ record: { round, players } }: { record: RoundRecord 
   const own = requireOwnCard(players, userId);
   const [typed, setTyped] = useState<string | null>(null);
 
+  /** Only what has not been sent, so that leaving the screen cannot put it back over a newer note. */
+  const isUnsaved = useRef(false);
+
+  function type(text: string): void {
+    isUnsaved.current = true;
+    setTyped(text);
+  }
+
   function save(): void {
     const isDeleted = !rounds.state.getState().records[round.id];
-    if (typed === null || typed.trim() === own.note || isDeleted) return;
+    if (typed === null || !isUnsaved.current || isDeleted) return;
+    isUnsaved.current = false;
     rounds
       .change({
         route: 'PUT /rounds/:id/players/:playerId',
@@ -24,7 +33,10 @@ export function NoteField({ record: { round, players } }: { record: RoundRecord 
         label: `Your note on ${round.courseName}`,
         roundId: round.id,
       })
-      .catch(reportFailure);
+      .catch((error: unknown) => {
+        isUnsaved.current = true;
+        reportFailure(error);
+      });
   }
 
   const saveLatest = useEffectEvent(save);
@@ -42,7 +54,7 @@ export function NoteField({ record: { round, players } }: { record: RoundRecord 
       hint="Only you see it."
       maxLength={LIMITS.noteLength.max}
       value={typed ?? own.note}
-      onChangeText={setTyped}
+      onChangeText={type}
       onBlur={save}
     />
   );

@@ -1,4 +1,4 @@
-import { localDate } from '@parlark/rules/round/layout';
+import { localDate } from '@parlark/rules/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';

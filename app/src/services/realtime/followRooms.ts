@@ -1,4 +1,5 @@
 import type { Room } from '@parlark/contract/socket';
+import { DAY_MS } from '@parlark/rules/calendar';
 import { oldestFirst } from '@parlark/rules/round/played';
 import type { Account } from '../session/account';
 import { liveState } from './liveState';
@@ -7,7 +8,7 @@ import type { RealtimeConnection } from './types';
 const MOST_ROUNDS = 20;
 
 /** Scores kept offline, and corrections, still arrive for a while after the last putt. */
-const AFTERMATH_MS = 24 * 60 * 60 * 1000;
+const AFTERMATH_MS = DAY_MS;
 
 function wantedRooms({ rounds, device }: Account): Room[] {
   const { inPlay, records } = rounds.state.getState();

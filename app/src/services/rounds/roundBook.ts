@@ -1,7 +1,6 @@
 // The one way in to a golfer's rounds. A change is a write in the outbox, and nothing else, until the server confirms it.
 import { requirePlayer, roundNotFound } from '@parlark/rules/round/access';
 import { BLANK_VALUES } from '@parlark/rules/round/merge';
-import { timeAfter } from '@parlark/rules/round/stamp';
 import type { NewRound } from '@parlark/rules/round/start';
 import type { Cell, RoundRecord, ScoreChanges, ScoreValues } from '@parlark/rules/round/types';
 import type { StoreApi } from 'zustand/vanilla';
@@ -51,7 +50,7 @@ const roundIdsOf = (writes: readonly QueuedWrite[]): string[] => writes.flatMap(
 function scoreWrite({ round, players, scores }: RoundRecord, edits: CellEdit[], device: Device): RoundWrite {
   const stamped = edits.map(({ playerId, hole, changes }) => {
     const current = scores.find((score) => score.playerId === playerId && score.hole === hole);
-    const editedAt = new Date(timeAfter(Object.values(current?.stamps ?? {}), device.now())).toISOString();
+    const editedAt = device.timeOfEdit(Object.values(current?.stamps ?? {}));
     const values = typeof changes === 'function' ? changes(current ?? BLANK_VALUES) : changes;
     return { ...values, playerId, hole, editedAt, seq: device.nextSeq() };
   });
@@ -95,7 +94,7 @@ export async function openRoundBook({ userId, api, storage, outbox, device, onEr
   }
 
   async function queue(write: RoundWrite, record: RoundRecord | undefined): Promise<void> {
-    applyWrite(record, write, { userId, at: new Date(device.now()).toISOString() });
+    applyWrite(record, write, { userId, at: device.timeOfEdit() });
     await outbox.add(write);
   }
 

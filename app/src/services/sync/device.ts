@@ -1,3 +1,4 @@
+import { timeAfter, type Stamp } from '@parlark/rules/round/stamp';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import { openShelf } from '../storage/shelf';
 
@@ -5,6 +6,8 @@ import { openShelf } from '../storage/shelf';
 export interface Device {
   id: string;
   now(): number;
+  /** The ISO time for a change made now, which comes after the stamps of what it replaces. */
+  timeOfEdit(replaced?: readonly Stamp[]): string;
   nextSeq(): number;
   observeServerTime(serverTime: number): Promise<void>;
 }
@@ -30,10 +33,12 @@ export async function openDevice(
   const stored = found ?? { id: newId().slice(0, ID_LENGTH), clockOffset: 0 };
   if (!found) await shelf.put('this', stored);
   let seq = 0;
+  const now = (): number => systemNow() + stored.clockOffset;
 
   return {
     id: stored.id,
-    now: () => systemNow() + stored.clockOffset,
+    now,
+    timeOfEdit: (replaced = []) => new Date(timeAfter(replaced, now())).toISOString(),
     nextSeq: () => ++seq,
     async observeServerTime(serverTime) {
       const offset = serverTime - systemNow();
