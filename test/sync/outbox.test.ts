@@ -136,6 +136,17 @@ test('scores that waited go as one request, and one that is refused does not tak
   expect(app.unsent()).toMatchObject([{ refusal: { code: 'forbidden' } }]);
 });
 
+test('a write that is over its rate waits without holding up scores', async () => {
+  const golfer = await server.addGolfer();
+  const tooMany = { status: 429, body: { error: { code: 'too_many', message: 'Slow down.' } }, serverTime: null };
+  const app = await open(golfer, async (request) => (request.path === '/me' ? tooMany : server.transport(request)));
+  await app.profile.update({ units: 'metres' });
+  const { id } = await playHoles(app, [4, 5]);
+  await app.outbox.flush();
+  expect(await storedStrokes(golfer, id)).toEqual([4, 5]);
+  expect(app.unsent().map(({ route, refusal }) => [route, refusal])).toEqual([['PUT /me', undefined]]);
+});
+
 test('one damaged entry costs only that entry, and the golfer is told', async () => {
   const golfer = await server.addGolfer();
   const first = await open(golfer, noSignal);

@@ -2,7 +2,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { backoffDelay } from '../../utils/backoff';
 import type { Api } from '../api/client';
-import { isFinalRefusal, type ApiError } from '../api/errors';
+import { ApiError, isFinalRefusal } from '../api/errors';
 import type { AccountStorage } from '../storage/accountStorage';
 import type { Device } from './device';
 import { splitOffPaidParts } from './paidParts';
@@ -69,21 +69,27 @@ export function createOutbox({ queue, storage, api, device }: OutboxParts): Outb
     await queue.remove(run.map(({ key }) => key));
   }
 
+  /** False when something is left to try again. Too many messages must not keep a score waiting. */
+  async function sendAll(): Promise<boolean> {
+    const overRate = new Set<Write['route']>();
+    for (let write; !isClosed && (write = nextToSend(queue.state.getState().writes, overRate));) {
+      const { joined, run } = runFrom(queue.state.getState().writes, write);
+      await send(joined, run).catch((error: unknown) => {
+        if (!(error instanceof ApiError && error.status === 429) || joined.roundId) throw error;
+        overRate.add(joined.route);
+      });
+    }
+    return overRate.size === 0;
+  }
+
   async function drain(): Promise<void> {
     waiting = null;
     clearTimeout(retryTimer);
-    try {
-      for (let write; !isClosed && (write = nextToSend(queue.state.getState().writes));) {
-        const { joined, run } = runFrom(queue.state.getState().writes, write);
-        await send(joined, run);
-      }
-      failures = 0;
-    } catch {
-      // No signal, a struggling server or a full disk: the write stays queued, and the screen shows it as waiting.
-      const delay = backoffDelay(failures++, LONGEST_RETRY_MS);
-      if (!isClosed) retryTimer = setTimeout(() => void flush(), delay);
-    }
-    status.setState({ isStalled: failures > 0 });
+    // No signal, a struggling server or a full disk: the write stays queued, and the screen shows it as waiting.
+    const isStalled = !(await sendAll().catch(() => false));
+    if (!isStalled) failures = 0;
+    else if (!isClosed) retryTimer = setTimeout(() => void flush(), backoffDelay(failures++, LONGEST_RETRY_MS));
+    status.setState({ isStalled });
   }
 
   function flush(): Promise<void> {

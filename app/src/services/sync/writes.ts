@@ -44,10 +44,9 @@ export function heldBack(queue: readonly QueuedWrite[], refused: readonly Queued
   });
 }
 
-export function nextToSend(queue: readonly QueuedWrite[]): QueuedWrite | undefined {
-  const held = heldBack(
-    queue,
-    queue.filter(({ refusal }) => refusal),
-  );
-  return queue.find((write) => !write.refusal && !held.includes(write));
+/** Passes over refused writes, those whose route is over its rate, and those that depend on either. */
+export function nextToSend(queue: readonly QueuedWrite[], overRate: ReadonlySet<RouteName>): QueuedWrite | undefined {
+  const stuck = queue.filter(({ refusal, route }) => refusal || overRate.has(route));
+  const passedOver = new Set([...stuck, ...heldBack(queue, stuck)]);
+  return queue.find((write) => !passedOver.has(write));
 }
