@@ -27,3 +27,21 @@ export function shortName(player: Named, group: readonly Named[], userId: string
 export function ownFirst<Entry extends Named>(group: readonly Entry[], userId: string): Entry[] {
   return [...group].sort((a, b) => Number(b.userId === userId) - Number(a.userId === userId));
 }
+
+export function initialsOf(name: string): string {
+  const words = name.split(/\s+/).slice(0, 2);
+  return words.map(([letter]) => letter?.toUpperCase()).join('');
+}
+
+/** Three letters, then initials, then the first name's first and last letters. */
+function abbreviationsOf(name: string): string[] {
+  const letters = [...firstName(name)];
+  return [letters.slice(0, 3).join(''), initialsOf(name), [...letters.slice(0, 2), letters.at(-1)].join('')];
+}
+
+/** A name for a narrow column, where cutting names short would leave Christina and Christopher looking alike. */
+export function abbreviatedName(name: string, group: readonly { name: string }[]): string {
+  const others = group.filter((other) => other.name !== name).flatMap((other) => abbreviationsOf(other.name));
+  const place = group.findIndex((other) => other.name === name) + 1;
+  return abbreviationsOf(name).find((form) => !others.includes(form)) ?? `${initialsOf(name)}${place}`;
+}

@@ -6,10 +6,10 @@ import { usePlayingIndex } from './usePlayingIndex';
 import { useFinishedRounds } from './useRounds';
 
 /**
- * A round being set up. Until the golfer edits their own entry, it follows their current handicap and the tee they last
- * played on the course, both of which may arrive after the screen opens.
+ * A round being set up. Until the golfer edits their own entry, it follows their current handicap and the tee they asked
+ * for or last played on the course, which may arrive after the screen opens.
  */
-export function usePlan(start: Partial<Plan>): [Plan, (changes: Partial<Plan>) => void] {
+export function usePlan(start: Partial<Plan>, askedTeeId?: string): [Plan, (changes: Partial<Plan>) => void] {
   const me = useMe();
   const { newId } = useServices();
   const playingIndex = usePlayingIndex();
@@ -26,7 +26,8 @@ export function usePlan(start: Partial<Plan>): [Plan, (changes: Partial<Plan>) =
 
   const players = chosen.players.map((player) => {
     if (player.userId !== me.id || isOwnEdited) return player;
-    const teeId = finished?.find(({ courseId }) => courseId === chosen.courseId)?.teeId ?? player.teeId;
+    const lastTeeId = finished?.find(({ courseId }) => courseId === chosen.courseId)?.teeId ?? player.teeId;
+    const teeId = (chosen.courseId === start.courseId && askedTeeId) || lastTeeId;
     return { ...player, teeId, handicapIndex: playingIndex ?? player.handicapIndex };
   });
 

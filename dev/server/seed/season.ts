@@ -35,7 +35,7 @@ export function seasonOf(
   random: Random,
   { rounds, trackedRounds, daysApart } = USUAL_SEASON,
 ): RoundRecord[] {
-  const latest = Date.now() - (2 + Math.floor(random() * 4)) * DAY_MS;
+  const latest = Date.now() - (golfer.user.isPro ? 2 : 6) * DAY_MS;
   return span(0, rounds - 1).flatMap((age) => {
     const course = courses[ROTA[age % ROTA.length] ?? 'heronPoint'];
     const entryFor = ({ user, handicap }: SeasonGolfer): PlannedPlayer => ({

@@ -15,17 +15,26 @@ const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 async function seedLogins(db: Database, courses: DemoCourses): Promise<void> {
   const passwordHash = await hash(TEST_PASSWORD);
-  async function addLogin(login: keyof typeof TEST_LOGINS, profile: Partial<UserRow>): Promise<UserRow | undefined> {
-    const { email, label } = TEST_LOGINS[login];
-    const values = { email, passwordHash, displayName: label, emailConfirmed: true, ...profile };
+  async function addLogin(
+    login: keyof typeof TEST_LOGINS,
+    profile: Partial<UserRow> & { displayName: string },
+  ): Promise<UserRow | undefined> {
+    const { email } = TEST_LOGINS[login];
+    const values = { email, passwordHash, emailConfirmed: true, ...profile };
     return (await db.insert(users).values(values).onConflictDoNothing().returning())[0];
   }
 
   const homeCourseId = courses.heronPoint.course.id;
   const renewsAt = new Date(Date.now() + YEAR_MS).toISOString();
-  await addLogin('new', { gender: 'male' });
-  const free = await addLogin('free', { gender: 'female', homeCourseId });
-  const pro = await addLogin('pro', { gender: 'male', homeCourseId, isPro: true, proExpiresAt: renewsAt });
+  await addLogin('new', { displayName: 'Alex', gender: 'male' });
+  const free = await addLogin('free', { displayName: 'Robin', gender: 'female', homeCourseId });
+  const pro = await addLogin('pro', {
+    displayName: 'Sam',
+    gender: 'male',
+    homeCourseId,
+    isPro: true,
+    proExpiresAt: renewsAt,
+  });
   if (!free || !pro) return;
 
   await db.insert(friendships).values({ a: free.id, b: pro.id, status: 'accepted' });

@@ -1,3 +1,4 @@
+import { abbreviatedName } from '@parlark/rules/names';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
@@ -13,8 +14,11 @@ interface Props {
   onChoose: (playerId: string) => void;
 }
 
+const LETTERS_THAT_FIT = 8;
+
 export function PlayerTiles({ entries, turnId, onChoose }: Props): ReactNode {
   const colors = useColors();
+  const group = entries.map(({ player }) => player);
   return (
     <Row wrap role="radiogroup" aria-label="Player">
       {entries.map((entry) => {
@@ -34,7 +38,7 @@ export function PlayerTiles({ entries, turnId, onChoose }: Props): ReactNode {
           >
             <Row gap={3} style={styles.name}>
               <AppText type="detail" numberOfLines={1} style={styles.shrinks}>
-                {entry.name}
+                {entry.name.length > LETTERS_THAT_FIT ? abbreviatedName(entry.player.name, group) : entry.name}
               </AppText>
               <AppText type="detail" tone="secondary">
                 {strokeDots(entry.received)}

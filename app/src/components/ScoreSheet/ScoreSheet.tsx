@@ -77,12 +77,13 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
     <Sheet
       title={par === null ? `Hole ${hole}` : `Hole ${hole} · Par ${par}`}
       actions={actions}
+      foot={<Keypad centre={par ?? COMMONEST_PAR} par={turn?.par ?? null} onScore={score} />}
       onClose={onClose}
       onKey={scoreByKey}
     >
-      <ScoreSheetCalls record={record} hole={hole} />
       {caution && <AppText type="detail">{caution}</AppText>}
       <PlayerTiles entries={entries} turnId={turnId} onChoose={sitting.choose} />
+      <ScoreSheetCalls record={record} hole={hole} />
       {detail && (
         <>
           <Row>
@@ -96,7 +97,6 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
           <ScoreDetail entry={detail} onChange={sitting.changeDetail} />
         </>
       )}
-      <Keypad centre={par ?? COMMONEST_PAR} par={turn?.par ?? null} onScore={score} />
     </Sheet>
   );
 }

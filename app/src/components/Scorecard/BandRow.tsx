@@ -19,7 +19,11 @@ export function BandRow({ label, par, index, usual, cells, isHead }: Props): Rea
   const backgroundColor = useColors()[isHead ? 'header' : 'totals'];
   const text = { ...CARD_TEXT, type: 'label', tone: isHead ? 'onHeader' : 'onSurface' } as const;
   return (
-    <View role="group" aria-label={label} style={[cardStyles.row, cardStyles.lead, { backgroundColor }]}>
+    <View
+      role="group"
+      aria-label={label}
+      style={[cardStyles.row, cardStyles.lead, cardStyles[isHead ? 'head' : 'sums'], { backgroundColor }]}
+    >
       <AppText {...text} style={cardStyles.hole}>
         {label}
       </AppText>

@@ -10,12 +10,15 @@ import { ScoreMark, spokenScore, strokeDots } from '../round/ScoreMark';
 import { CARD_TEXT, cardStyles } from './cardStyles';
 import type { Column } from './useColumns';
 
+const ROOMY_COLUMNS = 5;
+
 interface CellProps extends Cell, Pick<CardHole, 'strokes' | 'pickedUp' | 'par' | 'received'> {
   name: string;
+  isNarrow: boolean;
   onPress: (cell: Cell) => void;
 }
 
-const ScoreCell = memo(function ScoreCell({ playerId, hole, name, onPress, ...score }: CellProps): ReactNode {
+const ScoreCell = memo(function ScoreCell({ playerId, hole, name, isNarrow, onPress, ...score }: CellProps): ReactNode {
   const color = useColors().secondary;
   return (
     <Tap
@@ -25,7 +28,7 @@ const ScoreCell = memo(function ScoreCell({ playerId, hole, name, onPress, ...sc
     >
       <ScoreMark {...score} />
       {score.received ? (
-        <Text allowFontScaling={false} style={[cardStyles.dots, { color }]}>
+        <Text allowFontScaling={false} style={[cardStyles.dots, isNarrow && cardStyles.stackedDots, { color }]}>
           {strokeDots(score.received)}
         </Text>
       ) : null}
@@ -81,7 +84,16 @@ export function HoleRow({ position, columns, history, isInPlay, onOpenHole, onPr
       {columns.map(({ player, name, holes }) => {
         const { hole, strokes, pickedUp, par, received } = holes[position] ?? own;
         const score = { hole, strokes, pickedUp, par, received };
-        return <ScoreCell key={player.id} playerId={player.id} name={name} onPress={onPressCell} {...score} />;
+        return (
+          <ScoreCell
+            key={player.id}
+            playerId={player.id}
+            name={name}
+            isNarrow={columns.length > ROOMY_COLUMNS}
+            onPress={onPressCell}
+            {...score}
+          />
+        );
       })}
     </View>
   );

@@ -1,9 +1,13 @@
 import { formatToPar } from '@parlark/rules/format';
+import { abbreviatedName } from '@parlark/rules/names';
 import { sumIfKnown } from '@parlark/rules/numbers';
 import { totalsOf, type CardHole } from '@parlark/rules/round/card';
 import type { HoleHistory } from '@parlark/rules/round/holeHistory';
 import type { Cell, RoundRecord } from '@parlark/rules/round/types';
 import { Fragment, memo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '../../theme/theme';
+import { useFooterClearance } from '../Footer/footerSize';
 import { BandRow } from './BandRow';
 import { HoleRow } from './HoleRow';
 import { ninesOf } from './nines';
@@ -18,6 +22,9 @@ interface Props {
   onPressCell: (cell: Cell) => void;
 }
 
+/** About how many letters the players' columns hold between them. */
+const LETTERS_ACROSS = 28;
+
 const parOf = (holes: CardHole[]): number | null => sumIfKnown(holes.map(({ par }) => par));
 
 /** The whole card: a row for each hole and a column for each player. Par and stroke index are the golfer's own. */
@@ -25,6 +32,7 @@ export const Scorecard = memo(function Scorecard({ record, histories, holeInPlay
   const columns = useColumns(record);
   const rows = columns[0]?.holes ?? [];
   const nines = ninesOf(rows);
+  const paddingBottom = useFooterClearance() + SPACE.xs;
   const usual = histories ? '' : undefined;
   const each = <Figures,>(figuresOf: (column: Column) => Figures): (Figures & { key: string })[] =>
     columns.map((column) => ({ key: column.player.id, ...figuresOf(column) }));
@@ -37,40 +45,48 @@ export const Scorecard = memo(function Scorecard({ record, histories, holeInPlay
         par="Par"
         index="SI"
         usual={histories ? 'Usual' : undefined}
-        cells={each(({ name }) => ({ figure: name }))}
-      />
-      {nines.map(({ name, includes }) => (
-        <Fragment key={name}>
-          {rows.filter(includes).map((row) => (
-            <HoleRow
-              key={row.hole}
-              position={rows.indexOf(row)}
-              columns={columns}
-              history={histories ? (histories.get(row.groundHole) ?? null) : undefined}
-              isInPlay={row.hole === holeInPlay}
-              {...handlers}
-            />
-          ))}
-          {nines.length > 1 && (
-            <BandRow
-              label={name}
-              par={parOf(rows.filter(includes))}
-              usual={usual}
-              cells={each(({ holes }) => ({ figure: totalsOf(holes.filter(includes)).gross }))}
-            />
-          )}
-        </Fragment>
-      ))}
-      <BandRow
-        label="Total"
-        par={parOf(rows)}
-        usual={usual}
-        cells={each(({ totals: { gross, toPar } }) => ({
-          figure: gross,
-          aside: toPar === null ? undefined : formatToPar(toPar),
+        cells={each(({ name, player }) => ({
+          figure: name.length * columns.length > LETTERS_ACROSS ? abbreviatedName(player.name, record.players) : name,
         }))}
       />
-      <BandRow label="Net" usual={usual} cells={each(({ totals }) => ({ figure: totals.net }))} />
+      <ScrollView contentContainerStyle={[styles.rows, { paddingBottom }]}>
+        {nines.map(({ name, includes }) => (
+          <Fragment key={name}>
+            {rows.filter(includes).map((row) => (
+              <HoleRow
+                key={row.hole}
+                position={rows.indexOf(row)}
+                columns={columns}
+                history={histories ? (histories.get(row.groundHole) ?? null) : undefined}
+                isInPlay={row.hole === holeInPlay}
+                {...handlers}
+              />
+            ))}
+            {nines.length > 1 && (
+              <BandRow
+                label={name}
+                par={parOf(rows.filter(includes))}
+                usual={usual}
+                cells={each(({ holes }) => ({ figure: totalsOf(holes.filter(includes)).gross }))}
+              />
+            )}
+          </Fragment>
+        ))}
+        <BandRow
+          label="Total"
+          par={parOf(rows)}
+          usual={usual}
+          cells={each(({ totals: { gross, toPar } }) => ({
+            figure: gross,
+            aside: toPar === null ? undefined : formatToPar(toPar),
+          }))}
+        />
+        <BandRow label="Net" usual={usual} cells={each(({ totals }) => ({ figure: totals.net }))} />
+      </ScrollView>{' '}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  rows: { flexGrow: 1 },
 });

@@ -31,7 +31,7 @@ export function ProHero({
   const standing = (subscription ?? proExpiresAt) ? STANDINGS[isPro ? running : 'expired'] : null;
   const day =
     proExpiresAt &&
-    new Date(proExpiresAt).toLocaleDateString('en-GB', { day: 'numeric', month: 'long', year: 'numeric' });
+    new Date(proExpiresAt).toLocaleDateString(undefined, { day: 'numeric', month: 'long', year: 'numeric' });
   return (
     <HeroPanel>
       <Row gap={SPACE.md}>

@@ -1,3 +1,4 @@
+import { initialsOf } from '@parlark/rules/names';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsPro, useMe } from '../../hooks/useMe';
@@ -12,14 +13,13 @@ import { Tap } from '../common/Tap';
 
 export function ProfileCard(): ReactNode {
   const [{ displayName, email }, isPro, colors] = [useMe(), useIsPro(), useColors()];
-  const [initial = ''] = displayName;
   return (
     <Tap aria-label={`${displayName}${isPro ? ', Pro' : ''}, edit profile`} onPress={() => go.to('Profile')}>
       <HeroPanel>
         <Row gap={SPACE.md}>
-          <View style={[styles.initial, { backgroundColor: colors.onHeaderAccent }]}>
-            <AppText type="figureLarge" tone="header" maxFontSizeMultiplier={1}>
-              {initial.toUpperCase()}
+          <View style={[styles.initials, { backgroundColor: colors.onHeaderAccent }]}>
+            <AppText type="section" tone="header" maxFontSizeMultiplier={1}>
+              {initialsOf(displayName)}
             </AppText>
           </View>
           <Fill>
@@ -43,6 +43,6 @@ export function ProfileCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  initial: { width: 56, height: 56, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+  initials: { width: 56, height: 56, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
   badge: { marginTop: SPACE.sm },
 });

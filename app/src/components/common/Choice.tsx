@@ -41,6 +41,7 @@ export function Choice<Value>({ label, options, value, onChange, shape = 'pill',
             onPress={() => onChange(option.value)}
             style={[
               styles.option,
+              isTabs && styles.tab,
               !isTabs && position > 0 && { borderLeftWidth: 1, borderColor },
               isChosen && { backgroundColor: colors.selected },
             ]}
@@ -58,5 +59,6 @@ export function Choice<Value>({ label, options, value, onChange, shape = 'pill',
 const styles = StyleSheet.create({
   pill: { flexDirection: 'row', borderWidth: 1, borderRadius: TOUCH / 2 + 1, overflow: 'hidden' },
   tabs: { flexDirection: 'row' },
+  tab: { flexBasis: 'auto', minWidth: '25%' },
   option: { flex: 1, minHeight: TOUCH, paddingHorizontal: 2, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { OfflineError } from '../../services/api/errors';
+import { go } from '../../navigation/go';
+import { ApiError, OfflineError } from '../../services/api/errors';
 import { SPACE, useColors } from '../../theme/theme';
 import { messageOf } from './feedback';
 import { StateMessage } from './StateMessage';
@@ -17,6 +18,17 @@ export function Spinner(): ReactNode {
 }
 
 export function Failure({ error, refetch }: Omit<Loadable<unknown>, 'data'>): ReactNode {
+  // A page is asked for by its link alone, so a request that the server cannot read means a link that was cut short.
+  if (error instanceof ApiError && [400, 404].includes(error.status)) {
+    return (
+      <StateMessage
+        icon="link-variant-off"
+        title="Nothing here"
+        detail={error.status === 404 ? error.message : 'The link may be incomplete.'}
+        action={{ label: 'Go back', onPress: go.back }}
+      />
+    );
+  }
   const action = { label: 'Try again', onPress: () => void refetch() };
   return error instanceof OfflineError ? (
     <StateMessage

@@ -16,11 +16,13 @@ interface Props {
   actions?: ReactNode;
   /** No side padding, for a sheet of `MenuRow`s. */
   flush?: boolean;
+  /** Stays in reach at the bottom while the rest scrolls. */
+  foot?: ReactNode;
   children: ReactNode;
 }
 
 /** A sheet over the foot of the screen. Render it to open it, and close it before going to another screen. */
-export function Sheet({ title, onClose, onKey, actions, flush, children }: Props): ReactNode {
+export function Sheet({ title, onClose, onKey, actions, flush, foot, children }: Props): ReactNode {
   const colors = useColors();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACE.lg);
   return (
@@ -35,10 +37,11 @@ export function Sheet({ title, onClose, onKey, actions, flush, children }: Props
         </Row>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[!flush && styles.padded, { paddingBottom }]}
+          contentContainerStyle={[!flush && styles.padded, { paddingBottom: foot ? SPACE.xs : paddingBottom }]}
         >
           {children}
         </ScrollView>
+        {foot && <View style={[styles.padded, styles.foot, { paddingBottom }]}>{foot}</View>}
       </View>
     </Overlay>
   );
@@ -47,6 +50,7 @@ export function Sheet({ title, onClose, onKey, actions, flush, children }: Props
 const styles = StyleSheet.create({
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   head: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+  foot: { paddingTop: SPACE.sm },
   title: { flex: 1 },
   padded: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
 });

@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, useColors } from '../../theme/theme';
+import type { IconName } from './Icon';
 import { MenuRow } from './MenuRow';
 import { Tap } from './Tap';
 
 interface Props {
   title: string;
   detail?: string;
+  icon?: IconName;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** A setting that is on or off. The whole row is the switch, which makes it an easy target. */
-export function SwitchRow({ title, detail, value, onChange }: Props): ReactNode {
+export function SwitchRow({ value, onChange, ...row }: Props): ReactNode {
   const colors = useColors();
   const [track, thumb] = value ? [colors.selected, colors.onSelected] : [colors.surfaceVariant, colors.outline];
   const picture = (
@@ -22,7 +24,7 @@ export function SwitchRow({ title, detail, value, onChange }: Props): ReactNode 
   );
   return (
     <Tap role="switch" aria-checked={value} onPress={() => onChange(!value)}>
-      <MenuRow title={title} detail={detail} end={picture} />
+      <MenuRow {...row} end={picture} />
     </Tap>
   );
 }

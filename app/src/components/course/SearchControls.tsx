@@ -45,5 +45,6 @@ export function SearchControls({ search }: { search: CourseSearch }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  nearMe: { flexShrink: 0 },
+  // A field keeps room above itself for its label.
+  nearMe: { flexShrink: 0, marginTop: 6 },
 });

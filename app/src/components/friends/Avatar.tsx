@@ -1,3 +1,4 @@
+import { initialsOf } from '@parlark/rules/names';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, useColors } from '../../theme/theme';
@@ -8,11 +9,6 @@ interface Props {
   name: string;
   isGroup?: boolean;
   isLarge?: boolean;
-}
-
-function initialsOf(name: string): string {
-  const words = name.split(/\s+/).slice(0, 2);
-  return words.map((word) => [...word][0]?.toUpperCase()).join('');
 }
 
 export function Avatar({ name, isGroup, isLarge }: Props): ReactNode {

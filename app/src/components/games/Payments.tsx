@@ -13,7 +13,6 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../contexts/appContexts';
 import { SPACE } from '../../theme/theme';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
 import { Panel } from '../common/Panel';
 import { Fill, Row } from '../common/Row';
 
@@ -38,7 +37,6 @@ export function Payments({ record }: { record: RoundRecord }): ReactNode {
         <View role="list" aria-label="Who pays whom" style={styles.list}>
           {payments.map((payment) => (
             <Row key={payment.from + payment.to} role="listitem" gap={SPACE.md}>
-              <Icon name="cash" />
               <Fill>
                 <AppText type="title">{inWords(payment)}</AppText>
               </Fill>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Calls } from '../../hooks/useCalls';
 import type { Tone } from '../../theme/colors';
-import { SPACE, TOUCH } from '../../theme/theme';
+import { SPACE } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { ToggleChip } from './ToggleChip';
@@ -39,8 +39,7 @@ export function PromptRows({ prompts, make, tone, isIntroduced }: Props): ReactN
               label={label}
               isOn={call.isOn}
               onPress={() => make([gameId], { ...call, isOn: !call.isOn })}
-              // Namesakes differ only after the space, so they are never cut short.
-              style={label.includes(' ') ? undefined : styles.answer}
+              style={styles.answer}
             />
           ))}
         </Row>
@@ -52,5 +51,5 @@ export function PromptRows({ prompts, make, tone, isIntroduced }: Props): ReactN
 const styles = StyleSheet.create({
   title: { width: 68 },
   answers: { flex: 1 },
-  answer: { flexGrow: 1, flexBasis: TOUCH, paddingHorizontal: 2 },
+  answer: { flexGrow: 1, paddingHorizontal: SPACE.xs },
 });

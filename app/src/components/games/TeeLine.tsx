@@ -15,6 +15,9 @@ import { PromptRows } from './PromptRows';
 /** About two lines' worth. Anything longer is set smaller, and can be folded away. */
 const SHORT_LINE = 60;
 
+/** A line longer than this would cover the hole, so it starts folded. */
+const LONG_LINE = 120;
+
 const isWolfPick = ({ answers }: GamePrompt): boolean => answers.some(({ call }) => call.kind === 'wolf');
 
 interface Props {
@@ -24,7 +27,7 @@ interface Props {
 
 const Pill = memo(function Pill({ record, hole }: Props): ReactNode {
   const { callable, make } = useCalls(record);
-  const [foldedHole, setFoldedHole] = useState<number | null>(null);
+  const [toggledHole, setToggledHole] = useState<number | null>(null);
   const { hillFoot } = useColors();
   const line = teeLineFor(record, hole, findOwnCard(record.players, useAccount().userId)?.id);
   // A pick that is in shows in the line, and gives its room back to the map. The score sheet can still change it.
@@ -33,8 +36,10 @@ const Pill = memo(function Pill({ record, hole }: Props): ReactNode {
     .sort((a, b) => Number(isWolfPick(b)) - Number(isWolfPick(a)));
   if (!line) return null;
 
-  const isFolded = foldedHole === hole;
-  const showsPrompts = prompts.length > 0 && !isFolded;
+  const isToggled = toggledHole === hole;
+  const startsFolded = line.length > LONG_LINE;
+  const isFolded = isToggled !== startsFolded;
+  const showsPrompts = prompts.length > 0 && (startsFolded || !isFolded);
   const text = (
     <AppText
       type={line.length > SHORT_LINE ? 'caption' : 'label'}
@@ -50,7 +55,7 @@ const Pill = memo(function Pill({ record, hole }: Props): ReactNode {
   return (
     <View style={[styles.pill, showsPrompts && styles.wide, { backgroundColor: hillFoot }]}>
       {line.length > SHORT_LINE || prompts.length > 0 || isFolded ? (
-        <Tap aria-expanded={!isFolded} onPress={() => setFoldedHole(isFolded ? null : hole)} style={styles.line}>
+        <Tap aria-expanded={!isFolded} onPress={() => setToggledHole(isToggled ? null : hole)} style={styles.line}>
           {text}
           <Icon name={isFolded ? 'chevron-up' : 'chevron-down'} size={18} tone="onHeaderAccent" />
         </Tap>
@@ -59,7 +64,7 @@ const Pill = memo(function Pill({ record, hole }: Props): ReactNode {
       )}
       {showsPrompts && (
         <View style={styles.prompts}>
-          <PromptRows prompts={prompts} make={make} tone="onHeader" isIntroduced={isWolfPick} />
+          <PromptRows prompts={prompts} make={make} tone="onHeader" isIntroduced={isFolded ? undefined : isWolfPick} />
         </View>
       )}
     </View>

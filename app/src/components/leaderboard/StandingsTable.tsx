@@ -48,7 +48,7 @@ function StandingRow({
         {formatPlace(standing)}
       </AppText>
       <View role="cell" style={columns.name}>
-        <AppText type="title" numberOfLines={1}>
+        <AppText type="title" numberOfLines={2}>
           {isOwn ? 'You' : name}
         </AppText>
         <AppText type="caption" tone="onSurfaceVariant">

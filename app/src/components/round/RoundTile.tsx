@@ -13,6 +13,8 @@ import type { StateMessageProps } from '../common/StateMessage';
 import { Tag } from '../common/Tag';
 import { describeRound } from './describeRound';
 
+const PLAYERS_SHOWN = 4;
+
 function noticeOf({ accepted, status, official }: RoundDigest): string | null {
   if (!accepted) return 'Waiting for you to accept';
   if (status === 'in_progress') return 'In play';
@@ -25,6 +27,7 @@ export const RoundTile = memo(function RoundTile({ round }: { round: RoundDigest
   const { id: roundId, group, totals } = round;
   const notice = noticeOf(round);
   const standings = group.length > 1 ? standingsOf(group, 'gross') : [];
+  const shown = standings.filter(({ entry }, at) => at < PLAYERS_SHOWN || entry.userId === userId);
   return (
     <Panel onPress={() => go.to(round.status === 'in_progress' ? 'Hole' : 'RoundSummary', { roundId })}>
       <Row>
@@ -37,7 +40,7 @@ export const RoundTile = memo(function RoundTile({ round }: { round: RoundDigest
           </AppText>
         </Fill>
         <AppText type="figureLarge">
-          {totals.gross ?? '–'}
+          {totals.gross}
           {totals.toPar !== null && (
             <AppText type="detail" tone="onSurfaceVariant">{` ${formatToPar(totals.toPar)}`}</AppText>
           )}
@@ -46,13 +49,14 @@ export const RoundTile = memo(function RoundTile({ round }: { round: RoundDigest
       {(notice !== null || standings.length > 0) && (
         <Row wrap gap={6}>
           {notice && <Tag kind="notice" label={notice} />}
-          {standings.map(({ entry, place }) => (
+          {shown.map(({ entry, place }) => (
             <Tag
               key={entry.id}
               kind={place === 1 ? 'leader' : 'solid'}
-              label={`${shortName(entry, group, userId)} ${entry.totals.gross ?? '–'}`}
+              label={[shortName(entry, group, userId), entry.totals.gross].filter(Boolean).join(' ')}
             />
           ))}
+          {shown.length < standings.length && <Tag label={`${standings.length - shown.length} more`} />}
         </Row>
       )}
     </Panel>

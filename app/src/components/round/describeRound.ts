@@ -6,6 +6,7 @@ import { CARD_ROWS, type Player } from '@parlark/rules/round/types';
 import { formatDay } from '../../utils/dates';
 
 function extentOf({ playOrder, totals, status }: PlayedRound): string | null {
+  if (totals.holesPlayed === 0) return 'No scores';
   if (totals.holesPlayed < playOrder.length) {
     return status === 'in_progress' ? `Thru ${totals.holesPlayed}` : countOf(totals.holesPlayed, 'hole');
   }
@@ -23,8 +24,8 @@ export function describeCard({ tee, handicapIndex, courseHandicap }: Player): st
   const strokes = courseHandicap === null ? null : roundHalfUp(courseHandicap);
   const parts = [
     tee.name,
-    handicapIndex !== null && `Index ${formatHandicap(handicapIndex)}`,
-    strokes === null ? 'No handicap' : `${strokes < 0 ? 'Gives' : 'Gets'} ${Math.abs(strokes)}`,
+    handicapIndex !== null && `Index\u00a0${formatHandicap(handicapIndex)}`,
+    strokes === null ? 'No handicap' : `${strokes < 0 ? 'Gives' : 'Gets'}\u00a0${Math.abs(strokes)}`,
   ];
   return parts.filter(Boolean).join(' · ');
 }

@@ -19,10 +19,12 @@ interface Props {
   plan: Plan;
   detail: CourseDetail;
   onChange: (changes: Partial<Plan>) => void;
+  /** Called once the round is saved, before its first hole opens. */
+  onTeeOff: () => void;
 }
 
 /** The holes, group and games of a round on a chosen course, and the button that starts it. */
-export function PlanEditor({ plan, detail, onChange }: Props): ReactNode {
+export function PlanEditor({ plan, detail, onChange, onTeeOff }: Props): ReactNode {
   const { rounds, device, userId } = useAccount();
   const { gender } = useMe();
   const [roundId] = useState(useServices().newId);
@@ -34,6 +36,7 @@ export function PlanEditor({ plan, detail, onChange }: Props): ReactNode {
     const [body, problem] = [requestNow(), record && gameSetupProblems(record)[0]];
     if (problem) return notify(problem);
     if (body) await rounds.start(body);
+    onTeeOff();
     go.fromHome('Hole', { roundId });
   });
   useMainAction(record && { label: 'Tee off', icon: 'golf', onPress: () => teeOff.mutate() });

@@ -8,6 +8,7 @@ export function ClubAdviceSwitch(): ReactNode {
   const { mutate: save } = useAction(useAccount().profile.update);
   return (
     <SwitchRow
+      icon="lightbulb-outline"
       title="Club advice"
       detail="Suggests a club for the target. Turn it off for competitions."
       value={useMe().clubAdvice}

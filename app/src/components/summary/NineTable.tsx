@@ -1,3 +1,4 @@
+import { abbreviatedName } from '@parlark/rules/names';
 import { sumIfKnown } from '@parlark/rules/numbers';
 import { totalsOf } from '@parlark/rules/round/card';
 import type { ReactNode } from 'react';
@@ -12,6 +13,8 @@ import type { Nine } from '../Scorecard/nines';
 import type { Column } from '../Scorecard/useColumns';
 
 type Scored = Pick<Column, 'name' | 'holes'> & { player: { id: string } };
+
+const LETTERS_THAT_FIT = 5;
 
 interface LineProps {
   label: string;
@@ -55,7 +58,14 @@ export function NineTable({ nine, columns }: { nine: Nine; columns: Scored[] }):
       {columns.map(({ player, name, holes }) => {
         const played = holes.filter(nine.includes);
         const marks = played.map((row) => <ScoreMark key={row.hole} {...row} />);
-        return <Line key={player.id} label={name} cells={marks} total={totalsOf(played).gross} />;
+        return (
+          <Line
+            key={player.id}
+            label={name.length > LETTERS_THAT_FIT ? abbreviatedName(name, columns) : name}
+            cells={marks}
+            total={totalsOf(played).gross}
+          />
+        );
       })}
     </>
   );

@@ -37,7 +37,9 @@ export function NewChatScreen(): ReactNode {
 
   return (
     <Page header={<PageHeader title="New chat" />}>
-      <AppText tone="onSurfaceVariant">Choose one friend, or several for a group.</AppText>
+      <AppText type="detail" tone="onSurfaceVariant">
+        Choose one friend, or several for a group.
+      </AppText>
       <Field
         label="Group name"
         hint="Leave it blank for a one-to-one chat."

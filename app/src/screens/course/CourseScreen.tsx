@@ -25,12 +25,14 @@ import { WithCourse } from './WithCourse';
 
 const ROUNDS_SHOWN = 3;
 
-function Tees({ detail }: { detail: CourseDetail }): ReactNode {
-  const { tees, course } = detail;
-  const [{ gender }, [teeId, setTeeId]] = [useMe(), useState<Tee['id']>()];
-  const tee = tees.find(({ id }) => id === teeId) ?? tees.find(({ isOwn }) => isOwn) ?? likelyTee(tees, gender);
-  if (!tee) return null;
+interface TeesProps {
+  detail: CourseDetail;
+  tee: Tee;
+  onChoose: (tee: Tee) => void;
+}
 
+function Tees({ detail, tee, onChoose }: TeesProps): ReactNode {
+  const { tees, course } = detail;
   const edit = (
     <ActionButton
       kind="quiet"
@@ -44,7 +46,7 @@ function Tees({ detail }: { detail: CourseDetail }): ReactNode {
     <>
       {!tees.every(isStandInTee) && (
         <Section title="Tees">
-          <TeeList tees={tees} chosen={tee} onChoose={({ id }) => setTeeId(id)} />
+          <TeeList tees={tees} chosen={tee} onChoose={onChoose} />
         </Section>
       )}
       {!(isBlank && isStandInTee(tee)) && (
@@ -57,9 +59,17 @@ function Tees({ detail }: { detail: CourseDetail }): ReactNode {
 }
 
 function CoursePage({ detail }: { detail: CourseDetail }): ReactNode {
-  const { course } = detail;
+  const { course, tees } = detail;
+  const { gender } = useMe();
+  const [chosenId, setChosenId] = useState<Tee['id']>();
   const played = useFinishedRounds().data?.filter(({ courseId }) => courseId === course.id) ?? [];
-  useMainAction({ label: 'Start round', icon: 'golf', onPress: () => go.to('RoundSetup', { courseId: course.id }) });
+  const teeId = chosenId ?? played[0]?.teeId;
+  const tee = tees.find(({ id }) => id === teeId) ?? tees.find(({ isOwn }) => isOwn) ?? likelyTee(tees, gender);
+  useMainAction({
+    label: 'Start round',
+    icon: 'golf',
+    onPress: () => go.to('RoundSetup', { courseId: course.id, teeId: tee?.id }),
+  });
 
   return (
     <Page header={<PageHeader title={course.name} />}>
@@ -68,7 +78,7 @@ function CoursePage({ detail }: { detail: CourseDetail }): ReactNode {
       <CourseTags course={course} />
       <DownloadButton courseId={course.id} />
       <CourseGaps detail={detail} />
-      <Tees detail={detail} />
+      {tee && <Tees detail={detail} tee={tee} onChoose={({ id }) => setChosenId(id)} />}
       {played.length > 0 && (
         <Section title="Your last rounds here">
           {played.slice(0, ROUNDS_SHOWN).map((round) => (

@@ -49,7 +49,7 @@ function Steps({ pick, problem, preview, answer, choose }: HistoryImport): React
   }
   return (
     <>
-      <AppText>
+      <AppText type="detail" tone="onSurfaceVariant">
         Bring your rounds from another app, and your estimate and stats carry on from there. You check everything before
         it is saved.
       </AppText>

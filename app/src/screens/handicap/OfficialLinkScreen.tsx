@@ -23,7 +23,7 @@ function LinkState({ link, available }: RouteReply<'GET /official/link'>): React
           <MenuRow {...describeLink(link)} />
         </Panel>
       ) : (
-        <AppText>
+        <AppText type="detail" tone="onSurfaceVariant">
           Link the record that your club keeps, to see your official index here and post to it with one tap.
         </AppText>
       )}

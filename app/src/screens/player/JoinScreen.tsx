@@ -36,7 +36,7 @@ function CodeEntry(): ReactNode {
   });
   return (
     <>
-      <AppText tone="onSurfaceVariant">
+      <AppText type="detail" tone="onSurfaceVariant">
         Whoever started the round finds its code under Leaderboard, then Invite to this round.
       </AppText>
       <FormField

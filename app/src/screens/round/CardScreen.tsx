@@ -3,10 +3,9 @@ import { holeHistories } from '@parlark/rules/round/holeHistory';
 import { holeInPlay } from '@parlark/rules/round/progress';
 import type { Cell, RoundRecord } from '@parlark/rules/round/types';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { reportFailure } from '../../components/common/feedback';
 import { Fill } from '../../components/common/Row';
-import { useFooterClearance } from '../../components/Footer/footerSize';
 import { RoundTabs } from '../../components/round/RoundTabs';
 import { WithRound } from '../../components/round/WithRound';
 import { Scorecard } from '../../components/Scorecard/Scorecard';
@@ -16,7 +15,7 @@ import { useAccount } from '../../contexts/appContexts';
 import { useRoundAction } from '../../hooks/useRoundAction';
 import { useRecordedRounds } from '../../hooks/useRounds';
 import { go } from '../../navigation/go';
-import { FRAME_WIDTH, SPACE } from '../../theme/theme';
+import { FRAME_WIDTH } from '../../theme/theme';
 
 /** The card's fixed columns with the history among them, and the least that a player's column needs beside them. */
 const [FIXED_WIDTH, PLAYER_WIDTH] = [148, 42];
@@ -27,7 +26,6 @@ function WholeCard({ record }: { record: RoundRecord }): ReactNode {
   const { id: roundId, courseId } = record.round;
   const own = requireOwnCard(players, userId);
   const [cell, setCell] = useState<Cell | null>(null);
-  const paddingBottom = useFooterClearance() + SPACE.xs;
   useRoundAction(record);
 
   const earlier = useRecordedRounds().data;
@@ -59,15 +57,13 @@ function WholeCard({ record }: { record: RoundRecord }): ReactNode {
   return (
     <Fill>
       <RoundTabs current="Card" roundId={roundId} />
-      <ScrollView contentContainerStyle={[styles.card, { paddingBottom }]}>
-        <Scorecard
-          record={record}
-          histories={hasRoom && histories?.size ? histories : null}
-          holeInPlay={own.status === 'in_progress' ? holeInPlay(record, userId) : null}
-          onOpenHole={openHole}
-          onPressCell={openCell}
-        />
-      </ScrollView>
+      <Scorecard
+        record={record}
+        histories={hasRoom && histories?.size ? histories : null}
+        holeInPlay={own.status === 'in_progress' ? holeInPlay(record, userId) : null}
+        onOpenHole={openHole}
+        onPressCell={openCell}
+      />
       {cell && <ScoreSheet record={record} {...cell} onClose={() => setCell(null)} />}
       <LastScoreStrip record={record} />
     </Fill>
@@ -77,7 +73,3 @@ function WholeCard({ record }: { record: RoundRecord }): ReactNode {
 export function CardScreen({ roundId }: { roundId: string }): ReactNode {
   return <WithRound roundId={roundId} title="Card" Screen={WholeCard} />;
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
-});

@@ -11,11 +11,15 @@ import { useMainAction } from '../../components/Footer/mainAction';
 import { WithRound } from '../../components/round/WithRound';
 import { PlanEditor } from '../../components/setup/PlanEditor';
 import { useAccount } from '../../contexts/appContexts';
+import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
 import { useCourse } from '../../hooks/useCourse';
 import { usePlan } from '../../hooks/usePlan';
+import type { RoundParams } from './screens';
 
-function Setup({ start }: { start: Partial<Plan> }): ReactNode {
-  const [plan, change] = usePlan(start);
+function Setup({ start, teeId }: { start: Partial<Plan>; teeId?: string }): ReactNode {
+  const [plan, change] = usePlan(start, teeId);
+  const [startingSize] = useState(plan.players.length);
+  const allowLeaving = useConfirmLeaving(plan.players.length > startingSize, 'The players you added will be lost.');
   const [isPicking, setIsPicking] = useState(plan.courseId === null);
   const detail = useCourse(plan.courseId, { download: true });
   const course = detail.data?.course;
@@ -32,7 +36,9 @@ function Setup({ start }: { start: Partial<Plan> }): ReactNode {
         />
       </Panel>
       {plan.courseId && (
-        <Loaded from={detail}>{(data) => <PlanEditor plan={plan} detail={data} onChange={change} />}</Loaded>
+        <Loaded from={detail}>
+          {(data) => <PlanEditor plan={plan} detail={data} onChange={change} onTeeOff={allowLeaving} />}
+        </Loaded>
       )}
       {isPicking && (
         <CoursePicker
@@ -51,7 +57,7 @@ function SetupAgain({ record }: { record: RoundRecord }): ReactNode {
   return <Setup start={planRepeating(record, useAccount().userId)} />;
 }
 
-export function RoundSetupScreen({ courseId, repeat }: { courseId?: string; repeat?: string }): ReactNode {
+export function RoundSetupScreen({ courseId, teeId, repeat }: NonNullable<RoundParams['RoundSetup']>): ReactNode {
   if (repeat) return <WithRound roundId={repeat} title="New round" Screen={SetupAgain} />;
-  return <Setup key={courseId} start={courseId ? { courseId } : {}} />;
+  return <Setup key={courseId} teeId={teeId} start={courseId ? { courseId } : {}} />;
 }

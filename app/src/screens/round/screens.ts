@@ -2,7 +2,7 @@ import type { ScreenTable } from '../../navigation/screenTable';
 
 export interface RoundParams {
   RoundList: undefined;
-  RoundSetup: { courseId?: string; repeat?: string } | undefined;
+  RoundSetup: { courseId?: string; teeId?: string; repeat?: string } | undefined;
   Card: { roundId: string };
   RoundSummary: { roundId: string };
 }

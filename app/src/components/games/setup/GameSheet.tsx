@@ -46,7 +46,12 @@ export function GameSheet({ record, game: opened, isPro, onDone, onRemove }: Pro
 
   const remove = <IconAction icon="delete-outline" label="Remove this game" tone="onSurface" onPress={onRemove} />;
   return (
-    <Sheet title={nameOf(game)} actions={remove} onClose={() => close()}>
+    <Sheet
+      title={nameOf(game)}
+      actions={remove}
+      foot={<ActionButton label="Done" onPress={close} />}
+      onClose={() => close()}
+    >
       <StakeEditor
         unit={rules.stakeUnit(settings)}
         text={typedStake}
@@ -79,7 +84,6 @@ export function GameSheet({ record, game: opened, isPro, onDone, onRemove }: Pro
       {rules.measure(settings) && <StrokesEditor settings={settings} onChange={onChange} />}
       <LineUpNote record={record} game={game} />
       <HouseRules game={game} settings={settings} />
-      <ActionButton label="Done" onPress={close} />
     </Sheet>
   );
 }
