@@ -216,6 +216,18 @@ describe('lists', () => {
     ]);
   });
 
+  test('cards come without tee files where there are no tees, and only for real courses', async () => {
+    const { courses } = await load({
+      'courses.csv':
+        'id,name,kind,lat,lon\na,Oak Hill,facility,52,-1\nb,Oak Hill West,course,52,-1\nc,The Chains,disc,52,-1',
+      'manifest.json': '{"rows": 3}',
+      'holes.csv': ['course_id,number,par', ...span(1, 10).map((number) => `b,${number},4`)].join('\n'),
+    });
+    expect(courses).toMatchObject([
+      { course: { name: 'Oak Hill West', holes: 9 }, tees: [{ name: 'Unrated', par: 36 }] },
+    ]);
+  });
+
   test('the demo courses come with maps, and with cards that differ by gender, and load twice alike', async () => {
     const demo = await seedCourses(server.db);
     const { tees, holes } = demo.heronPoint;
@@ -246,7 +258,7 @@ describe('lists', () => {
 
 test.each([
   ['z.geojson', '{"features": [', /not valid JSON/],
-  ['z.json', '{"clubs": []}', /neither the "features" of GeoJSON nor/],
+  ['z.geojson', '{"clubs": []}', /neither the "features" of GeoJSON nor/],
   [
     'z.geojson',
     geoJson([aPoint({ name: 'Grid' }, { lat: 5_700_000, lng: 600_000 })]),

@@ -1,4 +1,4 @@
-import { readFileSync, readdirSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { nineNames } from '@parlark/rules/course/labels';
@@ -11,12 +11,7 @@ import { startTestServer } from '../support/server';
 const inData = (...parts) => path.join(process.env.REAL_DATA, 'courses', ...parts);
 const expected = JSON.parse(readFileSync(inData('expected.json'), 'utf8')).courses;
 const TAG_LIST = 'fr-lyon-hole-tags-no-geometry.json';
-const everything = [
-  ...['catalogue', 'osm-raw', 'osm-europe-no-ref-no-par'].map((folder) => inData(folder)),
-  ...readdirSync(inData('osm-reshaped'))
-    .filter((file) => file !== TAG_LIST)
-    .map((file) => inData('osm-reshaped', file)),
-];
+const everything = ['catalogue', 'osm-raw', 'osm-reshaped', 'osm-europe-no-ref-no-par'].map((folder) => inData(folder));
 
 const server = await startTestServer();
 const golfer = await server.addGolfer();

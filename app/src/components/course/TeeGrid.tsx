@@ -54,7 +54,8 @@ function Cell({ form, inputs, hole, column, heading }: CellProps): ReactNode {
       submitBehavior="submit"
       inputMode="numeric"
       enterKeyHint="next"
-      selectTextOnFocus
+      // A browser selects a moment late, which in an empty cell would catch the first digit typed.
+      selectTextOnFocus={value !== ''}
       maxLength={MOST_DIGITS[column]}
       maxFontSizeMultiplier={1.4}
       style={[

@@ -24,6 +24,11 @@ const CREDITS = [
     url: 'https://www.geonames.org/',
   },
   {
+    title: 'Course cards and ratings',
+    detail: 'yardage-hub, under the Open Database Licence',
+    url: 'https://lukeheide.com/sports/yardage-hub',
+  },
+  {
     title: 'Satellite pictures',
     detail: '© Google and its imagery providers',
     url: 'https://www.google.com/help/terms_maps/',

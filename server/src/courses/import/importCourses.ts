@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../database/connect';
 import { OperatorError } from '../../operatorError';
@@ -12,7 +13,7 @@ import { hasOsmTags, mapFeaturesOf, parseGeoJson } from './osm/geoJson';
 import { isOverpassAnswer, parseOverpass } from './osm/overpass';
 import { pbfElements } from './osm/pbf';
 import { parseOsmXml } from './osm/xml';
-import { BrokenFile, reading, type ImportReport, type Tally } from './report';
+import { BrokenFile, NotCourseData, reading, type ImportReport, type Tally } from './report';
 import { openWriter } from './writer';
 
 type Progress = (message: string) => void;
@@ -64,12 +65,23 @@ export async function importCourses(
           if (++count % (entry.listing.kind === 'map' ? 250 : 5000) === 0) onStep(`${count} so far`);
         }
       } catch (error) {
+        // A folder of course files often holds a manifest or the like.
+        if (
+          error instanceof NotCourseData &&
+          !paths.some((given) => resolve(given) === resolve(path)) &&
+          !/\.geojson/i.test(path)
+        ) {
+          tally('otherFile');
+          onStep('left out, as it is neither GeoJSON nor Overpass JSON');
+          continue;
+        }
         const isUnreadable = error instanceof BrokenFile || (error instanceof Error && 'path' in error);
         throw isUnreadable ? new OperatorError(`${path}: ${error.message}\nNothing was imported.`) : error;
       }
       await writer.flush();
       onStep(`${count} found`);
     }
+    await writer.finish();
     await tx.execute(sql`analyze ${courses}, ${courseWords}`);
   });
   return { report, courseIds: [...courseIds] };

@@ -45,8 +45,9 @@ async function countryOf({ lat, lng }: Point, stated = ''): Promise<string | nul
 
 export async function locate(
   place: Point & Pick<Listing, 'city' | 'country'>,
+  findsTown: boolean,
 ): Promise<{ city: string | null; country: string | null; timeZone: string }> {
   const country = await countryOf(place, place.country);
-  const city = place.city ?? (await (townFinder ??= loadTowns()))(place, country);
+  const city = place.city ?? (findsTown ? (await (townFinder ??= loadTowns()))(place, country) : null);
   return { city, country, timeZone: timeZoneAt(place.lat, place.lng) };
 }

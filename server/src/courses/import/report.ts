@@ -6,6 +6,7 @@ const LINES = {
   tees: 'tees with a rating and slope',
   reversed: 'hole lines drawn from green to tee, and turned round',
   notACourse: 'left out: driving ranges, mini golf, single holes and the like',
+  otherFile: 'left out: JSON files in folders that hold no map or list',
   closed: 'left out: closed',
   nameless: 'left out: neither a name nor a map',
   noPosition: 'left out: no position',
@@ -35,6 +36,8 @@ export function formatReport(report: ImportReport): string {
 
 /** A file cannot be read. The message names the cause, and the importer adds the file. */
 export class BrokenFile extends Error {}
+
+export class NotCourseData extends BrokenFile {}
 
 /** Runs a library's reader, whose complaints are about the file. */
 export function reading<Result>(format: string, read: () => Result): Result {

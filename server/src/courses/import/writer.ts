@@ -14,6 +14,8 @@ export interface CourseWriter {
   /** Returns the id of the course that the entry is of. */
   add(entry: CourseEntry, file: string): Promise<string>;
   flush(): Promise<void>;
+  /** Comes once, after the last entry. */
+  finish(): Promise<void>;
 }
 
 type Content = Omit<CourseEntry, 'listing'>;
@@ -22,12 +24,15 @@ const BATCH_SIZE = 1000;
 /** How many plain listings one map counts as. */
 const MAP_WEIGHT = 50;
 
-async function courseRow({ id, listings }: KnownCourse): Promise<typeof courses.$inferInsert> {
+async function courseRow({ id, listings }: KnownCourse, findsTown: boolean): Promise<typeof courses.$inferInsert> {
   const placed = listings.filter(({ mapped }) => mapped);
   const [lat = 0, lng = 0] = (['lat', 'lng'] as const).map(
     (axis) => believed(placed, axis) ?? believed(listings, axis),
   );
-  const place = await locate({ lat, lng, city: believed(listings, 'city'), country: believed(listings, 'country') });
+  const place = await locate(
+    { lat, lng, city: believed(listings, 'city'), country: believed(listings, 'country') },
+    findsTown,
+  );
   const name = believed(listings, 'name') ?? (place.city ? `Unnamed course near ${place.city}` : 'Unnamed course');
   const region = believed(listings, 'region') ?? null;
   const terms = indexTerms(name, [
@@ -40,8 +45,12 @@ async function courseRow({ id, listings }: KnownCourse): Promise<typeof courses.
 
 const incoming = (column: string): SQL => sql`excluded.${sql.identifier(column)}`;
 
-async function writeBatch(db: Database, batch: ReadonlyMap<KnownCourse, Content>): Promise<void> {
-  const rows = await Promise.all([...batch.keys()].map(courseRow));
+async function writeBatch(
+  db: Database,
+  batch: ReadonlyMap<KnownCourse, Content>,
+  awaitingTown: ReadonlySet<KnownCourse>,
+): Promise<void> {
+  const rows = await Promise.all([...batch.keys()].map((course) => courseRow(course, !awaitingTown.has(course))));
   const replaced = ['name', 'city', 'region', 'country', 'lat', 'lng', 'terms'].map(
     (name) => [name, incoming(name)] as const,
   );
@@ -84,10 +93,12 @@ export async function openWriter(db: Database, tally: Tally): Promise<CourseWrit
   );
   const batch = new Map<KnownCourse, Content>();
   const outdated = new Set<string>();
+  // The table of towns takes 90 MB, so it is not loaded while a country's map is in memory.
+  const awaitingTown = new Set<KnownCourse>();
   let weight = 0;
 
   async function flush(): Promise<void> {
-    if (batch.size > 0) await writeBatch(db, batch);
+    if (batch.size > 0) await writeBatch(db, batch, awaitingTown);
     await refreshSummaries(db, [...outdated]);
     batch.clear();
     outdated.clear();
@@ -115,10 +126,20 @@ export async function openWriter(db: Database, tally: Tally): Promise<CourseWrit
       : [...course.listings, listing];
     batch.set(course, { ...batch.get(course), ...content });
     if (hasContent || !isNew) outdated.add(course.id);
+    if (listing.kind === 'map' && !believed(course.listings, 'city')) awaitingTown.add(course);
     weight += content.layout ? MAP_WEIGHT : 1;
     if (weight >= BATCH_SIZE) await flush();
     return course.id;
   }
 
-  return { add, flush };
+  async function finish(): Promise<void> {
+    for (const course of awaitingTown) {
+      awaitingTown.delete(course);
+      batch.set(course, { ...batch.get(course) });
+      if (batch.size >= BATCH_SIZE) await flush();
+    }
+    await flush();
+  }
+
+  return { add, flush, finish };
 }

@@ -24,6 +24,9 @@ const COLUMNS = {
   tee_ratings: [['course_id'], ['tee_key'], ['rating'], ['slope']],
 };
 
+/** A facility only groups the courses of one club. */
+const NOT_COURSES = ['practice', 'disc', 'mini', 'facility'];
+
 type TableName = keyof typeof COLUMNS;
 type CardRows = Record<Exclude<TableName, 'courses'>, Row[]>;
 
@@ -37,7 +40,10 @@ export function cardFolderOf(file: string): string | undefined {
 
 function readRows(folder: string, table: TableName): Row[] {
   const file = readdirSync(folder).find((name) => tableNameOf(name) === table);
-  if (!file) throw new BrokenFile(`${table}.csv is missing from the set of five files.`);
+  // A region with no tees has no files for them.
+  const hasTees = readdirSync(folder).some((name) => tableNameOf(name).startsWith('tee_'));
+  if (!file && (table === 'courses' || (table === 'tees' && hasTees))) throw new BrokenFile(`${table}.csv is missing.`);
+  if (!file) return [];
   try {
     return readTable(readText(join(folder, file)), COLUMNS[table], file);
   } catch (error) {
@@ -87,7 +93,8 @@ function holesFor(rows: CardRows, count: number, gender: Gender | null, lengths:
 function teesOf(rows: CardRows, count: number, tally: Tally): TeeFigures[] {
   const [lengths, ratings] = [groupRows(rows.tee_holes, 'tee_key'), groupRows(rows.tee_ratings, 'tee_key')];
   const tees = [...groupRows(rows.tees, 'tee_key')].flatMap(([key, [tee]]) =>
-    (ratings.get(key) ?? [undefined]).map((row): TeeFigures => {
+    // Earlier snapshots keep a tee's rating in its own row.
+    (ratings.get(key) ?? [tee]).map((row): TeeFigures => {
       const gender = genderIn(row);
       const figures = {
         name: tidy(tee?.text('name', 'tee_key')?.slice(0, LIMITS.nameLength.max)) ?? 'Tee',
@@ -114,13 +121,11 @@ export function* readCardFolder(folder: string, tally: Tally): Iterable<CourseEn
   const [holes, tees, teeHoles, teeRatings] = (['holes', 'tees', 'tee_holes', 'tee_ratings'] as const).map((table) =>
     groupRows(readRows(folder, table), 'course_id'),
   );
-  const facilities = groupRows(courses, 'facility_id');
 
   for (const course of courses) {
     const id = course.text('id')?.toLowerCase() ?? '';
-    // A club that has its own rows for each course is not itself one.
-    if (facilities.has(id) && !holes?.has(id)) continue;
-    const listing = listingIn(course, 'card', tally);
+    const isCourse = !NOT_COURSES.includes(course.text('kind')?.toLowerCase() ?? '');
+    const listing = isCourse ? listingIn(course, 'card', tally) : tally('notACourse');
     if (!listing) continue;
     const rows: CardRows = {
       holes: holes?.get(id) ?? [],

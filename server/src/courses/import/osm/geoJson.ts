@@ -1,6 +1,6 @@
 import type { Point } from '@parlark/rules/distance/point';
 import { z } from 'zod';
-import { BrokenFile } from '../report';
+import { NotCourseData } from '../report';
 import { classify, type Form, type MapFeature, type Tags } from './features';
 import { asTags, latitude, longitude, parseAs } from './jsonShapes';
 
@@ -60,7 +60,7 @@ function shapeOf(given: z.output<typeof geometry> | null | undefined): Pick<GeoF
 
 export function parseGeoJson(json: unknown): GeoFeature[] {
   if (typeof json !== 'object' || json === null || !('features' in json)) {
-    throw new BrokenFile('It has neither the "features" of GeoJSON nor the "elements" of Overpass JSON.');
+    throw new NotCourseData('It has neither the "features" of GeoJSON nor the "elements" of Overpass JSON.');
   }
   return parseAs('GeoJSON', collection, json).features.map(({ id, geometry, properties }) => {
     // Some converters keep the tags one level down.
