@@ -5,9 +5,8 @@ import manifest from '../package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: { main: 'src/main.ts', readerThread: 'src/scorecards/reader/readCard.ts' },
   outdir: 'dist',
-  outbase: 'src',
   bundle: true,
   platform: 'node',
   format: 'esm',

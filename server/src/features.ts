@@ -18,7 +18,6 @@ import { officialBackground } from './official/background';
 import { officialHandlers } from './official/routes';
 import { realtimeBackground } from './realtime/background';
 import { roundHandlers } from './rounds/routes';
-import { scorecardBackground } from './scorecards/background';
 import { scorecardHandlers } from './scorecards/routes';
 import { shotHandlers } from './shots/routes';
 import { statHandlers } from './stats/routes';
@@ -57,7 +56,6 @@ export function createBackgrounds(context: Context): Background[] {
     accountBackground(context),
     officialBackground(context),
     realtimeBackground(context),
-    scorecardBackground(context),
     subscriptionBackground(context),
   ];
 }

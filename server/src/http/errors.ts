@@ -25,6 +25,7 @@ const REFUSAL_STATUS: Record<RefusalKind, number> = {
 };
 
 const MOST_PROBLEMS_LISTED = 20;
+const MEGABYTE = 1024 * 1024;
 
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input);
@@ -42,7 +43,10 @@ function asHttpError(error: unknown): HttpError | null {
   if (error instanceof HttpError) return error;
   const { status, limit, type } = Object(error) as { status?: number; limit?: number; type?: string };
   if (status === undefined || status < 400 || status >= 500) return null;
-  if (status === 413) return new HttpError(413, 'too_large', `The request is over the limit of ${limit} bytes.`);
+  if (status === 413) {
+    const most = limit && limit % MEGABYTE === 0 ? `${limit / MEGABYTE} MB` : `${limit} bytes`;
+    return new HttpError(413, 'too_large', `The request is over the limit of ${most}.`);
+  }
   const message = type === 'entity.parse.failed' ? 'The body is not valid JSON.' : 'The request could not be read.';
   return new HttpError(status, 'invalid', message);
 }

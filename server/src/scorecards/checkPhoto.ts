@@ -1,0 +1,28 @@
+import { Refusal } from '@parlark/rules/refusal';
+import { PHOTO_LIMITS } from '@parlark/rules/scorecard/types';
+import { HttpError } from '../http/errors';
+
+const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff'];
+const SHORTEST_SIDE = 60;
+const LONGEST_SHAPE = 20;
+
+/** Refuses a photo by its header alone, before it is queued or decoded. */
+export async function checkPhoto(bytes: Uint8Array): Promise<void> {
+  // Loaded on first use, so that a process that reads no cards does not carry libvips.
+  const { default: sharp } = await import('sharp');
+  const header =
+    bytes.length > 0 &&
+    (await sharp(bytes, { limitInputPixels: false })
+      .metadata()
+      .catch(() => null));
+  if (!header || !FORMATS.includes(header.format)) {
+    throw new Refusal('invalid', 'That is not an image we can read. Send a JPEG, PNG or WebP photo.');
+  }
+  const [short, long] = [Math.min(header.width, header.height), Math.max(header.width, header.height)];
+  if (short * long > PHOTO_LIMITS.megapixels * 1e6) {
+    throw new HttpError(413, 'too_large', `The photo is over the limit of ${PHOTO_LIMITS.megapixels} megapixels.`);
+  }
+  if (short < Math.max(SHORTEST_SIDE, long / LONGEST_SHAPE)) {
+    throw new Refusal('invalid', 'That image is too small to hold a scorecard.');
+  }
+}
