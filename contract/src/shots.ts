@@ -19,7 +19,7 @@ const shotEdit = shot
   })
   .extend({
     start: point,
-    seq: wholeNumber({ min: 0, max: 1_000_000 }),
+    seq: wholeNumber(LIMITS.shotSeq),
     editSeq: wholeNumber({ min: 0, max: Number.MAX_SAFE_INTEGER }),
   })
   .partial()

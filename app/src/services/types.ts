@@ -29,5 +29,6 @@ export interface AppServices {
   billing: BillingService;
   push: PushService;
   ads: AdService;
-  watch: WatchService;
+  /** Null in a browser, which no watch can reach. */
+  watch: WatchService | null;
 }

@@ -19,7 +19,7 @@ export interface Caller {
 /** Returns the bearer token, of which only a hash is kept. */
 export async function openSession(
   db: Database,
-  session: Pick<Session, 'userId' | 'scope' | 'deviceName'>,
+  session: Pick<Session, 'userId' | 'scope' | 'deviceName'> & { id?: string },
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await db.insert(sessions).values({ ...session, tokenHash: hash('sha256', token) });

@@ -2,8 +2,9 @@ import type { shotRoutes } from '@parlark/contract/shots';
 import { requireOwnCard } from '@parlark/rules/round/access';
 import { groundReader } from '@parlark/rules/shots/ground';
 import { applyShotEdits } from '@parlark/rules/shots/merge';
-import type { Round } from '@parlark/rules/round/types';
+import type { Round, RoundRecord } from '@parlark/rules/round/types';
 import type { ShotBatch } from '@parlark/rules/shots/types';
+import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { findCourse } from '../courses/queries';
 import type { Database } from '../database/connect';
@@ -28,15 +29,22 @@ async function withGround(
   return { ...batch, shots };
 }
 
+export async function markShots(
+  tx: Database,
+  record: RoundRecord,
+  batch: ShotBatch,
+  caller: Caller,
+): Promise<RoundRecord> {
+  requireOwnCard(record.players, caller.user.id);
+  // A golfer whose Pro has lapsed can still delete what they tracked.
+  const onlyDeletes = batch.shots.every(({ deleted, start }) => deleted && !start);
+  if (!onlyDeletes) requirePro(caller.user, 'shots', record.round.startedAt);
+  return applyShotEdits(record, await withGround(tx, batch, record.round, caller.user.id), actorOf(caller));
+}
+
 export function shotHandlers({ db }: Context): Handlers<typeof shotRoutes> {
   return {
     'PUT /rounds/:id/shots': ({ params, body, caller }) =>
-      changeAndView(db, params.id, caller, async (record, tx) => {
-        requireOwnCard(record.players, caller.user.id);
-        // A golfer whose Pro has lapsed can still delete what they tracked.
-        const onlyDeletes = body.shots.every(({ deleted, start }) => deleted && !start);
-        if (!onlyDeletes) requirePro(caller.user, 'shots', record.round.startedAt);
-        return applyShotEdits(record, await withGround(tx, body, record.round, caller.user.id), actorOf(caller));
-      }),
+      changeAndView(db, params.id, caller, (record, tx) => markShots(tx, record, body, caller)),
   };
 }

@@ -1,5 +1,8 @@
+import { requireOptionalNativeModule } from 'expo';
 import type { WatchService } from './types';
+import { watchThrough, type WatchModule } from './watchModule';
 
-export function createWatchService(): WatchService {
-  return {};
+export function createWatchService(): WatchService | null {
+  const link = requireOptionalNativeModule<WatchModule>('ParlarkWatchLink');
+  return link && watchThrough(link);
 }
