@@ -7,7 +7,11 @@ export default defineConfig({
     projects: [
       project(
         'unit',
-        ['{rules,contract,app,server}/src/**/*.test.ts', 'dev/**/*.test.ts', 'test/{api,sync,native}/**/*.test.ts'],
+        [
+          '{rules,contract,app,server}/src/**/*.test.ts',
+          'dev/**/*.test.ts',
+          'test/{api,sync,native,watch}/**/*.test.ts',
+        ],
         60_000,
       ),
       project('bundles', ['test/bundles/*.test.ts'], 1_200_000),

@@ -4,6 +4,15 @@ const APP_ID = 'golf.parlark.app';
 const BUILD_NUMBER = 1;
 const GREEN = '#004922';
 
+/** Expo's template and packages ask for these on Android. */
+const UNUSED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'READ_EXTERNAL_STORAGE',
+  'RECEIVE_BOOT_COMPLETED',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
 const config: ExpoConfig = {
   name: 'Parlark',
   slug: 'parlark',
@@ -12,19 +21,23 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, buildNumber: String(BUILD_NUMBER), config: { usesNonExemptEncryption: false } },
+  ios: {
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
     versionCode: BUILD_NUMBER,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: GREEN },
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-font',
     'expo-localization',
+    './plugins/withLocalNotificationsOnly.cjs',
     'expo-notifications',
     ['expo-splash-screen', { image: './assets/icon-foreground.png', imageWidth: 240, backgroundColor: GREEN }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -53,6 +66,8 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withRoomForRounds.cjs',
+    '@bacons/apple-targets',
+    './plugins/withWearApp.cjs',
   ],
 };
 

@@ -19,5 +19,7 @@ export default defineConfig({
   projects: [
     { name: 'browser', testDir: './browser' },
     { name: 'real-data', testDir: './real-data' },
+    { name: 'swift', testDir: './watch' },
+    { name: 'kotlin', testDir: './watch' },
   ],
 });

@@ -1,20 +1,14 @@
 // The Swift needs Apple's SDK to compile, so this checks only that it is linked and that both sides use the same names.
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { expect, test } from 'vitest';
+import { app, askAutolinking, namesIn } from './autolinking';
 
-const app = new URL('../../app/', import.meta.url);
 const read = (path) => readFileSync(new URL(path, app), 'utf8');
-const namesIn = (source, pattern) => [...source.matchAll(pattern)].map(([, name]) => name).sort();
 
 const swift = read('modules/store-kit/ios/ParlarkStoreModule.swift');
 
 test('autolinking finds the StoreKit module, and its class exists', () => {
-  const autolinking = createRequire(app).resolve('expo-modules-autolinking/bin/expo-modules-autolinking.js');
-  const { modules } = JSON.parse(
-    execFileSync(process.execPath, [autolinking, 'resolve', '-p', 'apple', '--json'], { cwd: app }),
-  );
+  const { modules } = askAutolinking('resolve', 'apple');
   const linked = modules.find(({ packageName }) => packageName === 'store-kit');
   expect(linked.pods).toMatchObject([{ podName: 'ParlarkStore' }]);
   expect(linked.modules.map((module) => module.class)).toEqual(namesIn(swift, /public class (\w+): Module/g));

@@ -1,0 +1,6 @@
+<resources xmlns:tools="http://schemas.android.com/tools" tools:keep="@array/android_wear_capabilities">
+  <string-array name="android_wear_capabilities">
+    <item>parlark_watch</item>
+  </string-array>
+  <color name="icon_ground">#004922</color>
+</resources>

@@ -1,0 +1,3 @@
+import { CORES } from './cores';
+
+CORES[process.argv[2]].build();
