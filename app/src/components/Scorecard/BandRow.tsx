@@ -4,13 +4,19 @@ import { useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { CARD_TEXT, cardStyles } from './cardStyles';
 
+export interface BandCell {
+  key: string;
+  figure: string | number | null;
+  aside?: string;
+}
+
 interface Props {
   label: string;
   par?: string | number | null;
   index?: string;
   /** Undefined when the card has no history column. */
   usual: string | undefined;
-  cells: { key: string; figure: string | number | null; aside?: string }[];
+  cells: BandCell[];
   isHead?: boolean;
 }
 

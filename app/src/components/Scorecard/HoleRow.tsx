@@ -8,6 +8,7 @@ import { AppText } from '../common/AppText';
 import { Tap } from '../common/Tap';
 import { ScoreMark, spokenScore, strokeDots } from '../round/ScoreMark';
 import { CARD_TEXT, cardStyles } from './cardStyles';
+import type { SoloColumn } from './soloColumns';
 import type { Column } from './useColumns';
 
 const ROOMY_COLUMNS = 5;
@@ -40,6 +41,7 @@ interface Props {
   /** Where the row is in each column's `holes`. */
   position: number;
   columns: Column[];
+  soloColumns: SoloColumn[];
   /** Undefined when the card has no such column, and null when this hole has no history. */
   history: HoleHistory | null | undefined;
   isInPlay: boolean;
@@ -54,7 +56,15 @@ function spokenHole({ hole, par, strokeIndex }: CardHole, history: Props['histor
     .join(', ');
 }
 
-export function HoleRow({ position, columns, history, isInPlay, onOpenHole, onPressCell }: Props): ReactNode {
+export function HoleRow({
+  position,
+  columns,
+  soloColumns,
+  history,
+  isInPlay,
+  onOpenHole,
+  onPressCell,
+}: Props): ReactNode {
   const colors = useColors();
   const own = columns[0]?.holes[position];
   if (!own) return null;
@@ -95,6 +105,13 @@ export function HoleRow({ position, columns, history, isInPlay, onOpenHole, onPr
           />
         );
       })}
+      {soloColumns.map(({ name, ofHole }) => (
+        <View key={name} style={cardStyles.cell}>
+          <AppText {...CARD_TEXT} type="detail" tone="onSurfaceVariant">
+            {ofHole(own)}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }

@@ -8,9 +8,10 @@ import { Fragment, memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../theme/theme';
 import { useFooterClearance } from '../Footer/footerSize';
-import { BandRow } from './BandRow';
+import { BandRow, type BandCell } from './BandRow';
 import { HoleRow } from './HoleRow';
 import { ninesOf } from './nines';
+import { SOLO_COLUMNS, type SoloColumn } from './soloColumns';
 import { useColumns, type Column } from './useColumns';
 
 interface Props {
@@ -34,8 +35,14 @@ export const Scorecard = memo(function Scorecard({ record, histories, holeInPlay
   const nines = ninesOf(rows);
   const paddingBottom = useFooterClearance() + SPACE.xs;
   const usual = histories ? '' : undefined;
-  const each = <Figures,>(figuresOf: (column: Column) => Figures): (Figures & { key: string })[] =>
-    columns.map((column) => ({ key: column.player.id, ...figuresOf(column) }));
+  const soloColumns = columns.length === 1 ? SOLO_COLUMNS : [];
+  const each = (
+    figuresOf: (column: Column) => Omit<BandCell, 'key'>,
+    soloFigureOf: (column: SoloColumn) => BandCell['figure'],
+  ): BandCell[] => [
+    ...columns.map((column) => ({ key: column.player.id, ...figuresOf(column) })),
+    ...soloColumns.map((column) => ({ key: column.name, figure: soloFigureOf(column) })),
+  ];
 
   return (
     <>
@@ -45,9 +52,12 @@ export const Scorecard = memo(function Scorecard({ record, histories, holeInPlay
         par="Par"
         index="SI"
         usual={histories ? 'Usual' : undefined}
-        cells={each(({ name, player }) => ({
-          figure: name.length * columns.length > LETTERS_ACROSS ? abbreviatedName(player.name, record.players) : name,
-        }))}
+        cells={each(
+          ({ name, player }) => ({
+            figure: name.length * columns.length > LETTERS_ACROSS ? abbreviatedName(player.name, record.players) : name,
+          }),
+          ({ name }) => name,
+        )}
       />
       <ScrollView contentContainerStyle={[styles.rows, { paddingBottom }]}>
         {nines.map(({ name, includes }) => (
@@ -57,6 +67,7 @@ export const Scorecard = memo(function Scorecard({ record, histories, holeInPlay
                 key={row.hole}
                 position={rows.indexOf(row)}
                 columns={columns}
+                soloColumns={soloColumns}
                 history={histories ? (histories.get(row.groundHole) ?? null) : undefined}
                 isInPlay={row.hole === holeInPlay}
                 {...handlers}
@@ -67,7 +78,10 @@ export const Scorecard = memo(function Scorecard({ record, histories, holeInPlay
                 label={name}
                 par={parOf(rows.filter(includes))}
                 usual={usual}
-                cells={each(({ holes }) => ({ figure: totalsOf(holes.filter(includes)).gross }))}
+                cells={each(
+                  ({ holes }) => ({ figure: totalsOf(holes.filter(includes)).gross }),
+                  ({ ofHoles }) => ofHoles(rows.filter(includes)),
+                )}
               />
             )}
           </Fragment>
@@ -76,13 +90,23 @@ export const Scorecard = memo(function Scorecard({ record, histories, holeInPlay
           label="Total"
           par={parOf(rows)}
           usual={usual}
-          cells={each(({ totals: { gross, toPar } }) => ({
-            figure: gross,
-            aside: toPar === null ? undefined : formatToPar(toPar),
-          }))}
+          cells={each(
+            ({ totals: { gross, toPar } }) => ({
+              figure: gross,
+              aside: toPar === null ? undefined : formatToPar(toPar),
+            }),
+            ({ ofHoles }) => ofHoles(rows),
+          )}
         />
-        <BandRow label="Net" usual={usual} cells={each(({ totals }) => ({ figure: totals.net }))} />
-      </ScrollView>{' '}
+        <BandRow
+          label="Net"
+          usual={usual}
+          cells={each(
+            ({ totals }) => ({ figure: totals.net }),
+            () => '',
+          )}
+        />
+      </ScrollView>
     </>
   );
 });

@@ -41,7 +41,7 @@ export function GameGuide(): ReactNode {
             icon={GAME_ICONS[type]}
             title={GAMES[type].name}
             detail={GAMES[type].blurb}
-            end={isLocked(type) ? <Tag kind="notice" icon="lock" label="Pro" /> : undefined}
+            end={isLocked(type) ? <Tag icon="lock" label="Pro" /> : undefined}
             onPress={() => setOpenType(type)}
           />
         ))}

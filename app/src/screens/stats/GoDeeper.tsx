@@ -39,10 +39,10 @@ export function GoDeeper({ rounds }: { rounds: PlayedRound[] }): ReactNode {
       )}
       <Panel flush>
         {!showsGained && (
-          <MenuRow icon="scale-balance" title="Strokes gained" {...paid('deepStats', () => go.to('StrokesGained'))} />
+          <MenuRow icon="chart-line" title="Strokes gained" {...paid('deepStats', () => go.to('StrokesGained'))} />
         )}
         <MenuRow icon="ruler" title="Club distances" {...paid('shots', () => go.to('Clubs'), isPro || hasClubs)} />
-        <MenuRow icon="account-multiple" title="Benchmarks" {...paid('benchmarks', () => go.to('Benchmarks'))} />
+        <MenuRow icon="scale-balance" title="Benchmarks" {...paid('benchmarks', () => go.to('Benchmarks'))} />
         <MenuRow
           icon="history"
           title="Career"
