@@ -43,6 +43,21 @@ export default defineConfig(
     },
   },
   { files: ['{app/src,dev/app}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    // The types allow these, and the browser tests pass with them, but a phone's engine has none.
+    files: ['{app,rules}/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', 'window', 'document', 'location', 'localStorage', 'indexedDB', 'crypto'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+          message: 'Hermes lacks this part of Intl.',
+        },
+      ],
+    },
+  },
   mayNotImport('rules', ['contract', 'server', 'app'], {
     patterns: [{ regex: '^[^.]', message: 'The rules are pure, and import only each other.' }],
   }),

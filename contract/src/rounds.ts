@@ -8,7 +8,7 @@ import { gameList } from './gameShapes';
 import { cardRow, holeScore, newPlayer, player, round, roundView, scoreValues } from './roundShapes';
 import type { RouteTable } from './route';
 
-export const newRound = round.pick({ id: true, courseId: true, date: true, source: true }).extend({
+const newRound = round.pick({ id: true, courseId: true, date: true, source: true }).extend({
   ...round.pick({ courseName: true, startedAt: true, holes: true, groundHoles: true }).partial().shape,
   teeId: id.nullable(),
   adjustedGross: z.int('Must be a whole number.').optional(),

@@ -10,7 +10,7 @@ import type { DemoCourses } from './demoCourses';
 import { playOut, type Random } from './simulatedGolf';
 import { withTrackedShots } from './trackedShots';
 
-export interface SeasonGolfer {
+interface SeasonGolfer {
   user: Pick<User, 'id' | 'displayName' | 'gender' | 'isPro'>;
   /** They start the season three strokes worse. */
   handicap: number;

@@ -8,7 +8,7 @@ const SAME_GREEN_METRES = 12;
 /** One card in yards and another in metres. */
 const SAME_LENGTH_METRES = 2;
 
-export interface Witness {
+interface Witness {
   userId: string;
   change: CourseChange;
   /** The golfer's live rounds on the course, each as everyone who had a card in it. */

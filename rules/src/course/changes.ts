@@ -5,7 +5,7 @@ import type { CourseChange, CourseDetail, Hole, HoleShapes, TeeFigures, Unnumber
 export type ChangeOf<Kind> = Extract<CourseChange, { kind: Kind }>;
 
 /** A change that holds for the viewer: approved for everyone, or else their own or their group's. */
-export interface AppliedChange {
+interface AppliedChange {
   change: CourseChange;
   confirmed: boolean;
 }

@@ -1,4 +1,5 @@
 // Lines and outlines on a plane.
+import { clamp } from '../numbers';
 import type { XY } from './plane';
 
 export function gap(from: XY, to: XY): number {
@@ -41,7 +42,7 @@ export function leastBy(spots: readonly XY[], score: (spot: XY) => number): XY |
 
 function gapToLeg(spot: XY, a: XY, b: XY): number {
   const share = ((spot.x - a.x) * (b.x - a.x) + (spot.y - a.y) * (b.y - a.y)) / (gap(a, b) ** 2 || 1);
-  return gap(spot, partWay(a, b, Math.min(1, Math.max(0, share))));
+  return gap(spot, partWay(a, b, clamp(share, 0, 1)));
 }
 
 /** Infinity for an empty line. */

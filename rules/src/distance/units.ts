@@ -2,6 +2,8 @@ import type { Units } from '../golfer';
 
 const METRES_PER_UNIT: Record<Units, number> = { yards: 0.9144, metres: 1 };
 
+export const FOOT_METRES = METRES_PER_UNIT.yards * (1 / 3);
+
 export const UNIT_NAMES: Record<Units, string> = { yards: 'Yards', metres: 'Metres' };
 export const UNIT_SYMBOL: Record<Units, string> = { yards: 'yd', metres: 'm' };
 

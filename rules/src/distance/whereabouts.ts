@@ -1,3 +1,4 @@
+import { trackOf } from '../course/shapes';
 import type { Hole } from '../course/types';
 import type { Round } from '../round/types';
 import { startingOn } from '../round/layout';
@@ -15,7 +16,7 @@ const HERE: XY = { x: 0, y: 0 };
 /** Measured from the nearest hole, since a large club's far corner can be over a kilometre from its middle. */
 export function isOffCourse(golfer: Point, holes: readonly Pick<Hole, 'line' | 'greenCentre'>[]): boolean {
   const { toXY } = planeAt(golfer);
-  const mapped = holes.map(({ line, greenCentre }) => (greenCentre ? [...line, greenCentre] : line));
+  const mapped = holes.map(trackOf);
   const nearest = Math.min(...mapped.map((line) => gapToLine(HERE, line.map(toXY))));
   // With no hole mapped there is nothing to be far from.
   return nearest > OFF_COURSE_METRES && nearest < Infinity;

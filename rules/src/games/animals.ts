@@ -12,7 +12,7 @@ interface AnimalsOutcome extends Outcome {
 export const THREE_PUTTS = 3;
 
 /** Groups disagree on which animal is which, so each is always shown with its mishap. One without `countOn` takes a tap. */
-export const MISHAPS: Record<Animal, { name: string; mishap: string; countOn?: (entry: Entry) => number }> = {
+const MISHAPS: Record<Animal, { name: string; mishap: string; countOn?: (entry: Entry) => number }> = {
   snake: {
     name: 'Snake',
     mishap: 'three putts',

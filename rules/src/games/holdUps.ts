@@ -2,7 +2,7 @@ import { isEntered } from '../round/card';
 import type { RoundRecord } from '../round/types';
 import { resultsOf } from './results';
 
-export interface HoldUp {
+interface HoldUp {
   playerId: string;
   /** The first hole that the group has played past without them. */
   hole: number;

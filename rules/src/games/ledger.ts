@@ -44,7 +44,7 @@ export function tabsOf(entries: readonly LedgerEntry[]): Tab[] {
   return [...tabs.values()].sort((a, b) => Math.abs(b.balance) - Math.abs(a.balance));
 }
 
-export interface SeasonTotal {
+interface SeasonTotal {
   currency: Currency;
   cents: number;
   rounds: number;

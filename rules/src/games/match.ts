@@ -5,7 +5,7 @@ import { sidePaysSide } from './money';
 import type { Segment, Sides } from './types';
 import { doing, scoreText } from './words';
 
-export interface Bet {
+interface Bet {
   segment: Segment;
   name: string;
   startHole: number;

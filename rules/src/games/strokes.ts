@@ -5,7 +5,7 @@ import { inCardOrder } from '../round/rows';
 import type { Player } from '../round/types';
 import type { Settings } from './types';
 
-export interface Allowance extends Pick<Settings, 'allowancePct' | 'offLow'> {
+interface Allowance extends Pick<Settings, 'allowancePct' | 'offLow'> {
   /** A singles match works from course handicaps that are already rounded. */
   roundsFirst: boolean;
   /** Where scores are held against each other, a player whose tee has the higher par gets the difference too. */

@@ -18,7 +18,7 @@ export function blendCells(
 }
 
 /** In metres, at a spot given in metres from the surface's origin. */
-export function heightAt({ columns, heights }: Surface, spot: XY): number | null {
+function heightAt({ columns, heights }: Surface, spot: XY): number | null {
   const millimetres = blendCells((x, y) => (x >= 0 && x < columns ? (heights[y * columns + x] ?? null) : null), spot);
   return millimetres === null ? null : millimetres / 1000;
 }

@@ -4,7 +4,7 @@ import { clamp, roundHalfUp, sum, toTenths } from '../numbers';
 export const SCORES_ON_RECORD = 20;
 export const FEWEST_SCORES = 3;
 
-export interface Averaging {
+interface Averaging {
   /** How many of the lowest differentials are averaged. */
   lowest: number;
   adjustment: number;

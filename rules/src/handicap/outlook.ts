@@ -15,7 +15,7 @@ export function nextToDrop({ scores }: HandicapRecord): HandicapScore | null {
   return scores.at(-SCORES_ON_RECORD) ?? null;
 }
 
-export function estimateAfter({ scores }: HandicapRecord, differential: number): number | null {
+function estimateAfter({ scores }: HandicapRecord, differential: number): number | null {
   return handicapFrom([...scores.slice(-SCORES_ON_RECORD).map((score) => score.differential), differential]);
 }
 

@@ -10,12 +10,12 @@ const LOW_INDEX_DAYS = 365;
 /** Keeps a gap of exactly 7 or 10 from falling short in floating point. */
 const MARGIN = 1e-9;
 
-export interface DatedIndex {
+interface DatedIndex {
   date: string;
   index: number;
 }
 
-export interface Safeguarded {
+interface Safeguarded {
   index: number | null;
   /** The latest 20, each with the reductions it has had. */
   differentials: number[];

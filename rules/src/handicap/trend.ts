@@ -2,7 +2,7 @@ import { addDays } from '../calendar';
 import { toTenths } from '../numbers';
 import type { HandicapRecord } from './replay';
 
-export interface TrendPoint {
+interface TrendPoint {
   date: string;
   estimate: number;
 }

@@ -22,7 +22,7 @@ export interface PastCard extends Pick<NewPlayer, 'id' | 'userId' | 'handicapInd
   scores: HoleEntries;
 }
 
-export interface PastEntry extends PastOuting, Pick<NewRound, 'id' | 'source' | 'startedAt' | 'adjustedGross'> {
+interface PastEntry extends PastOuting, Pick<NewRound, 'id' | 'source' | 'startedAt' | 'adjustedGross'> {
   cards: PastCard[];
 }
 

@@ -1,6 +1,6 @@
 // Strokes that PGA Tour players took to hole out, 2003 to 2010. From Mark Broadie, Interfaces 42(2), 2012, table B.1,
 // and his putting table.
-import { toMetres } from '../distance/units';
+import { FOOT_METRES, toMetres } from '../distance/units';
 import { interpolate } from '../numbers';
 import type { Lie } from './types';
 
@@ -48,8 +48,6 @@ const ON_THE_GREEN: [feet: number, putts: number][] = [
   [1, 1.00], [2, 1.01], [3, 1.04], [4, 1.13], [5, 1.23], [6, 1.34], [7, 1.42], [8, 1.50], [9, 1.56],
   [10, 1.61], [15, 1.78], [20, 1.87], [30, 1.98], [40, 2.06], [50, 2.14], [60, 2.21], [90, 2.40],
 ];
-
-export const FOOT_METRES = toMetres(1 / 3, 'yards');
 
 const SHORTEST_TEE_METRES = toMetres(100, 'yards');
 

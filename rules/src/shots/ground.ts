@@ -33,7 +33,7 @@ function aimFrom(point: Point, { line, par }: Hole, pin: Point): Point {
 const toDecimetre = (metres: number): number => Math.round(metres * 10) / 10;
 
 /** Null on a hole whose green is not mapped, or far from it. */
-export type GroundReader = (holeNumber: number, point: Point) => Ground | null;
+type GroundReader = (holeNumber: number, point: Point) => Ground | null;
 
 /** Reads lies from a course's shapes. Any hole's fairway is fairway, but only the hole's own green is the green. */
 export function groundReader(detail: CourseDetail): GroundReader {

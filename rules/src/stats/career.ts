@@ -13,7 +13,7 @@ const RECORDS: [label: string, feat: Feat, best: 'lowest' | 'most'][] = [
   ['Longest run at par or better', longestRun(isParOrBetter), 'most'],
 ];
 
-export interface PersonalBest {
+interface PersonalBest {
   label: string;
   value: number;
   round: PlayedRound;

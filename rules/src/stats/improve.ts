@@ -3,7 +3,7 @@ import type { PlayedRound } from '../round/played';
 import { handicapScoringLike, typical, type BenchmarkId } from './benchmarks';
 import { STATS, type StatId } from './definitions';
 import { hitFairway, hitGreen, missedFairway, missedGreen, roundsShortOf, type HoleTest } from './holes';
-import { measure } from './report';
+import { measure, statValue } from './report';
 import { times, total, type HoleFigure } from './tally';
 import { formatStat } from './units';
 
@@ -18,7 +18,7 @@ interface Suspect {
   says: (figure: string, rounds: Rounds) => string;
 }
 
-const valueOf = (id: StatId, rounds: Rounds): number => measure(STATS[id], rounds).value ?? 0;
+const valueOf = (id: StatId, rounds: Rounds): number => statValue(id, rounds) ?? 0;
 
 /** Penalties and third putts are priced by themselves, so they are taken out of what a miss costs. */
 const strikingToPar: HoleFigure = ({ toPar, penalties, putts }) =>
@@ -93,7 +93,7 @@ const BY_PAR = ([3, 4, 5] as const).map((par): Suspect => ({
   says: (figure) => `You average ${figure} on par ${par}s`,
 }));
 
-export interface Leak {
+interface Leak {
   title: string;
   stat: StatId;
   strokes: number;
@@ -119,7 +119,7 @@ function leaksAmong(suspects: Suspect[], rounds: Rounds, handicap: number): Leak
     .slice(0, LEAKS_SHOWN);
 }
 
-export interface Improvement {
+interface Improvement {
   /** Rounds scored hole by hole that are still wanted before there is anything to say. */
   roundsNeeded: number;
   /** The handicap that the strokes are lost to. */

@@ -5,7 +5,7 @@ export const RECENT_PERIODS = { last5: 5, last10: 10, last20: 20 };
 /** The latest rounds, or a calendar year. */
 export type Period = keyof typeof RECENT_PERIODS | number;
 
-export function yearOf({ date }: Pick<PlayedRound, 'date'>): number {
+function yearOf({ date }: Pick<PlayedRound, 'date'>): number {
   return Number(date.slice(0, 4));
 }
 

@@ -17,16 +17,20 @@ export function measure(
   return { value: holes === 0 ? null : (amount * STAT_UNITS[unit].scale) / holes, holes };
 }
 
+export function statValue(id: StatId, rounds: readonly PlayedRound[]): number | null {
+  return measure(STATS[id], rounds).value;
+}
+
 export function forEachStat<Value>(valueOf: (id: StatId) => Value): Record<StatId, Value> {
   return Object.fromEntries(STAT_IDS.map((id) => [id, valueOf(id)])) as Record<StatId, Value>;
 }
 
-export interface StatLine extends Measured {
+interface StatLine extends Measured {
   /** This period's value less the one before; null unless both have one. */
   change: number | null;
 }
 
-export interface StatReport {
+interface StatReport {
   rounds: PlayedRound[];
   lines: Record<StatId, StatLine>;
 }

@@ -40,7 +40,7 @@ export function claimableCards(record: RoundRecord, userId: string): Player[] {
   return former ? [former] : record.players.filter((card) => card.userId === null && card.status !== 'deleted');
 }
 
-export interface Joiner {
+interface Joiner {
   /** A card to claim, or the id for a new one. */
   playerId: string;
   teeId?: string | null;

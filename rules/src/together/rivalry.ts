@@ -6,7 +6,7 @@ import type { RoundDigest } from '../round/played';
 import type { Basis } from '../round/standings';
 import { CARD_ROWS } from '../round/types';
 
-export interface Meeting {
+interface Meeting {
   round: RoundDigest;
   basis: Basis;
   own: number;
@@ -26,7 +26,7 @@ export function meetingsWith(rounds: readonly RoundDigest[], rivalId: string): M
   });
 }
 
-export interface StrokesGiven {
+interface StrokesGiven {
   /** Whole course handicaps. */
   own: number;
   theirs: number;

@@ -20,7 +20,7 @@ export type Challenge = { goal: number } & (
 
 export type Tier = 'bronze' | 'silver' | 'gold';
 
-export interface Trophy {
+interface Trophy {
   title: string;
   tier: Tier;
   detail: string;

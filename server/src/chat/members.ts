@@ -9,7 +9,7 @@ import { threadMembers, threads } from './tables';
 
 export type ThreadRow = typeof threads.$inferSelect;
 
-export function threadNotFound(): Refusal {
+function threadNotFound(): Refusal {
   return new Refusal('not_found', 'This chat has ended, or you are not in it.');
 }
 

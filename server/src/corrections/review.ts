@@ -11,7 +11,7 @@ import type { Database } from '../database/connect';
 import { OperatorError } from '../operatorError';
 import { corrections, type Correction } from './tables';
 
-export interface Entry {
+interface Entry {
   correction: Correction;
   courseName: string;
   email: string | null;

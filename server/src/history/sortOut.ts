@@ -19,7 +19,7 @@ export interface Arrival {
   place?: Place;
 }
 
-export interface Sorted {
+interface Sorted {
   fresh: Arrival[];
   /** Brought in by an earlier import of the same rounds, and still unrated there. */
   unrated: Arrival[];

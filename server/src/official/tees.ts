@@ -11,7 +11,7 @@ import type { HandicapPlatform } from './platform';
 import type { StoredLink } from './queries';
 import { officialTees } from './tables';
 
-export interface PostedCard {
+interface PostedCard {
   round: Round;
   card: Player;
   rows: number[];

@@ -1,13 +1,13 @@
 import { sum } from '@parlark/rules/numbers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServer } from '../../hooks/useServer';
+import { useThreads } from '../../hooks/useThreads';
 import { go } from '../../navigation/go';
 import { IconAction } from '../common/IconAction';
 import { UnreadBadge } from './UnreadBadge';
 
 export function ChatsLink(): ReactNode {
-  const threads = useServer('GET /threads', {}, { keep: true }).data?.threads ?? [];
+  const threads = useThreads().data ?? [];
   const unread = sum(threads.map((thread) => thread.unread));
   const label = unread > 0 ? `Chats, ${unread} unread` : 'Chats';
   return (

@@ -1,3 +1,4 @@
+import { featuresOf } from '@parlark/rules/course/shapes';
 import type { CourseDetail, Scenery } from '@parlark/rules/course/types';
 import type { XY } from '@parlark/rules/distance/plane';
 import { memo, type ReactNode } from 'react';
@@ -13,15 +14,7 @@ const STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' }
 export const CourseGround = memo(function CourseGround(props: { detail: CourseDetail; overview: Overview }): ReactNode {
   const { width, height, toXY, holes } = props.overview;
   const colors = useGroundColors();
-  const ground: Scenery[] = [
-    ...props.detail.scenery,
-    ...holes.flatMap(({ fairways, teeBoxes, hazards }) => [
-      ...fairways.map((points) => ({ type: 'fairway', points }) as const),
-      ...teeBoxes.map((points) => ({ type: 'tee', points }) as const),
-      ...hazards,
-    ]),
-    ...holes.flatMap(({ green }) => (green.length > 0 ? ({ type: 'green', points: green } as const) : [])),
-  ];
+  const ground = [...props.detail.scenery, ...holes.flatMap(featuresOf)];
   const shapes = (wanted: Scenery['type']): XY[][] =>
     ground.filter(({ type }) => type === wanted).map(({ points }) => points.map(toXY));
   const areas = (type: Scenery['type']): string => linesPath(shapes(type).map(woundAlike));

@@ -1,5 +1,6 @@
 // A whole course laid out on the screen, in metres from its top left corner.
 import { isMapped } from '@parlark/rules/course/detail';
+import { trackOf } from '@parlark/rules/course/shapes';
 import type { CourseDetail, HoleShapes } from '@parlark/rules/course/types';
 import { planeAt, type XY } from '@parlark/rules/distance/plane';
 import type { Point } from '@parlark/rules/distance/point';
@@ -17,8 +18,6 @@ export interface Overview {
 
 const MARGIN_METRES = 60;
 const TURNS_TRIED = 12;
-
-const trackOf = ({ line, greenCentre }: HoleShapes): Point[] => (greenCentre ? [...line, greenCentre] : line);
 
 /** The course is turned to fill a frame of this shape. Null when nothing is mapped. */
 export function overviewOf(detail: CourseDetail, aspect: number): Overview | null {

@@ -1,7 +1,6 @@
-import { formatLength } from '@parlark/rules/distance/units';
+import { FOOT_METRES, formatLength } from '@parlark/rules/distance/units';
 import type { Units } from '@parlark/rules/golfer';
 import { CLUBS } from '@parlark/rules/shots/clubs';
-import { FOOT_METRES } from '@parlark/rules/shots/expectedStrokes';
 import { lengthOf } from '@parlark/rules/shots/played';
 import type { Shot } from '@parlark/rules/shots/types';
 

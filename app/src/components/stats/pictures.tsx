@@ -1,7 +1,7 @@
 // The picture that leads each group of stats.
 import type { PlayedRound } from '@parlark/rules/round/played';
 import { STATS, type StatGroup, type StatId } from '@parlark/rules/stats/definitions';
-import { measure } from '@parlark/rules/stats/report';
+import { statValue } from '@parlark/rules/stats/report';
 import { formatStat } from '@parlark/rules/stats/units';
 import type { ReactNode } from 'react';
 import type { Tone } from '../../theme/colors';
@@ -14,8 +14,6 @@ import { Fill, Row } from '../common/Row';
 interface Props {
   rounds: readonly PlayedRound[];
 }
-
-const valueOf = (id: StatId, { rounds }: Props): number | null => measure(STATS[id], rounds).value;
 
 const SCORE_MIX: [StatId, string, Tone][] = [
   ['eagles', 'Eagle', 'gold'],
@@ -33,7 +31,7 @@ export function ScoreMix({ rounds }: Props): ReactNode {
       name,
       tone,
       size,
-      figure: rounds.length === 1 ? String(size) : formatStat(valueOf(id, { rounds }), 'perRound'),
+      figure: rounds.length === 1 ? String(size) : formatStat(statValue(id, rounds), 'perRound'),
     };
   });
   return <ColumnChart label="Score mix" columns={columns} />;
@@ -41,7 +39,7 @@ export function ScoreMix({ rounds }: Props): ReactNode {
 
 function Scoring(props: Props): ReactNode {
   const pars = ([3, 4, 5] as const).map((par): Column => {
-    const average = valueOf(`par${par}Average`, props);
+    const average = statValue(`par${par}Average`, props.rounds);
     const over = average === null ? null : average - par;
     return { name: `Par ${par}`, size: over ?? 0, figure: formatStat(over, 'holeToPar') };
   });
@@ -56,7 +54,7 @@ function Scoring(props: Props): ReactNode {
 }
 
 function Driving(props: Props): ReactNode {
-  const share = (id: StatId): number => valueOf(id, props) ?? 0;
+  const share = (id: StatId): number => statValue(id, props.rounds) ?? 0;
   return <FairwayFan left={share('missLeftPct')} hit={share('fairwayPct')} right={share('missRightPct')} />;
 }
 
@@ -65,7 +63,7 @@ function Rings({ names, ...props }: Props & { names: Partial<Record<StatId, stri
     <Row gap={0}>
       {Object.entries(names).map(([id, name]) => (
         <Fill key={id}>
-          <Ring name={name} percent={valueOf(id as StatId, props)} />
+          <Ring name={name} percent={statValue(id as StatId, props.rounds)} />
         </Fill>
       ))}
     </Row>
@@ -95,7 +93,7 @@ const PUTT_MIX: [StatId, string, Tone][] = [
 
 function Putting(props: Props): ReactNode {
   const columns = PUTT_MIX.map(([id, name, tone]): Column => {
-    const share = valueOf(id, props);
+    const share = statValue(id, props.rounds);
     return { name, tone, size: share ?? 0, figure: formatStat(share, 'percent') };
   });
   return <ColumnChart label="Putts on a hole" columns={columns} />;
@@ -111,7 +109,7 @@ const PICTURES: Record<StatGroup, [Picture: (props: Props) => ReactNode, needs: 
 
 export function GroupPicture({ group, rounds }: Props & { group: StatGroup }): ReactNode {
   const [Picture, needs, toEnter] = PICTURES[group];
-  if (valueOf(needs, { rounds }) !== null) return <Picture rounds={rounds} />;
+  if (statValue(needs, rounds) !== null) return <Picture rounds={rounds} />;
   return (
     <AppText type="detail" tone="onSurfaceVariant">
       This needs 1 more round {toEnter}.

@@ -2,7 +2,7 @@ import type { RoundRecord } from '@parlark/rules/round/types';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useChatActions } from '../../hooks/useChatActions';
-import { useServer } from '../../hooks/useServer';
+import { useThreads } from '../../hooks/useThreads';
 import { go } from '../../navigation/go';
 import { notify } from '../common/feedback';
 import { MenuRow } from '../common/MenuRow';
@@ -14,7 +14,7 @@ type Recipient = { name: string } & ({ threadId: string } | { friendId: string }
 
 function RecipientSheet({ roundId, onClose }: { roundId: string; onClose: () => void }): ReactNode {
   const chat = useChatActions();
-  const threads = useServer('GET /threads', {}, { keep: true }).data?.threads ?? [];
+  const threads = useThreads().data ?? [];
   const { mutate: sendTo } = useAction(async (to: Recipient) => {
     onClose();
     const threadId = 'threadId' in to ? to.threadId : (await chat.open([to.friendId])).id;

@@ -11,6 +11,7 @@ import { PageHeader } from '../../components/common/PageHeader';
 import { StateMessage } from '../../components/common/StateMessage';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useServer } from '../../hooks/useServer';
+import { useThreads } from '../../hooks/useThreads';
 import { isFinalRefusal } from '../../services/api/errors';
 import { useColors } from '../../theme/theme';
 
@@ -18,7 +19,7 @@ export function ChatScreen({ threadId }: { threadId: string }): ReactNode {
   const colors = useColors();
   const { data: thread, error } = useServer('GET /threads/:id', { params: { id: threadId } }, { keep: true });
   // The list names a chat that has never been opened, so it can be answered with no signal.
-  const listed = useServer('GET /threads', {}, { keep: true }).data?.threads.find(({ id }) => id === threadId);
+  const listed = useThreads().data?.find(({ id }) => id === threadId);
   const { title = 'Chat', isGroup = false } = thread ?? listed ?? {};
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { bottom } = useSafeAreaInsets();

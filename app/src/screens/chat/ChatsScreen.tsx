@@ -10,7 +10,7 @@ import { useMainAction } from '../../components/Footer/mainAction';
 import { PersonRow } from '../../components/friends/PersonRow';
 import { NotificationPrompt } from '../../components/together/NotificationPrompt';
 import { useAccount } from '../../contexts/appContexts';
-import { useServer } from '../../hooks/useServer';
+import { useThreads } from '../../hooks/useThreads';
 import { go } from '../../navigation/go';
 import { previewOf } from '../../services/push/news';
 import { SPACE } from '../../theme/theme';
@@ -40,12 +40,12 @@ function ThreadTile({ id, title, isGroup, unread, latest }: Thread): ReactNode {
 }
 
 export function ChatsScreen(): ReactNode {
-  const { data, error, refetch } = useServer('GET /threads', {}, { keep: true });
+  const threads = useThreads();
   useMainAction({ label: 'New chat', icon: 'message-plus-outline', onPress: () => go.to('NewChat') });
   return (
     <ListPage
       header={<PageHeader title="Chats" />}
-      from={{ data: data?.threads, error, refetch }}
+      from={threads}
       keyOf={({ id }) => id}
       renderItem={(thread) => <ThreadTile {...thread} />}
       empty={{

@@ -14,7 +14,7 @@ import { useAccount } from '../../contexts/appContexts';
 import { useAction } from '../../hooks/useAction';
 import { useDownloads } from '../../hooks/useDownloads';
 import { go } from '../../navigation/go';
-import { downloadCourse, removeDownload } from '../../services/courses/courseActions';
+import { downloadCourse } from '../../services/courses/courseActions';
 import type { Download } from '../../services/storage/courseStorage';
 import { SPACE } from '../../theme/theme';
 import { formatDay } from '../../utils/dates';
@@ -35,7 +35,7 @@ function DownloadRow({ course: { id, name }, savedAt, size }: Download): ReactNo
   const remove = useAction(async () => {
     const message = 'You’ll need a signal to get it again. Your rounds there are kept.';
     if (await askToConfirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', danger: true })) {
-      await removeDownload(account, id);
+      await account.courses.remove(id);
     }
   });
 

@@ -4,7 +4,7 @@ import { checkChange } from '@parlark/rules/course/checks';
 import { describeChange } from '@parlark/rules/course/labels';
 import type { CourseChange, CourseDetail } from '@parlark/rules/course/types';
 import type { Account } from '../session/account';
-import { downloadGreenMaps, removeGreenMaps } from '../storage/greenMapStorage';
+import { downloadGreenMaps } from '../storage/greenMapStorage';
 import type { QueuedWrite } from '../sync/writes';
 
 /** A refused correction no longer shows, but a refused course stays in sight for the round that is on it. */
@@ -34,11 +34,6 @@ export async function downloadCourse(account: Account, courseId: string): Promis
   if (!account.courses.isDownloaded(courseId)) await account.courses.keep(courseId);
   await downloadGreenMaps(account, detail.course);
   return detail;
-}
-
-export async function removeDownload(account: Account, courseId: string): Promise<void> {
-  await account.courses.remove(courseId);
-  await removeGreenMaps(account, courseId);
 }
 
 /** Shows the device's copy at once, then the server's. Null for a course that the server does not have yet. */

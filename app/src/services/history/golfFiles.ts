@@ -5,7 +5,7 @@ import { strFromU8, unzipSync, type UnzipFileInfo, type Unzipped } from 'fflate'
 
 export type GolfFile = HistoryRequest['files'][number];
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   size?: number;
   read(): Promise<Uint8Array>;

@@ -7,7 +7,7 @@ const MESSAGES: Record<LocationProblem, string> = {
   unavailable: 'Your position can’t be found. Check that location is on, and try again in the open.',
 };
 
-export class LocationError extends Error {
+class LocationError extends Error {
   constructor(readonly problem: LocationProblem) {
     super(MESSAGES[problem]);
   }

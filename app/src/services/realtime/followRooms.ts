@@ -22,7 +22,7 @@ function wantedRooms({ rounds, device }: Account): Room[] {
 
 const idOf = ({ roundId, threadId }: Room): string | undefined => roundId ?? threadId;
 
-export interface FollowedRooms {
+interface FollowedRooms {
   /** Notes that the server has put the golfer out, so that the room is joined afresh if they are let back in. */
   forget(room: Room): void;
   stop(): void;

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface LiveState {
+interface LiveState {
   isConnected: boolean;
   /** The chat that the golfer is looking at, whose messages need no notification. */
   openThreadId: string | null;

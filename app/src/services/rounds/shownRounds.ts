@@ -14,7 +14,7 @@ export interface RoundsState {
   records: Record<string, RoundRecord | undefined>;
 }
 
-export interface ShownRounds {
+interface ShownRounds {
   state: StoreApi<RoundsState>;
   redraw(roundIds: Iterable<string>, confirmed: ConfirmedRounds, queue: readonly QueuedWrite[]): void;
 }

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from './keyValueStore';
 import { openShelf, type Shelf } from './shelf';
 
-export type ThemeChoice = 'system' | 'light' | 'dark';
+type ThemeChoice = 'system' | 'light' | 'dark';
 
 export const chosenTheme = createStore<ThemeChoice>(() => 'system');
 

@@ -1,5 +1,6 @@
 // Downloaded courses: a key for each, and a small one beside it so that listing them reads no maps.
 import type { Course, CourseDetail } from '@parlark/rules/course/types';
+import type { GreenMap } from '@parlark/rules/greens/types';
 import type { AccountStorage } from './accountStorage';
 import type { Shelf } from './shelf';
 
@@ -10,10 +11,14 @@ export interface Download {
   size: number;
 }
 
-export interface CourseStorage extends Pick<Shelf<CourseDetail>, 'get' | 'remove' | 'onOutsideChange'> {
+interface CourseStorage extends Pick<Shelf<CourseDetail>, 'get' | 'remove' | 'onOutsideChange'> {
   /** Latest first. */
   list(): Promise<Download[]>;
   put(detail: CourseDetail, savedAt: number): Promise<void>;
+}
+
+export function greenMapShelf(storage: AccountStorage): Shelf<{ greens: GreenMap[] }> {
+  return storage.shelf('greens', ['greens']);
 }
 
 export function openCourseStorage(storage: AccountStorage): CourseStorage {
@@ -37,6 +42,7 @@ export function openCourseStorage(storage: AccountStorage): CourseStorage {
       await downloads.put(course.id, { course, savedAt, size: JSON.stringify(detail).length });
     },
     async remove(...ids) {
+      await greenMapShelf(storage).remove(...ids);
       await downloads.remove(...ids);
       await details.remove(...ids);
     },

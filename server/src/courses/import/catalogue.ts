@@ -10,7 +10,7 @@ export interface KnownCourse {
   listings: Listing[];
 }
 
-export interface Catalogue {
+interface Catalogue {
   /** The course that a listing is of. A new one has no listings yet. */
   courseFor(listing: Listing, file: string): KnownCourse;
 }

@@ -11,7 +11,7 @@ const ACCEPTED = '.osm.pbf, .osm, .json, .geojson and .csv files, all but the fi
 /** Text is read whole; only .osm.pbf streams. */
 const MOST_TEXT_MEGABYTES = 200;
 
-export type Format = keyof typeof FORMATS;
+type Format = keyof typeof FORMATS;
 
 export function formatOf(path: string): Format | undefined {
   return (Object.keys(FORMATS) as Format[]).find((format) => FORMATS[format].test(path));

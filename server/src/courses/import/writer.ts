@@ -10,7 +10,7 @@ import { createCatalogue, isSameSource, type KnownCourse } from './catalogue';
 import { locate } from './places';
 import type { Tally } from './report';
 
-export interface CourseWriter {
+interface CourseWriter {
   /** Returns the id of the course that the entry is of. */
   add(entry: CourseEntry, file: string): Promise<string>;
   flush(): Promise<void>;

@@ -1,4 +1,5 @@
 // Gathers what is mapped around one hole into a few long paths, in that hole's plane.
+import { featuresOf } from '@parlark/rules/course/shapes';
 import type { CourseDetail, Hole, Scenery } from '@parlark/rules/course/types';
 import type { HolePlan } from '@parlark/rules/distance/holePlan';
 import type { XY } from '@parlark/rules/distance/plane';
@@ -33,15 +34,6 @@ export interface Sketch {
 const TREE_SIZES = [0.85, 1.1, 1.35];
 const TREELESS: Kind[] = ['fairway', 'green', 'tee', 'bunker', 'water'];
 const isLine = (type: Kind): boolean => type === 'stream' || type === 'path';
-
-function featuresOf({ fairways, teeBoxes, green, hazards }: Hole): Scenery[] {
-  return [
-    ...fairways.map((points) => ({ type: 'fairway' as const, points })),
-    ...teeBoxes.map((points) => ({ type: 'tee' as const, points })),
-    { type: 'green', points: green },
-    ...hazards,
-  ];
-}
 
 function pathOf(shapes: Shape[], type: Kind): string {
   const chosen = shapes.filter((shape) => shape.type === type).map(({ spots }) => spots);

@@ -54,7 +54,7 @@ function thinned({ feature, spots }: Shape, coarseness: number): XY[] {
   return feature.form === 'area' && kept.length < 4 ? simplify(spots, 0.1, true) : kept;
 }
 
-export interface Pen {
+interface Pen {
   hole(draft: DraftHole): HoleShapes;
   scenery(shape: Shape): Scenery[];
 }
