@@ -144,6 +144,13 @@ CREATE TABLE "green_maps" (
 	CONSTRAINT "green_maps_course_id_hole_pk" PRIMARY KEY("course_id","hole")
 );
 --> statement-breakpoint
+CREATE TABLE "released_cards" (
+	"round_id" uuid NOT NULL,
+	"player_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "released_cards_round_id_player_id_pk" PRIMARY KEY("round_id","player_id")
+);
+--> statement-breakpoint
 CREATE TABLE "round_links" (
 	"round_id" uuid PRIMARY KEY NOT NULL,
 	"invite_code" text,
@@ -295,6 +302,8 @@ ALTER TABLE "paid_debts" ADD CONSTRAINT "paid_debts_round_id_first_id_cards_roun
 ALTER TABLE "paid_debts" ADD CONSTRAINT "paid_debts_round_id_second_id_cards_round_id_id_fk" FOREIGN KEY ("round_id","second_id") REFERENCES "public"."cards"("round_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "green_maps" ADD CONSTRAINT "green_maps_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "released_cards" ADD CONSTRAINT "released_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "released_cards" ADD CONSTRAINT "released_cards_round_id_player_id_cards_round_id_id_fk" FOREIGN KEY ("round_id","player_id") REFERENCES "public"."cards"("round_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "round_links" ADD CONSTRAINT "round_links_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -325,6 +334,7 @@ CREATE INDEX "courses_by_position" ON "courses" USING gist (cube(array[cos(radia
 CREATE INDEX "courses_added_by_index" ON "courses" USING btree ("added_by");--> statement-breakpoint
 CREATE INDEX "friendships_b_index" ON "friendships" USING btree ("b");--> statement-breakpoint
 CREATE INDEX "paid_debts_marked_by_index" ON "paid_debts" USING btree ("marked_by");--> statement-breakpoint
+CREATE INDEX "released_cards_user_id_index" ON "released_cards" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "score_changes_user_id_round_id_change_index" ON "score_changes" USING btree ("user_id","round_id","change");--> statement-breakpoint
 CREATE INDEX "score_changes_editor_id_index" ON "score_changes" USING btree ("editor_id");--> statement-breakpoint
 CREATE INDEX "score_changes_round_id_index" ON "score_changes" USING btree ("round_id");--> statement-breakpoint

@@ -21,6 +21,8 @@ export interface RunningServer {
 }
 
 const SHUTDOWN_GRACE_MS = 5000;
+/** Longer than a proxy keeps an idle connection, or it would now and then send a request down one that is closing. */
+const KEEP_ALIVE_MS = 125_000;
 
 export async function startServer(
   settings: Settings,
@@ -32,7 +34,7 @@ export async function startServer(
   const events = await openEventBus(settings.DATABASE_URL, log);
   const context: Context = { db, pool, settings, services, log, events, limiter: createRateLimiter(pool) };
 
-  const server = createServer(createApp(context, options));
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context, options));
   const backgrounds = createBackgrounds(context);
   const jobs = await runJobs(context, backgrounds);
   const stops = backgrounds.flatMap((background) => background.start?.(server) ?? []);

@@ -21,7 +21,8 @@ export function parseSettings<Schema extends z.ZodType>(schema: Schema, environm
 const coreSettings = z.object({
   DATABASE_URL: z
     .string('set it to the address of PostgreSQL, such as postgres://user:password@host:5432/parlark')
-    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .refine((url) => URL.canParse(url), 'is not a valid address; percent-encode any #, / or ? in the password'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
   LISTEN_ON: z.string().optional(),
   PUBLIC_URL: z.url('must be the address golfers open, such as https://golf.example.com').optional(),

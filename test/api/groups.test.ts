@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { eraseAccount } from '@parlark/server/account/erasure';
+import { CARDS_FOR_STRANGERS } from '@parlark/server/groups/strangers';
 import { roundLinks } from '@parlark/server/groups/tables';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { PARS } from '../support/golf';
 import { addCourse, playRound, sendScores, startRoundOn } from '../support/play';
+import { tablesMentioning } from '../support/schema';
 import { startTestServer } from '../support/server';
-import { addGolfers } from '../support/together';
+import { addGolfers, befriend } from '../support/together';
 
 let server, ann, bo, cy, course, view, params;
 
@@ -139,4 +142,43 @@ test('a view-only link shows names and scores and no account or round id, until 
   expect(JSON.stringify(board)).not.toMatch(new RegExp([ann.id, params.id, '"lat"', 'shots', 'note'].join('|')));
   await ann.api('DELETE /rounds/:id/view-link', { params });
   await expect(server.signedOut('GET /leaderboards/:token', { params: link })).rejects.toMatchObject({ status: 404 });
+});
+
+test('past the limit a stranger is entered as a guest, and friends, partners and the round itself are not held up', async () => {
+  const [host, friend, partner, stranger] = await addGolfers(server, 'Host', 'Friend', 'Partner', 'Stranger');
+  await befriend(host, friend);
+  const ownCourse = await addCourse(host);
+  const start = (...golfers) => startRoundOn(ownCourse, host, { others: golfers.map(({ id }) => ({ userId: id })) });
+  for (let sent = 2; sent < CARDS_FOR_STRANGERS.requests; sent++) {
+    await server.context.limiter.allows('cards for strangers', host.id, CARDS_FOR_STRANGERS);
+  }
+  const { round } = await start(partner, stranger);
+  await partner.api('POST /rounds/:id/accept', { params: { id: round.id } });
+
+  const { players } = await start(friend, partner, stranger);
+  expect(players.map(({ userId }) => userId)).toEqual([host.id, friend.id, partner.id, null]);
+  const added = await host.api('POST /rounds/:id/players', {
+    params: { id: (await start()).round.id },
+    body: { id: randomUUID(), userId: stranger.id, name: 'Sam' },
+  });
+  expect(added.players[1]).toMatchObject({ userId: null, name: 'Sam' });
+  expect((await stranger.api('GET /rounds')).rounds).toHaveLength(1);
+});
+
+test('erasure takes a golfer’s name off cards that they declined or lost, unless those are now someone else’s', async () => {
+  const [leaver] = await addGolfers(server, 'Zenobia');
+  const start = async () => {
+    const { round, players } = await startRoundOn(course, ann, { others: [{ userId: leaver.id, handicapIndex: 9 }] });
+    return { params: { id: round.id, playerId: players[1].id } };
+  };
+  const [declined, released, renamed] = [await start(), await start(), await start()];
+  await leaver.api('POST /rounds/:id/decline', declined);
+  await ann.api('POST /rounds/:id/players/:playerId/release', released);
+  await leaver.api('POST /rounds/:id/decline', renamed);
+  await ann.api('PUT /rounds/:id/players/:playerId', { ...renamed, body: { name: 'Dee' } });
+
+  await eraseAccount(server.context, leaver.id);
+  const views = await Promise.all([declined, released, renamed].map((which) => ann.api('GET /rounds/:id', which)));
+  expect(views.map(({ players }) => players[1].name)).toEqual(['Former golfer', 'Former golfer', 'Dee']);
+  expect(await tablesMentioning(server.context, ['Zenobia', leaver.id])).toEqual([]);
 });

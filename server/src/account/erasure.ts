@@ -1,5 +1,5 @@
 import { FORMER_GOLFER, type User } from '@parlark/rules/golfer';
-import { leaveNameless } from '@parlark/rules/round/nameless';
+import { forgetGuestName, leaveNameless } from '@parlark/rules/round/nameless';
 import { eq, sql } from 'drizzle-orm';
 import { codesSentTo } from '../auth/codes';
 import { endSessions } from '../auth/sessions';
@@ -8,6 +8,7 @@ import { leaveThread } from '../chat/members';
 import { threadMembers } from '../chat/tables';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
+import { releasedCards } from '../groups/tables';
 import { enqueueJob } from '../jobs/queue';
 import { endLink } from '../official/links';
 import { changeRound } from '../rounds/save';
@@ -36,6 +37,9 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
   const actor = { userId, at: new Date().toISOString() };
   for (const { roundId } of await db.select({ roundId: cards.roundId }).from(cards).where(eq(cards.userId, userId))) {
     await changeRound(db, roundId, (record) => leaveNameless(record, actor));
+  }
+  for (const { roundId, playerId } of await db.select().from(releasedCards).where(eq(releasedCards.userId, userId))) {
+    await changeRound(db, roundId, (record) => forgetGuestName(record, playerId));
   }
   for (const { threadId } of await db.select().from(threadMembers).where(eq(threadMembers.userId, userId))) {
     await leaveThread(db, threadId, userId);

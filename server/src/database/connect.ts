@@ -26,6 +26,12 @@ async function migrateOnce(pool: pg.Pool): Promise<void> {
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client), { migrationsFolder: serverPath('migrations') });
+  } catch (error) {
+    const { cause } = error as Error;
+    if (!(cause instanceof pg.DatabaseError)) throw error;
+    throw new OperatorError(
+      `Cannot migrate the database (${cause.message}). DATABASE_URL must name one that only Parlark uses, and its owner.`,
+    );
   } finally {
     client.release(true);
   }

@@ -15,13 +15,16 @@ import { changeRound } from '../rounds/save';
 import { choicesIn, groupTees, invitationTo, requireInvitedRound } from './invites';
 import { NO_INVITE, changeLinks, findOwnLinks, findRoundByViewLink, newInvite, newViewLink, saveLinks } from './links';
 import { dismissScoreChanges, listScoreChanges } from './scoreChanges';
+import { limitInvites } from './strangers';
 
 interface AboutPlayer {
   params: { id: string; playerId: string };
   caller: Caller;
 }
 
-export function groupHandlers({ db }: Context): Handlers<typeof groupRoutes> {
+export function groupHandlers(context: Context): Handlers<typeof groupRoutes> {
+  const { db } = context;
+
   /** Taking a golfer out also revokes the invite, or they could walk straight back in. */
   function takeOut({ params, caller }: AboutPlayer, rule: typeof removePlayer): Promise<RoundView> {
     return changeAndView(db, params.id, caller, async (record, tx) => {
@@ -32,12 +35,14 @@ export function groupHandlers({ db }: Context): Handlers<typeof groupRoutes> {
   }
 
   return {
-    'POST /rounds/:id/players': ({ params, body, caller }) =>
-      changeAndView(db, params.id, caller, async (record, tx) => {
+    async 'POST /rounds/:id/players'({ params, body, caller }) {
+      const [entry = body] = await limitInvites(context, [body], caller);
+      return changeAndView(db, params.id, caller, async (record, tx) => {
         requireOwner(record, caller.user.id);
-        const known = await lookUpForCards(tx, record.round.courseId, [body], caller);
-        return addPlayer(record, body, actorOf(caller), known);
-      }),
+        const known = await lookUpForCards(tx, record.round.courseId, [entry], caller);
+        return addPlayer(record, entry, actorOf(caller), known);
+      });
+    },
 
     'DELETE /rounds/:id/players/:playerId': (request) => takeOut(request, removePlayer),
 

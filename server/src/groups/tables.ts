@@ -1,8 +1,8 @@
 import type { ScoreChange } from '@parlark/rules/together/scoreChange';
-import { bigint, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, foreignKey, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../account/tables';
 import { moment } from '../database/columns';
-import { rounds } from '../rounds/tables';
+import { cards, rounds } from '../rounds/tables';
 
 /** A round's two secrets. They are kept readable because its owner shows them again and again. */
 export const roundLinks = pgTable('round_links', {
@@ -32,5 +32,22 @@ export const scoreChanges = pgTable(
     uniqueIndex().on(table.userId, table.roundId, table.change),
     index().on(table.editorId),
     index().on(table.roundId),
+  ],
+);
+
+/** Guests' cards that still carry the name of a golfer who declined or was removed, so that erasure can find them. */
+export const releasedCards = pgTable(
+  'released_cards',
+  {
+    roundId: uuid().notNull(),
+    playerId: uuid().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  ({ roundId, playerId, userId }) => [
+    primaryKey({ columns: [roundId, playerId] }),
+    foreignKey({ columns: [roundId, playerId], foreignColumns: [cards.roundId, cards.id] }).onDelete('cascade'),
+    index().on(userId),
   ],
 );

@@ -4,6 +4,7 @@ import { Refusal } from '@parlark/rules/refusal';
 import express, { type Request, type RequestHandler, type Router } from 'express';
 import { createAuthenticator, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
+import { networkOf } from '../limits/network';
 import { requirePro } from '../subscriptions/requirePro';
 import { HttpError, parseOrRefuse } from './errors';
 import type { Handlers } from './handlers';
@@ -15,11 +16,16 @@ function bodyReader({ body, upload, maxBodyBytes: limit = DEFAULT_MAX_BODY_BYTES
   return body ? [express.json({ type: () => true, limit })] : [];
 }
 
+/** An empty value, as in `?q=&lat=`, counts as left out. */
+function givenQuery({ query }: Request): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 function parseParts(spec: RouteSpec, request: Request): object {
   const body: unknown = request.body;
   return {
     params: spec.params && parseOrRefuse(spec.params, request.params),
-    query: spec.query && parseOrRefuse(spec.query, request.query),
+    query: spec.query && parseOrRefuse(spec.query, givenQuery(request)),
     body: spec.upload ? (body ?? new Uint8Array()) : spec.body && parseOrRefuse(spec.body, body ?? {}),
   };
 }
@@ -52,7 +58,7 @@ export function createApiRouter(context: Context, handlers: Handlers<typeof rout
       response.locals.route = name;
       response.setHeader('Cache-Control', 'no-store');
       const caller = await admit(spec, request);
-      if (spec.rate) await context.limiter.consume(name, caller?.user.id ?? request.ip ?? '', spec.rate);
+      if (spec.rate) await context.limiter.consume(name, caller?.user.id ?? networkOf(request.ip), spec.rate);
       response.locals.caller = caller;
       next();
     };

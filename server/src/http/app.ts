@@ -32,6 +32,8 @@ const securityHeaders = helmet({
       'img-src': ["'self'", 'data:', 'blob:', ...GOOGLE_MAPS],
       'connect-src': ["'self'", 'data:', 'blob:', ...GOOGLE_MAPS],
       'worker-src': ["'self'", 'blob:'],
+      // It would blank the app on plain http, and adds nothing on https, where no http source is allowed.
+      'upgrade-insecure-requests': null,
     },
   },
 });

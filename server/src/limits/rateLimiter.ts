@@ -8,6 +8,8 @@ import { HttpError } from '../http/errors';
 export interface RateLimiter {
   /** Counts one use of `action` by `who`, across all processes, and refuses with a 429 past the limit. */
   consume(action: string, who: string, limit: RateLimit): Promise<void>;
+  /** Counts in the same way, and answers false past the limit. */
+  allows(action: string, who: string, limit: RateLimit): Promise<boolean>;
   reset(action: string, who: string, limit: RateLimit): Promise<void>;
 }
 
@@ -38,14 +40,23 @@ export function createRateLimiter(pool: pg.Pool): RateLimiter {
     return counter;
   }
 
+  /** Null while within the limit. */
+  async function count(action: string, who: string, limit: RateLimit): Promise<RateLimiterRes | null> {
+    try {
+      await counterFor(action, limit).consume(hash('sha256', who));
+      return null;
+    } catch (error) {
+      if (error instanceof RateLimiterRes) return error;
+      throw error;
+    }
+  }
+
   return {
     async consume(action, who, limit) {
-      try {
-        await counterFor(action, limit).consume(hash('sha256', who));
-      } catch (error) {
-        throw error instanceof RateLimiterRes ? tooMany(error) : error;
-      }
+      const excess = await count(action, who, limit);
+      if (excess) throw tooMany(excess);
     },
+    allows: async (action, who, limit) => (await count(action, who, limit)) === null,
     async reset(action, who, limit) {
       await counterFor(action, limit).delete(hash('sha256', who));
     },

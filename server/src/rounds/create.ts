@@ -12,6 +12,7 @@ import { findEstimate } from '../handicap/queries';
 import { requirePro } from '../subscriptions/requirePro';
 import { findRecords } from './queries';
 import { insertRound } from './save';
+import { grossWhereNetIsImpossible, withCaller } from './unstated';
 
 /** The zone that reaches each new day first. */
 export const EARLIEST_ZONE = 'Pacific/Kiritimati';
@@ -49,13 +50,15 @@ function withinThePresent(request: NewRound, now: Date): NewRound {
 }
 
 /** Sending the same round again returns it as it now stands, or nothing once it is deleted. */
-export async function createRound(db: Database, request: NewRound, caller: Caller): Promise<RoundRecord | undefined> {
+export async function createRound(db: Database, sent: NewRound, caller: Caller): Promise<RoundRecord | undefined> {
+  const request = withCaller(sent, caller.user.id);
   const [existing] = await findRecords(db, [request.id]);
   if (existing) return existing;
 
   const now = new Date();
   const known = await lookUpForCards(db, request.courseId, request.players, caller);
-  const record = startRound(withinThePresent(request, now), { userId: caller.user.id, at: now.toISOString() }, known);
+  const started = startRound(withinThePresent(request, now), { userId: caller.user.id, at: now.toISOString() }, known);
+  const record = grossWhereNetIsImpossible(started, request);
   if (caller.scope === 'play') requirePro(caller.user, 'watchPlay', record.round.startedAt);
   requireGamesPaidFor(record, caller.user);
   requirePlayableGames(record);

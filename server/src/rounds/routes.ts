@@ -7,6 +7,7 @@ import type { Actor } from '@parlark/rules/round/types';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
+import { limitInvites } from '../groups/strangers';
 import type { Handlers } from '../http/handlers';
 import { postAndQueue } from '../official/posting';
 import { createRound } from './create';
@@ -40,7 +41,10 @@ export function roundHandlers(context: Context): Handlers<typeof roundRoutes> {
       return { rounds: await viewsOfRounds(db, visible, user.id) };
     },
 
-    'POST /rounds': async ({ body, caller }) => viewOfRound(db, await createRound(db, body, caller), caller.user.id),
+    async 'POST /rounds'({ body, caller }) {
+      const players = await limitInvites(context, body.players, caller);
+      return viewOfRound(db, await createRound(db, { ...body, players }, caller), caller.user.id);
+    },
 
     async 'GET /rounds/:id'({ params, caller }) {
       const [record] = await findRecords(db, [params.id]);

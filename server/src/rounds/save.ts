@@ -5,6 +5,7 @@ import type { RoundRecord } from '@parlark/rules/round/types';
 import { and, eq, notInArray } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { publish } from '../events/bus';
+import { trackRelease } from '../groups/releasedCards';
 import { findRecords } from './queries';
 import { cards, deletedRounds, holeScores, rounds } from './tables';
 
@@ -45,6 +46,8 @@ async function saveCards(tx: Database, before: RoundRecord, { round, players }: 
       .insert(cards)
       .values(row)
       .onConflictDoUpdate({ target: [cards.roundId, cards.id], set: row });
+    const was = before.players.find(({ id }) => id === player.id);
+    if (was) await trackRelease(tx, round.id, was, player);
   }
 }
 
