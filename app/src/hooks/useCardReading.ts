@@ -3,7 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { reportFailure } from '../components/common/feedback';
 import { useAccount } from '../contexts/appContexts';
 import { ApiError } from '../services/api/errors';
-import { bytesOf, type CardPhoto } from '../services/photo/cardPhoto';
+import { blobOf, type CardPhoto } from '../services/photo/cardPhoto';
 import { useAction } from './useAction';
 import type { PastOuting } from './useSavePastRound';
 
@@ -32,7 +32,7 @@ export function useCardReading(): UseMutationResult<CardReading, Error, ReadRequ
       const pars = outing.tee.holes.map(({ par }) => par);
       const [front, back] = corners.map((spots) => spots?.flatMap(({ x, y }) => [x.toFixed(4), y.toFixed(4)]).join());
       const query = { courseId: outing.course.id, pars: pars.join(), front, back };
-      const input = { query, body: await bytesOf(photo) };
+      const input = { query, body: await blobOf(photo) };
       return { ...(await api('POST /scorecards/read', input, { timeoutMs: PATIENCE_MS })), pars };
     },
     { onError: (error) => error instanceof ApiError && error.code === 'pro_required' && reportFailure(error) },

@@ -2,13 +2,8 @@ import { findOwnCard } from '@parlark/rules/round/access';
 import type { Round, RoundRecord } from '@parlark/rules/round/types';
 import type { MainAction } from '../components/Footer/mainAction';
 import { useAccount } from '../contexts/appContexts';
-import type { RoundWrite } from '../services/rounds/roundBook';
+import { postingWrite } from '../services/rounds/roundWrites';
 import { useAction } from './useAction';
-
-export function postingWrite({ id, courseName }: Pick<Round, 'id' | 'courseName'>): RoundWrite {
-  const label = `Posting your round at ${courseName}`;
-  return { route: 'POST /rounds/:id/post', input: { params: { id } }, label, roundId: id };
-}
 
 /** The one-tap Post of a finished round; null once it is posted or on its way. */
 export function usePostAction(record: RoundRecord | undefined): MainAction | null {

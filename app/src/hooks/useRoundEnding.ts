@@ -6,6 +6,7 @@ import type { RoundRecord } from '@parlark/rules/round/types';
 import { askToConfirm, notify, reportFailure } from '../components/common/feedback';
 import { useAccount } from '../contexts/appContexts';
 import { go } from '../navigation/go';
+import { finishingWrite } from '../services/rounds/roundWrites';
 
 interface RoundEnding {
   /** Finishes every card for a scorer, and otherwise the golfer's own. */
@@ -19,7 +20,6 @@ export function useRoundEnding(record: RoundRecord): RoundEnding {
   const { rounds, userId } = useAccount();
   const { id: roundId, courseName } = record.round;
   const own = requireOwnCard(record.players, userId);
-  const write = { input: { params: { id: roundId } }, roundId };
 
   async function finish(isForAll: boolean): Promise<void> {
     const cards = isForAll ? record.players.filter(({ status }) => status === 'in_progress') : [own];
@@ -31,8 +31,7 @@ export function useRoundEnding(record: RoundRecord): RoundEnding {
       cancelLabel: 'Keep playing',
     };
     if (blanks > 0 && !(await askToConfirm(question))) return;
-    const route = isForAll ? 'POST /rounds/:id/complete' : 'POST /rounds/:id/complete-own';
-    await rounds.change({ ...write, route, label: `Finishing your round at ${courseName}` });
+    await rounds.change(finishingWrite(record.round, { isForAll }));
     go.fromHome('RoundSummary', { roundId });
   }
 
@@ -45,7 +44,8 @@ export function useRoundEnding(record: RoundRecord): RoundEnding {
     ];
     const message = consequences.filter(Boolean).join(' ');
     if (!(await askToConfirm({ title: 'Delete this round?', message, confirmLabel: 'Delete', danger: true }))) return;
-    await rounds.change({ ...write, route: 'DELETE /rounds/:id', label: `Deleting your round at ${courseName}` });
+    const label = `Deleting your round at ${courseName}`;
+    await rounds.change({ route: 'DELETE /rounds/:id', input: { params: { id: roundId } }, label, roundId });
     go.fromHome('Home');
     notify('Round deleted.');
   }

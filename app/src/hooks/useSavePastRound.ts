@@ -6,6 +6,7 @@ import {
   type PastOuting as AnyPastOuting,
 } from '@parlark/rules/round/past';
 import { useAccount, useServices } from '../contexts/appContexts';
+import { finishingWrite } from '../services/rounds/roundWrites';
 import { useMe } from './useMe';
 import { usePlayingIndex } from './usePlayingIndex';
 
@@ -33,8 +34,7 @@ export function useSavePastRound(): (round: PastRound) => Promise<string> {
     await rounds.start(requestForPast(entry));
     if (entry.adjustedGross === undefined) {
       await rounds.score(id, editsForPast(entry));
-      const label = `Finishing your round at ${entry.course.name}`;
-      await rounds.change({ route: 'POST /rounds/:id/complete', input: { params: { id } }, label, roundId: id });
+      await rounds.change(finishingWrite({ id, courseName: entry.course.name }, { isForAll: true }));
     }
     return id;
   };

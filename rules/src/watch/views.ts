@@ -1,6 +1,8 @@
 // Golfers, rounds and courses, cut down to what a watch shows.
+import { DAY_MS } from '../calendar';
 import { isStrangersTee } from '../course/detail';
 import { nineNames, teeLabel } from '../course/labels';
+import { trackOf } from '../course/shapes';
 import type { CourseDetail, Hole } from '../course/types';
 import type { Point } from '../distance/point';
 import type { User } from '../golfer';
@@ -19,7 +21,7 @@ const MOST_GREEN_POINTS = 40;
 const MOST_LINE_POINTS = 3;
 
 /** A round left unfinished for longer than this is not put on the wrist unasked. */
-const STALE_ROUND_MS = 24 * 60 * 60 * 1000;
+const STALE_ROUND_MS = DAY_MS;
 
 /** To about ten centimetres. */
 function shortened({ lat, lng }: Point): Point {
@@ -42,7 +44,7 @@ function mapOf(holes: readonly Hole[], groundHoles: readonly number[]): WatchMap
         greenCentre: greenCentre && shortened(greenCentre),
         greenBack: greenBack && shortened(greenBack),
       })),
-    lines: holes.map(({ line, greenCentre }) => thinned(greenCentre ? [...line, greenCentre] : line, MOST_LINE_POINTS)),
+    lines: holes.map((hole) => thinned(trackOf(hole), MOST_LINE_POINTS)),
   };
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '@parlark/rules/numbers';
 import { CORNERS_PROBLEM, inClockwiseOrder } from '@parlark/rules/scorecard/corners';
 import { sidesOf } from '@parlark/rules/scorecard/review';
 import type { Spot } from '@parlark/rules/scorecard/types';
@@ -26,7 +27,7 @@ const startingBox = (left: number): Spot[] => [
   { x: left, y: 0.7 },
 ];
 
-const onPhoto = (share: number): number => Math.max(0, Math.min(1, share));
+const onPhoto = (share: number): number => clamp(share, 0, 1);
 
 interface BoxProps {
   photo: CardPhoto;

@@ -7,6 +7,7 @@ import { getCardPhoto, type CardPhoto, type PhotoSource } from '../../services/p
 import { SPACE } from '../../theme/theme';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
+import { reportFailure } from '../common/feedback';
 import { HeroPanel } from '../common/HeroPanel';
 import { Panel } from '../common/Panel';
 import { useMainAction } from '../Footer/mainAction';
@@ -39,7 +40,11 @@ export function TakePhoto({ draft, onTaken, onEnterByHand }: Props): ReactNode {
             Type your scores instead, or allow the camera in your phone’s settings.
           </AppText>
           <ActionButton label="Enter scores by hand" onPress={onEnterByHand} />
-          <ActionButton kind="quiet" label="Open settings" onPress={() => void Linking.openSettings()} />
+          <ActionButton
+            kind="quiet"
+            label="Open settings"
+            onPress={() => void Linking.openSettings().catch(reportFailure)}
+          />
         </Panel>
       ) : (
         <HeroPanel>

@@ -22,10 +22,10 @@ import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
 import { useIsPro } from '../../hooks/useMe';
 import { useActiveLink } from '../../hooks/useOfficialLink';
 import { usePastRoundDraft } from '../../hooks/usePastRoundDraft';
-import { postingWrite } from '../../hooks/usePostAction';
 import { useSavePastRound, type PastOuting } from '../../hooks/useSavePastRound';
 import { useScoreEntry, type ScoreEntry } from '../../hooks/useScoreEntry';
 import { go } from '../../navigation/go';
+import { postingWrite } from '../../services/rounds/roundWrites';
 
 const MODES = [
   { value: 'total', label: 'Total' },

@@ -27,6 +27,6 @@ export async function getCardPhoto(source: PhotoSource): Promise<CardPhoto | 'de
   }
 }
 
-export async function bytesOf({ uri }: CardPhoto): Promise<Blob> {
+export async function blobOf({ uri }: CardPhoto): Promise<Blob> {
   return (await fetch(uri)).blob();
 }

@@ -5,6 +5,7 @@ import { requireOwnCard } from '@parlark/rules/round/access';
 import { finishesForAll, roundStartedBy, stepsOf, type WatchStep } from '@parlark/rules/watch/edits';
 import type { WatchEdit, WatchRequest } from '@parlark/rules/watch/types';
 import { ApiError, OfflineError } from '../api/errors';
+import { finishingWrite } from '../rounds/roundWrites';
 import type { Account } from '../session/account';
 import { courseOnPhone } from './snapshot';
 
@@ -30,10 +31,8 @@ async function takeStep(account: Account, step: WatchStep): Promise<void> {
       const input = { params, body: step.batchIn(record.round) };
       return rounds.change({ route: 'PUT /rounds/:id/shots', input, roundId, label: `Your watch’s shots ${where}` });
     }
-    case 'finish': {
-      const route = finishesForAll(record, userId) ? 'POST /rounds/:id/complete' : 'POST /rounds/:id/complete-own';
-      return rounds.change({ route, input: { params }, roundId, label: `Finishing your round ${where}` });
-    }
+    case 'finish':
+      return rounds.change(finishingWrite(record.round, { isForAll: finishesForAll(record, userId) }));
   }
 }
 
