@@ -10,6 +10,8 @@ await build({
   bundle: true,
   platform: 'node',
   format: 'esm',
+  // What is imported on demand gets a file of its own, so that its libraries do not load at start.
+  splitting: true,
   target: 'node20',
   sourcemap: true,
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@parlark/')),

@@ -11,7 +11,8 @@ import type { Database } from '../database/connect';
 import { releasedCards } from '../groups/tables';
 import { enqueueJob } from '../jobs/queue';
 import { endLink } from '../official/links';
-import { changeRound } from '../rounds/save';
+import { findRecords, inPages } from '../rounds/queries';
+import { lockRounds, saveChange } from '../rounds/save';
 import { cards } from '../rounds/tables';
 import { erasures, users } from './tables';
 
@@ -35,8 +36,14 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
   const { db } = context;
   await endLink(context, userId);
   const actor = { userId, at: new Date().toISOString() };
-  for (const { roundId } of await db.select({ roundId: cards.roundId }).from(cards).where(eq(cards.userId, userId))) {
-    await changeRound(db, roundId, (record) => leaveNameless(record, actor));
+  const held = await db.select({ roundId: cards.roundId }).from(cards).where(eq(cards.userId, userId));
+  for (const ids of inPages(held.map(({ roundId }) => roundId))) {
+    await db.transaction(async (tx) => {
+      await lockRounds(tx, ids);
+      for (const record of await findRecords(tx, ids, { withStamps: false })) {
+        await saveChange(tx, record, leaveNameless(record, actor));
+      }
+    });
   }
   for (const { roundId, playerId } of await db.select().from(releasedCards).where(eq(releasedCards.userId, userId))) {
     await changeRound(db, roundId, (record) => forgetGuestName(record, playerId));

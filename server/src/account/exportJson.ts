@@ -3,15 +3,21 @@ import type { RoundView } from '@parlark/contract/roundShapes';
 import type { User } from '@parlark/rules/golfer';
 import { oldestFirst } from '@parlark/rules/round/played';
 import type { Database } from '../database/connect';
-import { findRecords, listRevisions } from '../rounds/queries';
-import { viewsOfRounds } from '../rounds/view';
+import { workOutHandicap } from '../handicap/workOut';
+import { findPlayedRounds } from '../rounds/playedRounds';
+import { findRecords, inPages, type Parts } from '../rounds/queries';
+import { viewOf } from '../rounds/viewOf';
 import { exportStats } from '../stats/queries';
 import { findHeldRecords } from './heldRecords';
 
-export async function exportRounds(db: Database, userId: string): Promise<RoundView[]> {
-  const ids = (await listRevisions(db, userId)).map(({ id }) => id);
-  const records = (await findRecords(db, ids)).sort((a, b) => oldestFirst(a.round, b.round));
-  return viewsOfRounds(db, records, userId);
+export async function exportRounds(db: Database, userId: string, parts?: Parts): Promise<RoundView[]> {
+  const played = await findPlayedRounds(db, userId);
+  const { figures } = workOutHandicap(played);
+  const views: RoundView[] = [];
+  for (const ids of inPages(played.map(({ id }) => id))) {
+    views.push(...(await findRecords(db, ids, parts)).map((record) => viewOf(record, userId, figures)));
+  }
+  return views.sort((a, b) => oldestFirst(a.round, b.round));
 }
 
 /** Reads from one snapshot, so that a round changed meanwhile is either wholly in or wholly out. */

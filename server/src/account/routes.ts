@@ -28,7 +28,9 @@ export function accountHandlers({ db }: Context): Handlers<typeof accountRoutes>
     'GET /me/export': ({ caller }) => exportAccount(db, caller.user),
 
     'GET /me/export/:sheet': async ({ caller, params }) => ({
-      csv: SHEETS[params.sheet](await exportRounds(db, caller.user.id)),
+      csv: SHEETS[params.sheet](
+        await exportRounds(db, caller.user.id, { withStamps: false, withShots: false, withGames: false }),
+      ),
     }),
   };
 }

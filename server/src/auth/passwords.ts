@@ -1,6 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
 import { invalidField } from '@parlark/rules/refusal';
-import { dictionary } from '@zxcvbn-ts/language-common';
 import { eq } from 'drizzle-orm';
 import { users, type UserRow } from '../account/tables';
 import type { Context } from '../context';
@@ -8,7 +7,8 @@ import type { Database } from '../database/connect';
 
 const GUESSES = { requests: 10, seconds: 15 * 60 };
 
-export function hashNewPassword(password: string, email: string): Promise<string> {
+export async function hashNewPassword(password: string, email: string): Promise<string> {
+  const { dictionary } = await import('@zxcvbn-ts/language-common');
   const typed = password.toLowerCase();
   if (dictionary['passwords-common'].includes(typed) || typed === email || /^parlark\d*$/.test(typed)) {
     throw invalidField('password', 'That one is too easy to guess. Try a few words together.');

@@ -4,6 +4,7 @@ import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 import { profileOf } from '../account/profile';
 import { users } from '../account/tables';
 import type { Context } from '../context';
+import { batched } from '../database/batched';
 import type { Database } from '../database/connect';
 import { publish } from '../events/bus';
 import { sessions } from './tables';
@@ -42,15 +43,20 @@ export const isAbandoned = sql`(${sessions.lastSeenAt} < now() - interval '1 yea
 const LAST_SEEN_PRECISION_MS = 60 * 60 * 1000;
 
 export function createAuthenticator({ db }: Context): (token: string) => Promise<Caller | null> {
-  const findByToken = db
-    .select({ sessionId: sessions.id, scope: sessions.scope, lastSeenAt: sessions.lastSeenAt, user: users })
+  const { id, tokenHash, scope, lastSeenAt } = sessions;
+  const selectByHashes = db
+    .select({ sessionId: id, tokenHash, scope, lastSeenAt, user: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), not(isAbandoned)))
-    .prepare('caller_by_token');
+    .where(and(sql`${tokenHash} = any(${sql.placeholder('hashes')})`, not(isAbandoned)))
+    .prepare('callers_by_token');
+  const findByHash = batched(async (hashes: readonly string[]) => {
+    const rows = await selectByHashes.execute({ hashes });
+    return hashes.map((wanted) => rows.find((row) => row.tokenHash === wanted));
+  });
 
   return async (token) => {
-    const [found] = await findByToken.execute({ tokenHash: hash('sha256', token) });
+    const found = await findByHash(hash('sha256', token));
     if (!found) return null;
     const { sessionId, scope, lastSeenAt, user } = found;
     if (Date.now() - Date.parse(lastSeenAt) > LAST_SEEN_PRECISION_MS) {

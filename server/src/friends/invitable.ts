@@ -1,7 +1,7 @@
 import { and, inArray, not } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Database } from '../database/connect';
-import { findEstimates } from './estimates';
+import { findHandicaps } from '../handicap/queries';
 import { areFriends, eitherBlocked } from './relations';
 
 interface Invitable {
@@ -18,6 +18,6 @@ export async function findInvitableGolfers(db: Database, inviterId: string, user
     .from(users)
     .where(and(inArray(users.id, userIds), not(eitherBlocked(inviterId, users.id))));
   const friendIds = found.flatMap(({ id, isFriend }) => (isFriend ? id : []));
-  const estimates = await findEstimates(db, friendIds);
+  const estimates = await findHandicaps(db, friendIds, 'estimate');
   return found.map(({ id, name }) => ({ id, name, handicapIndex: estimates.get(id) ?? null }));
 }

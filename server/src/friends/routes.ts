@@ -1,20 +1,16 @@
 import type { GolferForm, friendRoutes } from '@parlark/contract/friends';
-import { trendOf } from '@parlark/rules/handicap/trend';
 import type { Context } from '../context';
-import { findHandicapRecord } from '../handicap/queries';
+import { findHandicap, findHandicaps } from '../handicap/queries';
 import type { Handlers } from '../http/handlers';
 import { acceptRequest, block, changePair, endFriendship, sendRequest, unblock } from './changes';
-import { findEstimates } from './estimates';
 import { listContacts, requireGolfer, searchGolfers } from './queries';
 
 type FriendHandlers = Handlers<typeof friendRoutes>;
 
-const TREND_POINTS = 20;
-
 export function friendHandlers({ db }: Context): FriendHandlers {
   async function formOf(userId: string): Promise<GolferForm> {
-    const record = await findHandicapRecord(db, userId);
-    return { estimate: record.estimate, trend: trendOf(record).slice(-TREND_POINTS) };
+    const { estimate, trend } = await findHandicap(db, userId, 'summary');
+    return { estimate, trend };
   }
 
   function handlerFor(change: typeof block): FriendHandlers['PUT /blocks/:id'] {
@@ -37,7 +33,7 @@ export function friendHandlers({ db }: Context): FriendHandlers {
     async 'GET /friends'({ caller }) {
       const contacts = await listContacts(db, caller.user.id);
       const friendIds = contacts.flatMap(({ id, relation }) => (relation === 'friend' ? id : []));
-      const estimates = await findEstimates(db, friendIds);
+      const estimates = await findHandicaps(db, friendIds, 'estimate');
       return { golfers: contacts.map((golfer) => ({ ...golfer, estimate: estimates.get(golfer.id) ?? null })) };
     },
 

@@ -6,11 +6,9 @@ import { roundNotFound } from '@parlark/rules/round/access';
 import { and, desc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/connect';
-import { findRecords } from '../rounds/queries';
+import { findRecords, inPages } from '../rounds/queries';
 import { cards, rounds } from '../rounds/tables';
 import { paidDebts, settlements } from './tables';
-
-const ROUNDS_AT_A_TIME = 100;
 
 const others = alias(cards, 'others');
 const inSameRound = and(eq(others.roundId, cards.roundId), ne(others.id, cards.id));
@@ -24,7 +22,7 @@ function settle(db: Database, roundIds: string[]): Promise<void> {
   return db.transaction(async (tx) => {
     // Keeps the rounds from being deleted under the insert, without holding up their scores.
     await tx.select({ id: rounds.id }).from(rounds).where(inArray(rounds.id, roundIds)).for('key share');
-    const rows = (await findRecords(tx, roundIds)).map((record) => ({
+    const rows = (await findRecords(tx, roundIds, { withStamps: false, withShots: false })).map((record) => ({
       roundId: record.round.id,
       revision: record.round.revision,
       currency: currencyOf(record.games),
@@ -51,8 +49,7 @@ async function refreshSettlements(db: Database, userId: string): Promise<void> {
     .where(
       and(answeredFor(userId), sql`coalesce(${settlements.revision} <> ${rounds.revision}, ${rounds.games} <> '[]')`),
     );
-  const roundIds = stale.map(({ id }) => id);
-  while (roundIds.length > 0) await settle(db, roundIds.splice(0, ROUNDS_AT_A_TIME));
+  for (const roundIds of inPages(stale.map(({ id }) => id))) await settle(db, roundIds);
 }
 
 export async function findLedger(db: Database, userId: string): Promise<LedgerEntry[]> {

@@ -1,35 +1,65 @@
-import { roundedDifferential } from '@parlark/rules/handicap/differential';
-import { replayHandicap, type HandicapRecord } from '@parlark/rules/handicap/replay';
-import type { PlayedRound } from '@parlark/rules/round/played';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { isAmong } from '../database/conditions';
 import type { Database } from '../database/connect';
 import { findPlayedRounds } from '../rounds/playedRounds';
+import { roundVersion } from '../rounds/queries';
+import { cards, rounds } from '../rounds/tables';
+import { workedHandicaps } from './tables';
+import { workOutHandicap, type WorkedHandicap } from './workOut';
 
-export interface RoundFigures {
-  adjustedGross: number;
-  /** For a nine, its own nine-hole differential. */
-  differential: number;
+const isFinished = inArray(cards.status, ['completed', 'posted']);
+
+/** The version is that of the very rounds that were read, so a change made meanwhile leaves the row out of date. */
+async function workOutAndKeep(db: Database, userId: string): Promise<WorkedHandicap> {
+  const played = await findPlayedRounds(db, userId, { where: isFinished });
+  const version = String(played.reduce((total, round) => total + BigInt(round.version), 0n));
+  const worked = workOutHandicap(played);
+  await db
+    .insert(workedHandicaps)
+    .values({ userId, version, ...worked })
+    .onConflictDoUpdate({
+      target: workedHandicaps.userId,
+      set: {
+        version: sql`excluded.version`,
+        estimate: sql`excluded.estimate`,
+        summary: sql`excluded.summary`,
+        figures: sql`excluded.figures`,
+      },
+    });
+  return worked;
 }
 
-const replayed = new WeakMap<readonly PlayedRound[], HandicapRecord>();
-
-export async function findHandicapRecord(db: Database, userId: string): Promise<HandicapRecord> {
-  const played = await findPlayedRounds(db, userId);
-  const record = replayed.get(played) ?? replayHandicap(played);
-  replayed.set(played, record);
-  return record;
-}
-
-export async function findEstimate(db: Database, userId: string): Promise<number | null> {
-  return (await findHandicapRecord(db, userId)).estimate;
-}
-
-/** What each of a golfer's rounds comes to in their handicap record, by round id. */
-export async function findRoundFigures(db: Database, userId: string): Promise<Map<string, RoundFigures>> {
-  const figures = new Map<string, RoundFigures>();
-  for (const [roundId, working] of (await findHandicapRecord(db, userId)).rounds) {
-    if (typeof working === 'string') continue;
-    const differential = roundedDifferential(working.exactDifferential);
-    figures.set(roundId, { adjustedGross: working.adjustedGross, differential });
+/** One part of each golfer's handicap, by golfer id. Only those whose finished rounds have changed are replayed. */
+export async function findHandicaps<Part extends keyof WorkedHandicap>(
+  db: Database,
+  userIds: readonly string[],
+  part: Part,
+): Promise<Map<string, WorkedHandicap[Part]>> {
+  const currentVersion = db
+    .select({ total: sql`coalesce(sum(${roundVersion}), 0)` })
+    .from(cards)
+    .innerJoin(rounds, eq(rounds.id, cards.roundId))
+    .where(and(eq(cards.userId, workedHandicaps.userId), isFinished));
+  const rows = await db
+    .select({ userId: workedHandicaps.userId, value: workedHandicaps[part as keyof WorkedHandicap] })
+    .from(workedHandicaps)
+    .where(and(isAmong(workedHandicaps.userId, userIds), eq(workedHandicaps.version, currentVersion)));
+  const found = new Map(rows.map(({ userId, value }) => [userId, value as WorkedHandicap[Part]]));
+  // In one order, so that two transactions cannot deadlock on the same golfers.
+  for (const userId of userIds.toSorted()) {
+    if (!found.has(userId)) found.set(userId, (await workOutAndKeep(db, userId))[part]);
   }
-  return figures;
+  return found;
+}
+
+export async function findHandicap<Part extends keyof WorkedHandicap>(
+  db: Database,
+  userId: string,
+  part: Part,
+): Promise<WorkedHandicap[Part]> {
+  return (await findHandicaps(db, [userId], part)).get(userId) as WorkedHandicap[Part];
+}
+
+export function findEstimate(db: Database, userId: string): Promise<number | null> {
+  return findHandicap(db, userId, 'estimate');
 }

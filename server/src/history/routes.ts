@@ -3,12 +3,12 @@ import { invalidField } from '@parlark/rules/refusal';
 import type { Context } from '../context';
 import type { Handlers } from '../http/handlers';
 import { Question } from './brought';
-import { planImport } from './plan';
 import { saveImport } from './save';
 
 export function historyHandlers({ db }: Context): Handlers<typeof historyRoutes> {
   return {
     async 'POST /history/preview'({ body, caller }) {
+      const { planImport } = await import('./plan');
       try {
         return (await planImport(db, body, caller.user)).summary;
       } catch (error) {
@@ -18,6 +18,7 @@ export function historyHandlers({ db }: Context): Handlers<typeof historyRoutes>
     },
 
     async 'POST /history/import'({ body, caller }) {
+      const { planImport } = await import('./plan');
       const plan = await planImport(db, body, caller.user).catch((error: unknown) => {
         throw error instanceof Question ? invalidField(error.question.field, error.message) : error;
       });

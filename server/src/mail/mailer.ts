@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import { parseSettings, type Environment } from '../settings';
@@ -31,9 +30,10 @@ export function createMailer(environment: Environment): Mailer {
   if (!environment.SMTP_URL) return noMail;
   const { SMTP_URL: url, MAIL_FROM: from } = parseSettings(mailSettings, environment);
   const requireTLS = !THIS_MACHINE.includes(new URL(url).hostname);
-  const transport = createTransport({ url, requireTLS, ...TIMEOUTS }, { from });
   return {
     async send(mail) {
+      const { createTransport } = await import('nodemailer');
+      const transport = createTransport({ url, requireTLS, ...TIMEOUTS }, { from });
       // A mail server's refusal quotes the address, which must not reach the log.
       await transport.sendMail(mail).catch(({ code, responseCode }: { code?: string; responseCode?: number }) => {
         throw new Error(`SMTP failed: ${code} ${responseCode ?? ''}`);

@@ -2,14 +2,15 @@
 import type { Room } from '@parlark/contract/socket';
 import { Refusal } from '@parlark/rules/refusal';
 import { roundNotFound } from '@parlark/rules/round/access';
-import { and, eq, ne, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { createAuthenticator, type Caller } from '../auth/sessions';
 import { sessions } from '../auth/tables';
 import { requireThread } from '../chat/members';
 import { threadMembers } from '../chat/tables';
 import type { Context } from '../context';
+import { batched } from '../database/batched';
+import { isAmong } from '../database/conditions';
 import { HttpError } from '../http/errors';
-import { heldBy } from '../rounds/queries';
 import { cards } from '../rounds/tables';
 import { broadcast, isInbox, roomKey, type Peer, type Rooms, type Seat } from './rooms';
 
@@ -22,21 +23,33 @@ export interface Door {
   recheck(): Promise<void>;
 }
 
-/** One parameter, however many ids. */
-const isAmong = (column: Column, ids: (string | undefined)[]): SQL =>
-  sql`${column} = any(${sql.param([...new Set(ids.filter(Boolean))])})`;
+type Member = Pick<typeof cards.$inferSelect, 'roundId' | 'userId'>;
 
 export function createDoor(context: Context, rooms: Rooms): Door {
   const { db } = context;
   const authenticate = createAuthenticator(context);
   let revocations = 0;
 
+  const findMembers = (roundIds: Room['roundId'][]): Promise<Member[]> =>
+    db
+      .select({ roundId: cards.roundId, userId: cards.userId })
+      .from(cards)
+      .where(and(isAmong(cards.roundId, roundIds), ne(cards.status, 'deleted')));
+
+  // When a process stops, all of its phones come knocking on the others at once.
+  const isInRound = batched(async (asked: readonly Member[]) => {
+    const members = await findMembers(asked.map(({ roundId }) => roundId));
+    return asked.map(({ roundId, userId }) =>
+      members.some((held) => held.roundId === roundId && held.userId === userId),
+    );
+  });
+
   async function check({ roundId, threadId }: Room, token: string | undefined): Promise<Caller> {
     const caller = token ? await authenticate(token) : null;
     if (!caller) throw new HttpError(401, 'signed_out', 'Sign in to continue.');
     const userId = caller.user.id;
     if (caller.scope === 'play' && !roundId) throw new Refusal('forbidden', 'A watch can only play rounds.');
-    if (roundId && !(await db.$count(cards, and(eq(cards.roundId, roundId), heldBy(userId))))) throw roundNotFound();
+    if (roundId && !(await isInRound({ roundId, userId }))) throw roundNotFound();
     if (threadId) await requireThread(db, threadId, userId);
     return caller;
   }
@@ -74,10 +87,7 @@ export function createDoor(context: Context, rooms: Rooms): Door {
       const threadIds = seats.map(({ room }) => room.threadId);
       const [signedIn, ...members] = await Promise.all([
         db.select({ id: sessions.id }).from(sessions).where(isAmong(sessions.id, sessionIds)),
-        db
-          .select({ roundId: cards.roundId, userId: cards.userId })
-          .from(cards)
-          .where(and(isAmong(cards.roundId, roundIds), ne(cards.status, 'deleted'))),
+        findMembers(roundIds),
         db.select().from(threadMembers).where(isAmong(threadMembers.threadId, threadIds)),
       ]);
       const liveSessions = new Set(signedIn.map(({ id }) => id));

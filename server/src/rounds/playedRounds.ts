@@ -1,55 +1,62 @@
-// A golfer's own cards, which the handicap, stats and trophies all read whole. Each call asks PostgreSQL for the version
-// of every round and loads only those that this process does not hold, so what it keeps is never out of date.
+// A golfer's own cards, which the handicap, stats and trophies are worked out from. Each call asks PostgreSQL for the
+// version of every round and loads only those that this process does not hold, so what it keeps is never out of date.
 import { oldestFirst, playedRoundOf, type PlayedRound } from '@parlark/rules/round/played';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { isAmong } from '../database/conditions';
 import type { Database } from '../database/connect';
-import { heldBy, selectRecords } from './queries';
+import { heldBy, roundVersion, selectCards } from './queries';
 import { cards, rounds } from './tables';
 
-const MOST_ROUNDS_KEPT = 8000;
+const MOST_ROUNDS_KEPT = 12_000;
+/** This many shots take as much memory as a round without any. */
+const SHOTS_TO_A_ROUND = 12;
 
-interface Kept {
-  versions: string;
-  played: readonly PlayedRound[];
-}
+export type VersionedRound = PlayedRound & { version: string };
 
-const NOTHING_KEPT: Kept = { versions: '', played: [] };
-
-const byGolfer = new LRUCache<string, Kept>({
+const kept = new LRUCache<string, VersionedRound>({
   maxSize: MOST_ROUNDS_KEPT,
-  sizeCalculation: ({ played }) => played.length + 1,
+  sizeCalculation: ({ shots }) => 1 + Math.ceil(shots.length / SHOTS_TO_A_ROUND),
 });
 
-/** `xmin`, the writing transaction, tells a revision that was rolled back from the one that took its number. */
-async function findVersions(db: Database, userId: string): Promise<string> {
-  const version = sql`concat_ws('/', ${rounds.id}, ${rounds.revision}, ${rounds}.xmin)`;
-  const [row] = await db
-    .select({ versions: sql<string | null>`string_agg(${version}, ' ' order by ${rounds.id})` })
-    .from(cards)
-    .innerJoin(rounds, eq(rounds.id, cards.roundId))
-    .where(heldBy(userId));
-  return row?.versions ?? '';
+export interface Wanted {
+  where?: SQL;
+  /** Only this many, counted back from the newest. */
+  latest?: number;
+  /** Shots outweigh all the rest of a card, so they come only when asked for. */
+  withShots?: boolean;
 }
 
-/** A golfer's card in each of their rounds, finished or not, oldest first. It is the same array until one changes. */
-export async function findPlayedRounds(db: Database, userId: string): Promise<readonly PlayedRound[]> {
-  const versions = await findVersions(db, userId);
-  const kept = byGolfer.get(userId) ?? NOTHING_KEPT;
-  if (versions === kept.versions) return kept.played;
+async function findVersions(db: Database, userId: string, { where, latest }: Wanted): Promise<Map<string, string>> {
+  const listing = db
+    .select({ id: rounds.id, version: roundVersion })
+    .from(cards)
+    .innerJoin(rounds, eq(rounds.id, cards.roundId))
+    .where(and(heldBy(userId), where))
+    .orderBy(desc(rounds.date), desc(rounds.startedAt), desc(rounds.id));
+  const rows = await (latest === undefined ? listing : listing.limit(latest));
+  return new Map(rows.map(({ id, version }) => [id, version]));
+}
 
-  const known = new Set(kept.versions.split(' '));
-  const [current, stale] = [new Set<string>(), new Set<string>()];
-  for (const [version, roundId = ''] of versions.matchAll(/([^ /]+)\S+/g)) {
-    (known.has(version) ? current : stale).add(roundId);
+/** A golfer's card in each of their rounds, finished or not, oldest first. */
+export async function findPlayedRounds(db: Database, userId: string, wanted: Wanted = {}): Promise<VersionedRound[]> {
+  const { withShots = false } = wanted;
+  const keyOf = (version: string): string => `${version} ${withShots} ${userId}`;
+  const played: VersionedRound[] = [];
+  const missingIds: string[] = [];
+  for (const [id, version] of await findVersions(db, userId, wanted)) {
+    const round = kept.get(keyOf(version));
+    // A version is a hash of an id that a device chose, so it is not trusted to tell rounds apart.
+    if (round?.id === id) played.push(round);
+    else missingIds.push(id);
   }
-  const staleCards = and(heldBy(userId), sql`${cards.roundId} = any(${sql.param([...stale])})`);
-  // Stamps are most of a score's bytes, and a played round has no use for them.
-  const records = await selectRecords(db, staleCards, { withStamps: false });
-  const played = [
-    ...kept.played.filter(({ id }) => current.has(id)),
-    ...records.flatMap((record) => record.players.map((player) => playedRoundOf(record, player))),
-  ].sort(oldestFirst);
-  byGolfer.set(userId, { versions, played });
-  return played;
+  if (missingIds.length > 0) {
+    const missing = and(heldBy(userId), isAmong(cards.roundId, missingIds));
+    for (const card of await selectCards(db, missing, { withStamps: false, withShots, withGames: false })) {
+      const round = Object.assign(playedRoundOf(card, card.player), { version: card.version });
+      kept.set(keyOf(card.version), round);
+      played.push(round);
+    }
+  }
+  return played.sort(oldestFirst);
 }

@@ -1,49 +1,98 @@
-import type { RoundRecord } from '@parlark/rules/round/types';
-import { and, desc, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import type { HoleScore, Player, RoundRecord } from '@parlark/rules/round/types';
+import { and, desc, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
+import { isAmong } from '../database/conditions';
 import type { Database } from '../database/connect';
 import { cards, holeScores, rounds } from './tables';
 
 const { games, ...roundColumns } = getTableColumns(rounds);
-const { roundId, position, ...playerColumns } = getTableColumns(cards);
+const { roundId, position, shots, ...playerColumns } = getTableColumns(cards);
 
-/** A row of `hole_scores`, aliased `s`, as the rules' `HoleScore`. */
-export const SCORE_JSON = `json_build_object(
-  'playerId', s.player_id, 'hole', s.hole, 'strokes', s.strokes, 'pickedUp', s.picked_up, 'putts', s.putts,
-  'fairway', s.fairway, 'penalties', s.penalties, 'sand', s.sand, 'stamps', s.stamps)`;
+/** Changes with the round. `xmin`, the writing transaction, tells a revision that was rolled back from its successor. */
+export const roundVersion = sql<string>`uuid_hash_extended(${rounds.id}, ${rounds}.xmin::text::bigint << 31 | ${rounds.revision})`;
 
-function scoresOfCard(withStamps: boolean): SQL<RoundRecord['scores']> {
-  const json = withStamps ? SCORE_JSON : SCORE_JSON.replace('s.stamps', `'{}'::json`);
-  return sql`(
-    select coalesce(json_agg(${sql.raw(json)} order by s.hole), '[]')
-    from ${holeScores} s where s.round_id = ${cards.roundId} and s.player_id = ${cards.id})`;
+/** The heavy parts of a round. One that is left out comes back empty. */
+export interface Parts {
+  withStamps?: boolean;
+  withShots?: boolean;
+  withGames?: boolean;
 }
 
-/** One statement, so that a record's revision always matches its scores. */
-export async function selectRecords(
+/** A card's scores as a list for each field, which costs PostgreSQL a fraction of an object for each hole. */
+type ScoreLists = { [Field in Exclude<keyof HoleScore, 'playerId'>]: HoleScore[Field][] | null };
+
+function scoreListsOfCard(withStamps: boolean): SQL<ScoreLists> {
+  return sql`(select to_json(lists) from (
+    select json_agg(hole) as hole, json_agg(strokes) as strokes, json_agg(picked_up) as "pickedUp",
+      json_agg(putts) as putts, json_agg(fairway) as fairway, json_agg(penalties) as penalties, json_agg(sand) as sand,
+      ${withStamps ? sql`json_agg(stamps)` : sql`null`} as stamps
+    from ${holeScores} where round_id = ${cards.roundId} and player_id = ${cards.id}) lists)`;
+}
+
+function scoresFrom(lists: ScoreLists, playerId: string): HoleScore[] {
+  const scores = (lists.hole ?? []).map((hole, at) => ({
+    playerId,
+    hole,
+    strokes: lists.strokes?.[at] ?? null,
+    pickedUp: lists.pickedUp?.[at] ?? false,
+    putts: lists.putts?.[at] ?? null,
+    fairway: lists.fairway?.[at] ?? null,
+    penalties: lists.penalties?.[at] ?? null,
+    sand: lists.sand?.[at] ?? null,
+    stamps: lists.stamps?.[at] ?? {},
+  }));
+  return scores.sort((a, b) => a.hole - b.hole);
+}
+
+type StoredCard = Omit<RoundRecord, 'players'> & { player: Player; version: string };
+
+/** One statement, so that a round's revision always matches its scores. */
+export async function selectCards(
   db: Database,
-  whichCards: SQL | undefined,
-  { withStamps = true } = {},
-): Promise<RoundRecord[]> {
+  which: SQL | undefined,
+  { withStamps = true, withShots = true, withGames = true }: Parts = {},
+): Promise<StoredCard[]> {
+  const nothing = sql<never[]>`'[]'::json`;
   const rows = await db
-    .select({ round: roundColumns, games, player: playerColumns, scores: scoresOfCard(withStamps) })
+    .select({
+      round: roundColumns,
+      version: roundVersion,
+      games: withGames ? games : nothing,
+      position,
+      player: { ...playerColumns, shots: withShots ? shots : nothing },
+      lists: scoreListsOfCard(withStamps),
+    })
     .from(cards)
     .innerJoin(rounds, eq(rounds.id, roundId))
-    .where(whichCards)
-    .orderBy(position);
+    .where(which);
+  // Sorted here, so that PostgreSQL can send each row as soon as it has it.
+  return rows
+    .sort((a, b) => a.position - b.position)
+    .map(({ round, version, games, player, lists }) => ({
+      round,
+      version,
+      games,
+      player,
+      scores: scoresFrom(lists, player.id),
+    }));
+}
 
+/** Whole records, with every player's private parts: pass them through `seenBy` before they leave the server. */
+export async function findRecords(db: Database, ids: readonly string[], parts?: Parts): Promise<RoundRecord[]> {
   const records = new Map<string, RoundRecord>();
-  for (const row of rows) {
-    const record = records.get(row.round.id) ?? { round: row.round, games: row.games, players: [], scores: [] };
-    record.players.push(row.player);
-    record.scores.push(...row.scores);
-    records.set(row.round.id, record);
+  for (const card of await selectCards(db, isAmong(roundId, ids), parts)) {
+    const record = records.get(card.round.id) ?? { round: card.round, games: card.games, players: [], scores: [] };
+    record.players.push(card.player);
+    record.scores.push(...card.scores);
+    records.set(card.round.id, record);
   }
   return [...records.values()];
 }
 
-/** Whole records, with every player's private parts: pass them through `seenBy` before they leave the server. */
-export function findRecords(db: Database, ids: string[]): Promise<RoundRecord[]> {
-  return selectRecords(db, inArray(roundId, ids));
+const ROUNDS_A_PAGE = 50;
+
+/** A whole career is worked through in pages, so that other golfers' requests get a turn in between. */
+export function* inPages(roundIds: readonly string[]): Generator<string[]> {
+  for (let from = 0; from < roundIds.length; from += ROUNDS_A_PAGE) yield roundIds.slice(from, from + ROUNDS_A_PAGE);
 }
 
 /** The cards by which a golfer is a member of a round. */

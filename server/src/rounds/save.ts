@@ -3,6 +3,7 @@ import { roundNotFound } from '@parlark/rules/round/access';
 import { membersOf } from '@parlark/rules/round/lifecycle';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { and, eq, notInArray } from 'drizzle-orm';
+import { isAmong } from '../database/conditions';
 import type { Database } from '../database/connect';
 import { publish } from '../events/bus';
 import { trackRelease } from '../groups/releasedCards';
@@ -51,6 +52,37 @@ async function saveCards(tx: Database, before: RoundRecord, { round, players }: 
   }
 }
 
+/** Until the transaction ends. Locks are taken in one order, so that two callers cannot deadlock. */
+export async function lockRounds(tx: Database, ids: readonly string[]): Promise<void> {
+  await tx
+    .select({ id: rounds.id })
+    .from(rounds)
+    .where(isAmong(rounds.id, ids))
+    .orderBy(rounds.id)
+    .for('no key update');
+}
+
+/** `before` must have been read under the round's lock. */
+export async function saveChange(tx: Database, before: RoundRecord, changed: RoundRecord): Promise<RoundRecord> {
+  const roundId = before.round.id;
+  if (isDeepStrictEqual(changed, before)) return before;
+
+  const after = { ...changed, round: { ...changed.round, revision: before.round.revision + 1 } };
+  if (membersOf(after).length === 0) {
+    await tx.delete(rounds).where(eq(rounds.id, roundId));
+    await tx.insert(deletedRounds).values({ id: roundId });
+  } else {
+    await tx
+      .update(rounds)
+      .set({ ...after.round, games: after.games })
+      .where(eq(rounds.id, roundId));
+    await saveCards(tx, before, after);
+  }
+  const leftIds = membersOf(before).filter((userId) => !membersOf(after).includes(userId));
+  await publish(tx, { type: 'round', roundId, userIds: [...membersOf(after), ...leftIds], leftIds });
+  return after;
+}
+
 export type RoundChange = (record: RoundRecord, tx: Database) => RoundRecord | Promise<RoundRecord>;
 
 /**
@@ -59,25 +91,9 @@ export type RoundChange = (record: RoundRecord, tx: Database) => RoundRecord | P
  */
 export function changeRound(db: Database, roundId: string, change: RoundChange): Promise<RoundRecord> {
   return db.transaction(async (tx) => {
-    await tx.select({ id: rounds.id }).from(rounds).where(eq(rounds.id, roundId)).for('no key update');
+    await lockRounds(tx, [roundId]);
     const [before] = await findRecords(tx, [roundId]);
     if (!before) throw roundNotFound();
-    const changed = await change(before, tx);
-    if (isDeepStrictEqual(changed, before)) return before;
-
-    const after = { ...changed, round: { ...changed.round, revision: before.round.revision + 1 } };
-    if (membersOf(after).length === 0) {
-      await tx.delete(rounds).where(eq(rounds.id, roundId));
-      await tx.insert(deletedRounds).values({ id: roundId });
-    } else {
-      await tx
-        .update(rounds)
-        .set({ ...after.round, games: after.games })
-        .where(eq(rounds.id, roundId));
-      await saveCards(tx, before, after);
-    }
-    const leftIds = membersOf(before).filter((userId) => !membersOf(after).includes(userId));
-    await publish(tx, { type: 'round', roundId, userIds: [...membersOf(after), ...leftIds], leftIds });
-    return after;
+    return saveChange(tx, before, await change(before, tx));
   });
 }

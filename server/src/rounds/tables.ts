@@ -9,6 +9,7 @@ import {
   foreignKey,
   index,
   integer,
+  json,
   jsonb,
   pgTable,
   primaryKey,
@@ -20,6 +21,7 @@ import {
 import { users } from '../account/tables';
 import { moment, tenths } from '../database/columns';
 
+// What SQL never looks inside is `json`, which PostgreSQL hands back without rebuilding it.
 export const rounds = pgTable(
   'rounds',
   {
@@ -32,8 +34,8 @@ export const rounds = pgTable(
     startedAt: moment().notNull(),
     finishedAt: moment(),
     source: text({ enum: ROUND_SOURCES }).notNull(),
-    holes: jsonb().$type<number[]>().notNull(),
-    groundHoles: jsonb().$type<number[]>().notNull(),
+    holes: json().$type<number[]>().notNull(),
+    groundHoles: json().$type<number[]>().notNull(),
     revision: integer().notNull(),
     games: jsonb().$type<Game[]>().notNull(),
   },
@@ -61,7 +63,7 @@ export const cards = pgTable(
     totalOnly: smallint(),
     note: text().notNull(),
     official: jsonb().$type<Player['official']>(),
-    shots: jsonb().$type<Player['shots']>().notNull(),
+    shots: json().$type<Player['shots']>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.roundId, table.id] }), uniqueIndex().on(table.userId, table.roundId)],
 );
@@ -78,8 +80,8 @@ export const holeScores = pgTable(
     fairway: text({ enum: FAIRWAY_RESULTS }),
     penalties: smallint(),
     sand: smallint(),
-    stamps: jsonb().$type<HoleScore['stamps']>().notNull(),
-    held: jsonb().$type<HeldTimes>().notNull().default([]),
+    stamps: json().$type<HoleScore['stamps']>().notNull(),
+    held: json().$type<HeldTimes>().notNull().default([]),
     /** The player who entered the strokes that stand. */
     markedBy: uuid(),
   },

@@ -3,16 +3,17 @@ import { balancesOf } from '@parlark/rules/games/balances';
 import { requireOwnCard, seenBy } from '@parlark/rules/round/access';
 import { cardOf, fairwayOn, greenInRegulation } from '@parlark/rules/round/card';
 import type { HoleScore, RoundRecord } from '@parlark/rules/round/types';
-import type { RoundFigures } from '../handicap/queries';
+import type { RoundFigures } from '../handicap/workOut';
 
 export function viewOfScore(score: HoleScore, par: number | null): ScoreView {
   return { ...score, fairway: fairwayOn(score, par), gir: greenInRegulation(score, par) };
 }
 
 /** A round as the API sends it to one of its members. */
-export function viewOf(record: RoundRecord, userId: string, figures?: RoundFigures): RoundView {
+export function viewOf(record: RoundRecord, userId: string, figures: readonly RoundFigures[] = []): RoundView {
   const own = requireOwnCard(record.players, userId);
   const { totals } = cardOf(record, own);
+  const [, adjustedGross, differential] = figures.find((entry) => entry[0] === record.round.id) ?? [];
   const teeOf = new Map(record.players.map(({ id, tee }) => [id, tee]));
   return {
     ...seenBy(record, userId),
@@ -23,8 +24,8 @@ export function viewOf(record: RoundRecord, userId: string, figures?: RoundFigur
       status: own.status,
       holesPlayed: totals.holesPlayed,
       grossScore: totals.gross,
-      adjustedGross: figures?.adjustedGross ?? own.totalOnly,
-      differential: figures?.differential ?? null,
+      adjustedGross: adjustedGross ?? own.totalOnly,
+      differential: differential ?? null,
       postedExternal: own.official?.state === 'accepted',
     },
     scores: record.scores.map((score) =>

@@ -2,17 +2,39 @@ import type { careerStat, trophy } from '@parlark/contract/stats';
 import type { PlayedRound } from '@parlark/rules/round/played';
 import { STATS, STAT_GROUPS } from '@parlark/rules/stats/definitions';
 import { careerOf } from '@parlark/rules/stats/holes';
+import { RECENT_PERIODS, type Period } from '@parlark/rules/stats/period';
 import { measure } from '@parlark/rules/stats/report';
 import { TROPHIES } from '@parlark/rules/trophies/catalogue';
 import { trophyRoom } from '@parlark/rules/trophies/standing';
+import { between, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Database } from '../database/connect';
-import { findPlayedRounds } from '../rounds/playedRounds';
+import { findPlayedRounds, type Wanted } from '../rounds/playedRounds';
+import { rounds } from '../rounds/tables';
 
 type NamedTrophy = z.infer<typeof trophy>;
 
-export async function findCareer(db: Database, userId: string): Promise<PlayedRound[]> {
-  return careerOf(await findPlayedRounds(db, userId));
+/** Room for rounds under way or left blank, which are no part of a career. */
+const SPARE_ROUNDS = 5;
+
+export async function findCareer(db: Database, userId: string, wanted?: Wanted): Promise<PlayedRound[]> {
+  return careerOf(await findPlayedRounds(db, userId, wanted));
+}
+
+/** Enough of a career to hold a period and the one before it. */
+export async function findCareerAround(
+  db: Database,
+  userId: string,
+  period: Period,
+  { withShots = false } = {},
+): Promise<PlayedRound[]> {
+  if (typeof period === 'number') {
+    const where = between(sql`extract(year from ${rounds.date})`, period - 1, period);
+    return findCareer(db, userId, { where, withShots });
+  }
+  const needed = 2 * RECENT_PERIODS[period];
+  const recent = await findCareer(db, userId, { latest: needed + SPARE_ROUNDS, withShots });
+  return recent.length >= needed ? recent : findCareer(db, userId, { withShots });
 }
 
 export function namedTrophies(career: PlayedRound[]): NamedTrophy[] {

@@ -9,12 +9,12 @@ import type { Context } from '../context';
 import { findEstimate } from '../handicap/queries';
 import type { Handlers } from '../http/handlers';
 import { requirePro } from '../subscriptions/requirePro';
-import { findCareer, namedTrophies } from './queries';
+import { findCareer, findCareerAround, namedTrophies } from './queries';
 
 export function statHandlers({ db }: Context): Handlers<typeof statRoutes> {
   return {
     async 'GET /stats'({ query, caller: { user } }) {
-      const { rounds, lines } = reportOn(await findCareer(db, user.id), query.period);
+      const { rounds, lines } = reportOn(await findCareerAround(db, user.id, query.period), query.period);
       return {
         rounds: rounds.length,
         stats: forEachStat((id) => lines[id].value),
@@ -25,18 +25,21 @@ export function statHandlers({ db }: Context): Handlers<typeof statRoutes> {
     },
 
     async 'GET /stats/benchmarks'({ query, caller: { user } }) {
-      const { current } = roundsIn(await findCareer(db, user.id), query.period);
+      const { current } = roundsIn(await findCareerAround(db, user.id, query.period), query.period);
       const handicap = query.handicap ?? (await findEstimate(db, user.id)) ?? handicapScoringLike(current);
       return { handicap, comparisons: handicap === null ? [] : compareWith(handicap, current) };
     },
 
     async 'GET /stats/strokes-gained'({ query, caller: { user } }) {
-      const { current } = roundsIn(await findCareer(db, user.id), query.period);
+      const { current } = roundsIn(
+        await findCareerAround(db, user.id, query.period, { withShots: true }),
+        query.period,
+      );
       return deepStats(current, query.handicap ?? null, user.units);
     },
 
     async 'GET /stats/clubs'({ caller: { user } }) {
-      const clubs = clubTable(await findCareer(db, user.id));
+      const clubs = clubTable(await findCareer(db, user.id, { withShots: true }));
       // What was tracked while subscribed stays readable.
       if (clubs.length === 0) requirePro(user, 'shots');
       return { clubs };

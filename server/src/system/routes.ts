@@ -2,7 +2,7 @@ import type { systemRoutes } from '@parlark/contract/system';
 import type { Context } from '../context';
 import { HttpError } from '../http/errors';
 import type { Handlers } from '../http/handlers';
-import { buildOpenApi } from './openapi';
+import type { buildOpenApi } from './openapi';
 
 export function systemHandlers({ pool, log }: Context): Handlers<typeof systemRoutes> {
   let document: ReturnType<typeof buildOpenApi> | undefined;
@@ -14,6 +14,6 @@ export function systemHandlers({ pool, log }: Context): Handlers<typeof systemRo
       });
       return { ok: true };
     },
-    'GET /openapi.json': () => (document ??= buildOpenApi()),
+    'GET /openapi.json': async () => (document ??= (await import('./openapi')).buildOpenApi()),
   };
 }
