@@ -168,6 +168,14 @@ CREATE TABLE "score_changes" (
 	"change" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "worked_handicaps" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"version" numeric NOT NULL,
+	"estimate" smallint,
+	"summary" json NOT NULL,
+	"figures" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -226,7 +234,7 @@ CREATE TABLE "cards" (
 	"total_only" smallint,
 	"note" text NOT NULL,
 	"official" jsonb,
-	"shots" jsonb NOT NULL,
+	"shots" json NOT NULL,
 	CONSTRAINT "cards_round_id_id_pk" PRIMARY KEY("round_id","id")
 );
 --> statement-breakpoint
@@ -244,8 +252,8 @@ CREATE TABLE "hole_scores" (
 	"fairway" text,
 	"penalties" smallint,
 	"sand" smallint,
-	"stamps" jsonb NOT NULL,
-	"held" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"stamps" json NOT NULL,
+	"held" json DEFAULT '[]'::json NOT NULL,
 	"marked_by" uuid,
 	CONSTRAINT "hole_scores_round_id_player_id_hole_pk" PRIMARY KEY("round_id","player_id","hole")
 );
@@ -259,8 +267,8 @@ CREATE TABLE "rounds" (
 	"started_at" timestamp with time zone NOT NULL,
 	"finished_at" timestamp with time zone,
 	"source" text NOT NULL,
-	"holes" jsonb NOT NULL,
-	"ground_holes" jsonb NOT NULL,
+	"holes" json NOT NULL,
+	"ground_holes" json NOT NULL,
 	"revision" integer NOT NULL,
 	"games" jsonb NOT NULL
 );
@@ -308,6 +316,7 @@ ALTER TABLE "round_links" ADD CONSTRAINT "round_links_round_id_rounds_id_fk" FOR
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_changes" ADD CONSTRAINT "score_changes_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "worked_handicaps" ADD CONSTRAINT "worked_handicaps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handicap_links" ADD CONSTRAINT "handicap_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "official_posts" ADD CONSTRAINT "official_posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "official_posts" ADD CONSTRAINT "official_posts_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { Database } from './database/connect';
 import type { EventBus } from './events/bus';
 import type { RateLimiter } from './limits/rateLimiter';
+import type { ScoreStore } from './rounds/scoreStore';
 import type { ServerServices } from './services';
 import type { Settings } from './settings';
 
@@ -17,6 +18,7 @@ export interface Context {
   log: Logger;
   events: EventBus;
   limiter: RateLimiter;
+  scoreStore: ScoreStore;
 }
 
 /** What a feature does besides answering routes. */

@@ -10,6 +10,7 @@ import { runJobs } from './jobs/queue';
 import { createRateLimiter } from './limits/rateLimiter';
 import { createLog } from './log';
 import { OperatorError } from './operatorError';
+import { createScoreStore } from './rounds/scoreStore';
 import type { ServerServices } from './services';
 import type { Settings } from './settings';
 
@@ -32,7 +33,16 @@ export async function startServer(
   const log = createLog(settings.LOG_LEVEL);
   const { db, pool } = await openDatabase(settings.DATABASE_URL, log);
   const events = await openEventBus(settings.DATABASE_URL, log);
-  const context: Context = { db, pool, settings, services, log, events, limiter: createRateLimiter(pool) };
+  const context: Context = {
+    db,
+    pool,
+    settings,
+    services,
+    log,
+    events,
+    scoreStore: createScoreStore(pool),
+    limiter: createRateLimiter(pool),
+  };
 
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context, options));
   const backgrounds = createBackgrounds(context);

@@ -28,9 +28,14 @@ export function playedRoundOf(record: Pick<RoundRecord, 'round' | 'scores'>, pla
   const { id, courseId, courseName, date, startedAt, source, holes: playOrder } = record.round;
   const { id: playerId, teeId, tee, courseHandicap, status, accepted, totalOnly, official } = player;
   const { holes, totals } = cardOf(record, player);
-  const outing = { id, courseId, courseName, date, startedAt, source, playOrder };
   return {
-    ...outing,
+    id,
+    courseId,
+    courseName,
+    date,
+    startedAt,
+    source,
+    playOrder,
     playerId,
     teeId,
     tee,

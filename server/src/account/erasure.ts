@@ -12,7 +12,7 @@ import { releasedCards } from '../groups/tables';
 import { enqueueJob } from '../jobs/queue';
 import { endLink } from '../official/links';
 import { findRecords, inPages } from '../rounds/queries';
-import { lockRounds, saveChange } from '../rounds/save';
+import { changeRound, lockRounds, saveChange } from '../rounds/save';
 import { cards } from '../rounds/tables';
 import { erasures, users } from './tables';
 

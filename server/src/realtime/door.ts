@@ -2,7 +2,7 @@
 import type { Room } from '@parlark/contract/socket';
 import { Refusal } from '@parlark/rules/refusal';
 import { roundNotFound } from '@parlark/rules/round/access';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, ne } from 'drizzle-orm';
 import { createAuthenticator, type Caller } from '../auth/sessions';
 import { sessions } from '../auth/tables';
 import { requireThread } from '../chat/members';

@@ -1,7 +1,7 @@
 // A golfer's own cards, which the handicap, stats and trophies are worked out from. Each call asks PostgreSQL for the
 // version of every round and loads only those that this process does not hold, so what it keeps is never out of date.
 import { oldestFirst, playedRoundOf, type PlayedRound } from '@parlark/rules/round/played';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { isAmong } from '../database/conditions';
 import type { Database } from '../database/connect';

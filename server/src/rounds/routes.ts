@@ -13,7 +13,6 @@ import { postAndQueue } from '../official/posting';
 import { createRound } from './create';
 import { findRecords, listRevisions } from './queries';
 import { changeRound, wasDeleted, type RoundChange } from './save';
-import { createScoreStore } from './scoreStore';
 import { viewOfRound, viewsOfRounds } from './view';
 import { writeScores } from './writeScores';
 
@@ -31,8 +30,8 @@ export async function changeAndView(
   return viewOfRound(db, await changeRound(db, roundId, change), caller.user.id);
 }
 
-export function roundHandlers({ db, pool }: Context): Handlers<typeof roundRoutes> {
-  const scoreStore = createScoreStore(pool);
+export function roundHandlers(context: Context): Handlers<typeof roundRoutes> {
+  const { db } = context;
   return {
     'GET /rounds': async ({ caller }) => ({ rounds: await listRevisions(db, caller.user.id) }),
 
@@ -52,8 +51,7 @@ export function roundHandlers({ db, pool }: Context): Handlers<typeof roundRoute
       return viewOfRound(db, record, caller.user.id);
     },
 
-    'PUT /rounds/:id/scores': ({ params, body, caller }) =>
-      writeScores(db, scoreStore, params.id, editsOf(body), caller),
+    'PUT /rounds/:id/scores': ({ params, body, caller }) => writeScores(context, params.id, editsOf(body), caller),
 
     'PUT /rounds/:id/players/:playerId': ({ params, body, caller }) =>
       changeAndView(db, params.id, caller, (record) => changeCard(record, params.playerId, body, actorOf(caller))),

@@ -8,12 +8,12 @@ import { acceptsByScoring, applyEdits, requireEditsAllowed } from '@parlark/rule
 import { compareStamps } from '@parlark/rules/round/stamp';
 import type { ScoreEdit } from '@parlark/rules/round/types';
 import type { Caller } from '../auth/sessions';
-import type { Database } from '../database/connect';
+import type { Context } from '../context';
 import type { ServerEvent } from '../events/types';
 import { noteScoreChanges } from '../groups/scoreChanges';
 import { requirePro } from '../subscriptions/requirePro';
 import { changeRound } from './save';
-import type { ScoreStore, StoredCell, Touched } from './scoreStore';
+import type { StoredCell, Touched } from './scoreStore';
 import { viewOfScore } from './viewOf';
 
 export interface WrittenScores {
@@ -37,14 +37,13 @@ function mergeEdits(stored: ReadonlyMap<string, StoredCell>, edits: readonly Sco
 
 /** Null when another change to the round got in first. */
 async function tryWrite(
-  db: Database,
-  store: ScoreStore,
+  { db, scoreStore }: Context,
   roundId: string,
   edits: ScoreEdit[],
   caller: Caller,
 ): Promise<WrittenScores | null> {
   const { user } = caller;
-  const touched = await store.read({ roundId, cells: edits });
+  const touched = await scoreStore.read({ roundId, cells: edits });
   if (!touched) throw roundNotFound();
   requireEditsAllowed(touched, edits, user.id);
   if (caller.scope === 'play') requirePro(user, 'watchPlay', touched.startedAt.toISOString());
@@ -69,20 +68,19 @@ async function tryWrite(
   const events = changed.map((cell): ServerEvent => {
     return { type: 'score', roundId, revision, score: view(cell), isLast: cell === changed.at(-1), editorId: user.id };
   });
-  const isWritten = await store.writeIfUnmoved({ roundId, revision: touched.revision, cells: changed, events });
+  const isWritten = await scoreStore.writeIfUnmoved({ roundId, revision: touched.revision, cells: changed, events });
   return isWritten ? answer(revision, touched) : null;
 }
 
 export async function writeScores(
-  db: Database,
-  store: ScoreStore,
+  context: Context,
   roundId: string,
   edits: ScoreEdit[],
   caller: Caller,
 ): Promise<WrittenScores> {
   // Each lost race means that another write won, so this always comes to an end.
   for (;;) {
-    const written = await tryWrite(db, store, roundId, edits, caller);
+    const written = await tryWrite(context, roundId, edits, caller);
     if (written) return written;
   }
 }
