@@ -1,7 +1,8 @@
 import { ACTOR, PARS, aRound, aTee } from '@parlark/test/golf';
 import { expect, test } from 'vitest';
 import { span } from '../numbers';
-import { likelyTee, missingFigures, planRepeating, requestFor } from './plan';
+import { leaveNameless } from './nameless';
+import { atTodaysHandicap, likelyTee, missingFigures, planRepeating, requestFor } from './plan';
 import { routingOverNines, routingsOf } from './routing';
 
 const courseTee = (id, figures) => ({ id, par: 72, confirmed: true, ...aTee(figures) });
@@ -63,4 +64,16 @@ test('playing again keeps the group and holes, and puts whoever sets it up first
   );
   expect(plan.players.map(({ name }) => name)).toEqual(['B', 'A', 'Guest']);
   expect(request(plan).holes).toEqual(span(10, 18));
+});
+
+test('playing again takes a friend’s handicap of today, and leaves out a deleted account', () => {
+  const last = aRound({
+    A: {},
+    B: { userId: 'b', handicapIndex: 18 },
+    Guest: { handicapIndex: 9 },
+    C: { userId: 'c' },
+  });
+  const { players } = planRepeating(leaveNameless(last, { ...ACTOR, userId: 'c' }), ACTOR.userId);
+  const today = players.map((player) => atTodaysHandicap(player, [{ id: 'b', estimate: 15.2 }]));
+  expect(today.map(({ handicapIndex }) => handicapIndex)).toEqual([null, 15.2, 9]);
 });

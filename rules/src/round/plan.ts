@@ -26,7 +26,9 @@ export interface Plan {
 /** The same course, holes, group and games again, set up by `userId`. */
 export function planRepeating(record: RoundRecord, userId: string): Plan {
   const { round, players } = record;
-  const group = players.map(({ id, userId, name, teeId, handicapIndex }) => ({
+  // A deleted account leaves a card with no golfer, who will not be playing again.
+  const stillHere = players.filter((card) => card.userId !== null || card.status !== 'deleted');
+  const group = stillHere.map(({ id, userId, name, teeId, handicapIndex }) => ({
     id,
     userId,
     name,
@@ -40,6 +42,14 @@ export function planRepeating(record: RoundRecord, userId: string): Plan {
     players: ownFirst(group, userId),
     games: repeatGames(record),
   };
+}
+
+/** A player at today's handicap, where `golfers` knows it, and not the one from the round that is being repeated. */
+export function atTodaysHandicap(
+  player: PlannedPlayer,
+  golfers: readonly { id: string; estimate: number | null }[],
+): PlannedPlayer {
+  return { ...player, handicapIndex: golfers.find(({ id }) => id === player.userId)?.estimate ?? player.handicapIndex };
 }
 
 /** The tee a golfer most likely plays: the middle one of those that are rated, and rated for them. */

@@ -17,7 +17,7 @@ export interface SightedNine {
   total: Sighting;
 }
 
-export interface WeighedHole extends Guess {
+interface WeighedHole extends Guess {
   certainty: number;
 }
 

@@ -2,7 +2,7 @@ import type { AccountStorage } from './accountStorage';
 import type { Shelf } from './shelf';
 
 /** The watch's token passes through the phone and is never stored on it. */
-export interface KnownWatch {
+interface KnownWatch {
   sessionId: string;
   isRevoked: boolean;
 }

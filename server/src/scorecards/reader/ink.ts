@@ -5,7 +5,7 @@ import { PITCH } from './sheet';
 
 export type Stretch = [from: number, to: number];
 
-export type Box = [across: Stretch, down: Stretch];
+type Box = [across: Stretch, down: Stretch];
 
 /** Keeps a cell's own rules out of its ink. */
 const INSET = 4.5;

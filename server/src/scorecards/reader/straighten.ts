@@ -9,7 +9,7 @@ interface Drift {
 }
 
 /** The most that the line `at` some x may lean, and others lean away from it, in pixels sideways for each along. */
-export type Lean = Drift & { at: number };
+type Lean = Drift & { at: number };
 
 const BAND = 8;
 /** An edge of this many grey levels counts half as much as the boldest, so that faint rules weigh as much as ink. */
