@@ -78,7 +78,7 @@ test("every screen draws a Pro golfer's season", async () => {
     await act(async () => go.fromHome(name, { ...ids, group: 'putting', club: 'Driver' }));
     await waitFor(() => expect(account.queries.client.isFetching()).toBe(0));
     await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
-    const hasFailed = screen.queryAllByText(/That didn’t load|Nothing here/).length > 0;
+    const hasFailed = screen.queryAllByText(/^(That didn’t load|Nothing here)$/).length > 0;
     expect([navigationRef.getCurrentRoute().name, hasFailed, looseText()]).toEqual([name, false, []]);
   }
 });

@@ -10,7 +10,8 @@ type Move = <Name extends ScreenName>(
 
 function fromHome(name: string, params?: object): void {
   navigationRef.dispatch(StackActions.popTo('Home'));
-  if (name !== 'Home') navigationRef.navigate(name, params);
+  // A screen with unsaved work stays, and asks first.
+  if (name !== 'Home' && navigationRef.getCurrentRoute()?.name === 'Home') navigationRef.navigate(name, params);
 }
 
 /** Moves between screens, from anywhere in the app. */

@@ -12,7 +12,7 @@ import { CARD_TEXT, cardStyles } from '../Scorecard/cardStyles';
 import type { Nine } from '../Scorecard/nines';
 import type { Column } from '../Scorecard/useColumns';
 
-type Scored = Pick<Column, 'name' | 'holes'> & { player: { id: string } };
+type Scored = Pick<Column, 'name' | 'holes'> & { player: { id: string; name: string } };
 
 const LETTERS_THAT_FIT = 5;
 
@@ -50,6 +50,7 @@ function Line({ label, cells, total, fill = 'surface' }: LineProps): ReactNode {
 /** One nine of the group's card with its holes running across, as on paper. */
 export function NineTable({ nine, columns }: { nine: Nine; columns: Scored[] }): ReactNode {
   const rows = columns[0]?.holes.filter(nine.includes) ?? [];
+  const group = columns.map(({ player }) => player);
   const pars = rows.map(({ par }) => par);
   return (
     <>
@@ -61,7 +62,7 @@ export function NineTable({ nine, columns }: { nine: Nine; columns: Scored[] }):
         return (
           <Line
             key={player.id}
-            label={name.length > LETTERS_THAT_FIT ? abbreviatedName(name, columns) : name}
+            label={name.length > LETTERS_THAT_FIT ? abbreviatedName(player.name, group) : name}
             cells={marks}
             total={totalsOf(played).gross}
           />

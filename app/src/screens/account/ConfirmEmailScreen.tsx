@@ -16,7 +16,7 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { go } from '../../navigation/go';
 
 export function ConfirmEmailScreen(): ReactNode {
-  const [{ api, profile }, { email }] = [useAccount(), useMe()];
+  const [{ api, profile }, { email, emailConfirmed }] = [useAccount(), useMe()];
   const [isCorrecting, setIsCorrecting] = useState(false);
   const form = useForm({ defaultValues: { code: '' } });
   const confirm = useSubmit(form, async (body) => {
@@ -24,8 +24,16 @@ export function ConfirmEmailScreen(): ReactNode {
     notify('Your e-mail is confirmed.');
     go.back();
   });
+  const header = <PageHeader title="Confirm your e-mail" />;
+  if (emailConfirmed) {
+    return (
+      <Page header={header}>
+        <StateMessage icon="check-circle" title={`${email} is confirmed`} />
+      </Page>
+    );
+  }
   return (
-    <Page header={<PageHeader title="Confirm your e-mail" />}>
+    <Page header={header}>
       <StateMessage
         icon="email-outline"
         title={`We sent a code to ${email}`}
