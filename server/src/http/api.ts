@@ -1,12 +1,13 @@
 import { DEFAULT_MAX_BODY_BYTES, type RouteSpec } from '@parlark/contract/route';
 import { routes, type RouteName } from '@parlark/contract/routes';
-import { Refusal } from '@parlark/rules/refusal';
 import express, { type Request, type RequestHandler, type Router } from 'express';
+import { requireCaller } from '../auth/requireCaller';
 import { createAuthenticator, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import { networkOf } from '../limits/network';
+import { createUploadGate } from '../limits/uploads';
 import { requirePro } from '../subscriptions/requirePro';
-import { HttpError, parseOrRefuse } from './errors';
+import { parseOrRefuse } from './errors';
 import type { Handlers } from './handlers';
 
 type Method = 'get' | 'post' | 'put' | 'delete';
@@ -33,14 +34,12 @@ function parseParts(spec: RouteSpec, request: Request): object {
 /** Serves the contract. Sign-in, token scope, Pro, rates, sizes and shapes are checked here for every route. */
 export function createApiRouter(context: Context, handlers: Handlers<typeof routes>): Router {
   const authenticate = createAuthenticator(context);
+  const admitUpload = createUploadGate();
 
   async function admit(spec: RouteSpec, request: Request): Promise<Caller | undefined> {
     if (spec.access === 'public') return undefined;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token === undefined ? null : await authenticate(token);
-    if (!caller) throw new HttpError(401, 'signed_out', 'Sign in to continue.');
-    if (caller.scope === 'play' && spec.access !== 'play')
-      throw new Refusal('forbidden', 'A watch can only play rounds.');
+    const caller = requireCaller(token ? await authenticate(token) : null, { isPlay: spec.access === 'play' });
     if (spec.paid) requirePro(caller.user, spec.paid);
     return caller;
   }
@@ -58,7 +57,9 @@ export function createApiRouter(context: Context, handlers: Handlers<typeof rout
       response.locals.route = name;
       response.setHeader('Cache-Control', 'no-store');
       const caller = await admit(spec, request);
-      if (spec.rate) await context.limiter.consume(name, caller?.user.id ?? networkOf(request.ip), spec.rate);
+      const who = caller?.user.id ?? networkOf(request.ip);
+      if (spec.rate) await context.limiter.consume(name, who, spec.rate);
+      if (spec.maxBodyBytes) admitUpload(who, response);
       response.locals.caller = caller;
       next();
     };

@@ -1,8 +1,8 @@
 // Lets sockets into rooms, and puts them out again.
 import type { Room } from '@parlark/contract/socket';
-import { Refusal } from '@parlark/rules/refusal';
 import { roundNotFound } from '@parlark/rules/round/access';
 import { and, ne } from 'drizzle-orm';
+import { requireCaller } from '../auth/requireCaller';
 import { createAuthenticator, type Caller } from '../auth/sessions';
 import { sessions } from '../auth/tables';
 import { requireThread } from '../chat/members';
@@ -10,7 +10,6 @@ import { threadMembers } from '../chat/tables';
 import type { Context } from '../context';
 import { batched } from '../database/batched';
 import { isAmong } from '../database/conditions';
-import { HttpError } from '../http/errors';
 import { cards } from '../rounds/tables';
 import { broadcast, isInbox, roomKey, type Peer, type Rooms, type Seat } from './rooms';
 
@@ -45,10 +44,8 @@ export function createDoor(context: Context, rooms: Rooms): Door {
   });
 
   async function check({ roundId, threadId }: Room, token: string | undefined): Promise<Caller> {
-    const caller = token ? await authenticate(token) : null;
-    if (!caller) throw new HttpError(401, 'signed_out', 'Sign in to continue.');
+    const caller = requireCaller(token ? await authenticate(token) : null, { isPlay: roundId !== undefined });
     const userId = caller.user.id;
-    if (caller.scope === 'play' && !roundId) throw new Refusal('forbidden', 'A watch can only play rounds.');
     if (roundId && !(await isInRound({ roundId, userId }))) throw roundNotFound();
     if (threadId) await requireThread(db, threadId, userId);
     return caller;

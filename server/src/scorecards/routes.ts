@@ -1,12 +1,12 @@
 import type { scorecardRoutes } from '@parlark/contract/scorecards';
 import type { CourseDetail } from '@parlark/rules/course/types';
-import { Refusal, invalidField } from '@parlark/rules/refusal';
+import { invalidField } from '@parlark/rules/refusal';
 import { usualGroundHoles } from '@parlark/rules/round/layout';
 import { CARD_ROWS } from '@parlark/rules/round/types';
 import { CORNERS_PROBLEM, inClockwiseOrder } from '@parlark/rules/scorecard/corners';
 import type { Spot } from '@parlark/rules/scorecard/types';
 import type { Context } from '../context';
-import { findCourse } from '../courses/queries';
+import { requireCourse } from '../courses/queries';
 import { HttpError } from '../http/errors';
 import type { Handlers } from '../http/handlers';
 import { checkPhoto } from './checkPhoto';
@@ -37,8 +37,7 @@ export function scorecardHandlers({ db }: Context): Handlers<typeof scorecardRou
   return {
     async 'POST /scorecards/read'({ query, body, caller }) {
       const corners = [cornersOf('front', query.front), cornersOf('back', query.back)];
-      const detail = await findCourse(db, query.courseId, caller.user.id);
-      if (!detail) throw new Refusal('not_found', 'There is no such course.');
+      const detail = await requireCourse(db, query.courseId, caller.user.id);
       await checkPhoto(body);
 
       const rows = await read({ bytes: body, pars: query.pars ?? parsOf(detail), corners });
