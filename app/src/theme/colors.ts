@@ -1,5 +1,3 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
-
 /** The same by day and by night: hills, headers, gold. */
 const brand = {
   header: '#004922',
@@ -13,11 +11,12 @@ const brand = {
   onSelected: '#ffffff',
   gold: '#ffd700',
   onGold: '#191c1a',
+  shadow: '#000000',
+  scrim: '#000000',
   backdrop: 'rgba(0, 0, 0, 0.45)',
 };
 
 export const lightColors = {
-  ...MD3LightTheme.colors,
   ...brand,
   primary: '#004922',
   onPrimary: '#ffffff',
@@ -32,6 +31,7 @@ export const lightColors = {
   tertiaryContainer: '#d9ecfa',
   onTertiaryContainer: '#06304d',
   error: '#ba1a1a',
+  onError: '#ffffff',
   errorContainer: '#ffdad6',
   onErrorContainer: '#410002',
   background: '#fafdf9',
@@ -40,6 +40,8 @@ export const lightColors = {
   onSurface: '#191c1a',
   surfaceVariant: '#dbe5dd',
   onSurfaceVariant: '#404943',
+  surfaceDisabled: 'rgba(25, 28, 26, 0.12)',
+  onSurfaceDisabled: 'rgba(25, 28, 26, 0.38)',
   outline: '#707973',
   outlineVariant: '#dde4de',
   inverseSurface: '#2e322f',
@@ -67,7 +69,6 @@ export const lightColors = {
 export type Colors = typeof lightColors;
 
 export const darkColors: Colors = {
-  ...MD3DarkTheme.colors,
   ...brand,
   primary: '#6bd896',
   onPrimary: '#00391a',
@@ -82,6 +83,7 @@ export const darkColors: Colors = {
   tertiaryContainer: '#123a57',
   onTertiaryContainer: '#d9ecfa',
   error: '#ffb4ab',
+  onError: '#690005',
   errorContainer: '#93000a',
   onErrorContainer: '#ffdad6',
   background: '#0f1512',
@@ -90,6 +92,8 @@ export const darkColors: Colors = {
   onSurface: '#e1e3df',
   surfaceVariant: '#404943',
   onSurfaceVariant: '#bfc9c1',
+  surfaceDisabled: 'rgba(225, 227, 223, 0.12)',
+  onSurfaceDisabled: 'rgba(225, 227, 223, 0.38)',
   outline: '#89938b',
   outlineVariant: '#333b36',
   inverseSurface: '#e1e3df',

@@ -1,19 +1,20 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin does not know MD3LightTheme or MD3DarkTheme, so importing either would bundle all of Paper.
+import { DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 import { darkColors, lightColors, type Colors } from './colors';
 import { FONTS } from './type';
 
 type AppTheme = MD3Theme & { colors: Colors };
 
 const fonts = Object.fromEntries(
-  Object.entries(MD3LightTheme.fonts).map(([role, style]) => {
+  Object.entries(DefaultTheme.fonts).map(([role, style]) => {
     const fontFamily = /^(body|default)/.test(role) ? FONTS.regular : FONTS.semibold;
     return [role, { ...style, fontFamily, fontWeight: 'normal', letterSpacing: 0 }];
   }),
 ) as MD3Theme['fonts'];
 
 export const THEMES: Record<'light' | 'dark', AppTheme> = {
-  light: { ...MD3LightTheme, fonts, colors: lightColors },
-  dark: { ...MD3DarkTheme, fonts, colors: darkColors },
+  light: { ...DefaultTheme, fonts, colors: lightColors },
+  dark: { ...DefaultTheme, dark: true, mode: 'adaptive', fonts, colors: darkColors },
 };
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
