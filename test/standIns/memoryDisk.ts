@@ -31,12 +31,12 @@ export function createMemoryDisk() {
 
     return {
       getMany: (keys) => slowly(() => keys.map((key) => disk.entries.get(key))),
-      keys: () => slowly(() => [...disk.entries.keys()]),
-      set: (key, value) =>
+      keys: (prefix) => slowly(() => [...disk.entries.keys()].filter((key) => key.startsWith(prefix))),
+      setMany: (entries) =>
         slowly(() => {
           if (disk.isFull) throw new Error('The disk is full.');
-          disk.entries.set(key, value);
-        }).then(() => announce(key)),
+          for (const [key, value] of entries) disk.entries.set(key, value);
+        }).then(() => entries.forEach(([key]) => announce(key))),
       remove: (keys) =>
         slowly(() => keys.forEach((key) => disk.entries.delete(key))).then(() => keys.forEach(announce)),
       async exclusive(name, job) {

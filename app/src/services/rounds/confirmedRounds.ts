@@ -64,20 +64,16 @@ export async function openConfirmedRounds(
     return storage.exclusive('rounds', async () => {
       const roundIds = changes.map(([roundId]) => roundId);
       const stored = await recordShelf.getMany(roundIds);
-      const storing = changes.map(async ([roundId, next]) => {
-        const record = next(stored.get(roundId) ?? records.get(roundId));
+      const rounds = changes.flatMap(([id, next]) => {
+        const record = next(stored.get(id) ?? records.get(id));
         const digest = record && digestOf(record, userId);
-        if (!digest) return;
-        if (record !== stored.get(roundId)) {
-          await recordShelf.put(roundId, record);
-          await digestShelf.put(roundId, digest);
-        }
-        remember(roundId, record, digest);
+        return digest ? { id, record, digest } : [];
       });
-      // The lock is held until every write has ended, even when one fails.
-      await Promise.allSettled(storing);
+      const changed = rounds.filter(({ id, record }) => record !== stored.get(id));
+      await recordShelf.putMany(changed.map(({ id, record }) => [id, record]));
+      await digestShelf.putMany(changed.map(({ id, digest }) => [id, digest]));
+      for (const { id, record, digest } of rounds) remember(id, record, digest);
       onChange(roundIds);
-      await Promise.all(storing);
     });
   }
 

@@ -21,12 +21,12 @@ export function openAccountStorage(store: KeyValueStore, userId: string): Accoun
   const evictions: (() => Promise<void>)[] = [];
   let isErased = false;
 
-  async function setMakingRoom(key: string, value: string): Promise<void> {
+  async function setMakingRoom(entries: [string, string][]): Promise<void> {
     if (isErased) return;
     try {
-      await store.set(key, value).catch(async () => {
+      await store.setMany(entries).catch(async () => {
         await Promise.all(evictions.map((evict) => evict()));
-        await store.set(key, value);
+        await store.setMany(entries);
       });
     } catch (error) {
       throw new StorageError(error);
@@ -34,7 +34,7 @@ export function openAccountStorage(store: KeyValueStore, userId: string): Accoun
   }
 
   return {
-    shelf: (name, required) => openShelf({ ...store, set: setMakingRoom }, `${userId}/${name}`, required),
+    shelf: (name, required) => openShelf({ ...store, setMany: setMakingRoom }, `${userId}/${name}`, required),
     exclusive: (name, job) => store.exclusive(`${userId}/${name}`, job),
     whenFull: (evict) => void evictions.push(evict),
     async erase() {

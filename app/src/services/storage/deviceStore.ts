@@ -8,9 +8,9 @@ export function createDeviceStore(): KeyValueStore {
       const found = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
       return keys.map((key) => found.get(key) ?? undefined);
     },
-    set: (key, value) => AsyncStorage.setItem(key, value),
+    setMany: (entries) => AsyncStorage.multiSet(entries),
     remove: (keys) => (keys.length > 0 ? AsyncStorage.multiRemove(keys) : Promise.resolve()),
-    keys: async () => [...(await AsyncStorage.getAllKeys())],
+    keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
     exclusive: createLocks(),
     onOutsideChange: () => () => undefined,
   };

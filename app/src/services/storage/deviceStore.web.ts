@@ -1,5 +1,5 @@
 // IndexedDB, because localStorage holds only 5 MB.
-import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
+import { createStore, delMany, getMany, promisifyRequest, setMany } from 'idb-keyval';
 import type { KeyValueStore } from './keyValueStore';
 
 export function createDeviceStore(): KeyValueStore {
@@ -7,15 +7,15 @@ export function createDeviceStore(): KeyValueStore {
   const otherTabs = new BroadcastChannel('parlark-storage');
   return {
     getMany: (names) => getMany<string | undefined>(names, database),
-    async set(key, value) {
-      await set(key, value, database);
-      otherTabs.postMessage([key]);
+    async setMany(entries) {
+      await setMany(entries, database);
+      otherTabs.postMessage(entries.map(([key]) => key));
     },
     async remove(names) {
       await delMany(names, database);
       otherTabs.postMessage(names);
     },
-    keys: () => keys<string>(database),
+    keys: (prefix) => database('readonly', (table) => promisifyRequest(table.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`)))) as Promise<string[]>,
     exclusive: async (name, job) => navigator.locks.request(name, job),
     onOutsideChange(listener) {
       const onMessage = ({ data }: MessageEvent<string[]>): void => data.forEach(listener);

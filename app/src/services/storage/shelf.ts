@@ -7,6 +7,7 @@ export interface Shelf<Item> {
   getMany(ids: string[]): Promise<Map<string, Item>>;
   ids(): Promise<string[]>;
   put(id: string, item: Item): Promise<void>;
+  putMany(items: [id: string, item: Item][]): Promise<void>;
   remove(...ids: string[]): Promise<void>;
   onOutsideChange(listener: (id: string) => void): () => void;
 }
@@ -43,12 +44,17 @@ export function openShelf<Item extends object>(
     return items;
   }
 
+  async function putMany(items: [string, Item][]): Promise<void> {
+    if (items.length > 0) await store.setMany(items.map(([id, item]) => [prefix + id, JSON.stringify(item)]));
+  }
+
   return {
     getMany,
+    putMany,
     get: async (id) => (await getMany([id])).get(id),
     ids: async () =>
-      (await store.keys()).filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length)),
-    put: (id, item) => store.set(prefix + id, JSON.stringify(item)),
+      (await store.keys(prefix)).map((key) => key.slice(prefix.length)),
+    put: (id, item) => putMany([[id, item]]),
     remove: (...ids) => store.remove(ids.map((id) => prefix + id)),
     onOutsideChange: (listener) =>
       store.onOutsideChange((key) => {
