@@ -1,36 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { rememberSignIn } from './rememberSignIn';
 import { startTestServer } from './server';
 
 export { expect };
 
 export const webFolder = (entry) => fileURLToPath(new URL(`../../${entry}/dist`, import.meta.url));
-
-/** Leaves a browser as it would be after the golfer had signed in on it. */
-async function rememberSignIn(page, origin, { token, user }) {
-  await page.goto(`${origin}/health`);
-  await page.evaluate(
-    async ([token, user]) => {
-      const store = (database, table, entries) =>
-        new Promise((resolve) => {
-          const opening = indexedDB.open(database);
-          opening.onupgradeneeded = () => opening.result.createObjectStore(table);
-          opening.onsuccess = () => {
-            const writing = opening.result.transaction(table, 'readwrite');
-            for (const [key, value] of Object.entries(entries)) writing.objectStore(table).put(value, key);
-            writing.oncomplete = resolve;
-          };
-        });
-      await store('parlark-vault', 'secrets', { token });
-      await store('parlark', 'entries', {
-        'v1/session/current': JSON.stringify({ userId: user.id }),
-        [`v1/${user.id}/profile/me`]: JSON.stringify(user),
-      });
-    },
-    [token, user],
-  );
-}
 
 /** A refused or offline request is the browser's own remark; anything else on the console is a fault. */
 function collectFaults(page, faults) {
