@@ -14,6 +14,13 @@ execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUT]
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
 });
 
+// The first screen waits for its fonts, so they are fetched beside the script and not after it has run.
+const page = path.join(OUT, 'index.html');
+const fontLinks = (await readdir(OUT, { recursive: true }))
+  .filter((file) => file.endsWith('.ttf'))
+  .map((file) => `<link rel="preload" href="/${file.replaceAll(path.sep, '/')}" as="font" crossorigin />`);
+await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${fontLinks.join('')}</head>`));
+
 await generateSW({
   globDirectory: OUT,
   globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],

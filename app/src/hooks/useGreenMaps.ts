@@ -21,5 +21,7 @@ export function useGreenMaps(course: Course | undefined): Loadable<GreenMap[]> {
   return useQuery({
     queryKey: ['green maps', course?.id],
     queryFn: isPro && course?.hasGreenMap ? () => load(course) : skipToken,
+    // Otherwise every new hole would read them all again.
+    staleTime: Infinity,
   });
 }

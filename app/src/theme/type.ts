@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 /** A phone falls back to a system font for other scripts by itself; a browser has to be told. */
 function family(name: string): string {
@@ -22,7 +22,7 @@ function figures(fontSize: number, lineHeight: number): TextStyle {
   return { ...words('bold', fontSize, lineHeight), fontVariant: ['tabular-nums'] };
 }
 
-export const TYPE = {
+export const TYPE = StyleSheet.create({
   pageTitle: words('bold', 24, 30),
   section: words('bold', 20, 26),
   title: words('semibold', 16, 22),
@@ -34,6 +34,6 @@ export const TYPE = {
   figureLarge: figures(28, 34),
   figure: figures(22, 28),
   figureSmall: figures(16, 22),
-};
+});
 
 export type TypeStyle = keyof typeof TYPE;

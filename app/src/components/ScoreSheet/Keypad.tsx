@@ -2,7 +2,7 @@ import { scoreName } from '@parlark/rules/format';
 import { LIMITS } from '@parlark/rules/limits';
 import { span } from '@parlark/rules/numbers';
 import type { ScoreChanges } from '@parlark/rules/round/types';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, TOUCH, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
@@ -45,7 +45,7 @@ interface Props {
   onScore: (changes: ScoreChanges) => void;
 }
 
-export function Keypad({ centre, par, numbersOnly, onScore }: Props): ReactNode {
+export const Keypad = memo(function Keypad({ centre, par, numbersOnly, onScore }: Props): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const showsAll = numbersOnly || isExpanded;
   const offered = showsAll ? span(LIMITS.strokes.min, LIMITS.strokes.max) : span(centre - 2, centre + 3);
@@ -68,7 +68,7 @@ export function Keypad({ centre, par, numbersOnly, onScore }: Props): ReactNode 
       {!showsAll && <Key figure="…" caption={`1 to ${LIMITS.strokes.max}`} onPress={() => setIsExpanded(true)} />}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   keys: { alignItems: 'stretch' },

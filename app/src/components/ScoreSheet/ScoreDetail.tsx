@@ -2,7 +2,7 @@ import { LIMITS } from '@parlark/rules/limits';
 import { span } from '@parlark/rules/numbers';
 import { isDetailPossible, type CardHole } from '@parlark/rules/round/card';
 import type { FairwayResult } from '@parlark/rules/round/types';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { Choice, type Option } from '../common/Choice';
@@ -46,13 +46,19 @@ function Line({ label, children }: { label: string; children: ReactNode }): Reac
   );
 }
 
-/** A score's optional parts. Tapping what is already chosen blanks it again. */
-export function ScoreDetail({ entry, onChange }: { entry: CardHole; onChange: (change: Change) => void }): ReactNode {
-  const { putts, par } = entry;
+interface Props {
+  entry: CardHole;
+  onChange: (change: Change) => void;
+}
+
+type KeysProps = Pick<CardHole, 'par' | 'putts' | 'fairway' | 'sand' | 'penalties'> & Pick<Props, 'onChange'>;
+
+/** Most taps change only the strokes, and leave these as they are. */
+const Keys = memo(function Keys({ par, putts, fairway, sand, penalties, onChange }: KeysProps): ReactNode {
   const puttKeys = span(0, MANY_PUTTS - 1).map((value) => ({ value, label: String(value) }));
   const manyKey = { value: MANY_PUTTS, label: putts !== null && putts >= MANY_PUTTS ? String(putts) : '+' };
   return (
-    <View style={styles.lines}>
+    <>
       <Line label="Putts">
         <Choice
           label="Putts"
@@ -65,17 +71,27 @@ export function ScoreDetail({ entry, onChange }: { entry: CardHole; onChange: (c
         <Choice
           label="Fairway"
           options={FAIRWAYS}
-          value={entry.fairway}
+          value={fairway}
           disabled={par === 3}
-          onChange={(key) => onChange(({ fairway }) => ({ fairway: fairway === key ? null : key }))}
+          onChange={(key) => onChange((current) => ({ fairway: current.fairway === key ? null : key }))}
         />
       </Line>
       <Line label="Trouble">
         <Row gap={6}>
-          <Counter label="Sand" count={entry.sand} onStep={(by) => onChange(step('sand', by))} />
-          <Counter label="Penalty" count={entry.penalties} onStep={(by) => onChange(step('penalties', by))} />
+          <Counter label="Sand" count={sand} onStep={(by) => onChange(step('sand', by))} />
+          <Counter label="Penalty" count={penalties} onStep={(by) => onChange(step('penalties', by))} />
         </Row>
       </Line>
+    </>
+  );
+});
+
+/** A score's optional parts. Tapping what is already chosen blanks it again. */
+export function ScoreDetail({ entry, onChange }: Props): ReactNode {
+  const { par, putts, fairway, sand, penalties } = entry;
+  return (
+    <View style={styles.lines}>
+      <Keys {...{ par, putts, fairway, sand, penalties, onChange }} />
       {!isDetailPossible(entry) && (
         <ErrorText message={`With the tee shot, that is more than ${entry.strokes} strokes.`} />
       )}

@@ -3,6 +3,7 @@ import { isEntered } from '@parlark/rules/round/card';
 import type { RoundRecord, ScoreChanges } from '@parlark/rules/round/types';
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useAccount } from '../../contexts/appContexts';
 import { AppText } from '../common/AppText';
@@ -47,7 +48,7 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
   const caution = turn && officialRecordNote(turn.player);
   const par = entries[0]?.par ?? null;
 
-  function score(changes: ScoreChanges): void {
+  const score = useLatestCallback((changes: ScoreChanges): void => {
     void selectionAsync();
     const outcome = sitting.score(
       changes,
@@ -58,7 +59,7 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
       onHoleScored?.();
     }
     if (outcome === 'completed' || (outcome === 'corrected' && playerId)) onClose();
-  }
+  });
 
   function scoreByKey(key: string): void {
     if (/^[1-9]$/.test(key)) score({ strokes: Number(key) });

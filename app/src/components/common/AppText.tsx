@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { useColors } from '../../theme/theme';
@@ -11,7 +11,14 @@ interface Props extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
-export function AppText({ type = 'body', tone = 'onSurface', weight, align, style, ...rest }: Props): ReactNode {
+export const AppText = memo(function AppText({
+  type = 'body',
+  tone = 'onSurface',
+  weight,
+  align,
+  style,
+  ...rest
+}: Props): ReactNode {
   const own = { color: useColors()[tone], textAlign: align };
   return (
     <Text
@@ -21,4 +28,4 @@ export function AppText({ type = 'body', tone = 'onSurface', weight, align, styl
       style={[TYPE[type], own, weight && { fontFamily: FONTS[weight] }, style]}
     />
   );
-}
+});

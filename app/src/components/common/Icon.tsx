@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import type { Tone } from '../../theme/colors';
 import icons from '../../theme/icons.json';
@@ -14,11 +14,11 @@ interface Props {
   color?: string;
 }
 
-export function Icon({ name, size = 24, tone = 'primary', color }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 24, tone = 'primary', color }: Props): ReactNode {
   const colors = useColors();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" style={{ flexShrink: 0 }} aria-hidden>
       <Path d={icons[name]} fill={color ?? colors[tone]} />
     </Svg>
   );
-}
+});

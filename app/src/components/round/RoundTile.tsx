@@ -7,6 +7,7 @@ import { useAccount } from '../../contexts/appContexts';
 import { useRoundsInPlay } from '../../hooks/useRounds';
 import { go } from '../../navigation/go';
 import { AppText } from '../common/AppText';
+import { Backstage } from '../common/Backstage';
 import { Panel } from '../common/Panel';
 import { Fill, Row } from '../common/Row';
 import type { StateMessageProps } from '../common/StateMessage';
@@ -65,9 +66,10 @@ export const RoundTile = memo(function RoundTile({ round }: { round: RoundDigest
 
 /** Apart from the finished rounds, so that scoring a hole redraws only these. */
 export function RoundsInPlay(): ReactNode {
-  return useRoundsInPlay()
+  const tiles = useRoundsInPlay()
     .filter(({ accepted }) => accepted)
     .map((round) => <RoundTile key={round.id} round={round} />);
+  return <Backstage>{tiles}</Backstage>;
 }
 
 export const NO_ROUNDS: StateMessageProps = {

@@ -1,6 +1,7 @@
 import type { RoundRecord } from '@parlark/rules/round/types';
 import type { ComponentType, ReactNode } from 'react';
 import { useRound } from '../../hooks/useRounds';
+import { Backstage } from '../common/Backstage';
 import { Loaded } from '../common/Loaded';
 import { Page } from '../common/Page';
 import { PageHeader } from '../common/PageHeader';
@@ -14,7 +15,13 @@ interface Props {
 /** Opens a round for a screen, with a way back while it loads or when it cannot. */
 export function WithRound({ roundId, title, Screen }: Props): ReactNode {
   const round = useRound(roundId);
-  if (round.data) return <Screen key={roundId} record={round.data} />;
+  if (round.data) {
+    return (
+      <Backstage key={roundId}>
+        <Screen record={round.data} />
+      </Backstage>
+    );
+  }
   return (
     <Page header={<PageHeader title={title} />}>
       <Loaded from={round}>{() => null}</Loaded>

@@ -1,3 +1,4 @@
+import { remembered } from '@parlark/rules/remembered';
 import { withTrackedDistances } from '@parlark/rules/shots/advice';
 import { clubsInBag, type BagClub } from '@parlark/rules/shots/clubs';
 import { clubTable, type ClubLine } from '@parlark/rules/shots/clubTable';
@@ -6,9 +7,11 @@ import { useCareer } from '../../hooks/useCareer';
 import { useMe } from '../../hooks/useMe';
 import type { Loadable } from '../common/Loaded';
 
+const sharedClubTable = remembered(clubTable);
+
 export function useClubTable(): Loadable<ClubLine[]> {
   const { data: career, ...loading } = useCareer();
-  return { ...loading, data: useMemo(() => career && clubTable(career), [career]) };
+  return { ...loading, data: career && sharedClubTable(career) };
 }
 
 /** The golfer's clubs, each with how far it is known to go. */

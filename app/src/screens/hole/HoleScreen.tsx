@@ -7,6 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Backstage } from '../../components/common/Backstage';
 import { useMainAction } from '../../components/Footer/mainAction';
 import { TeeLine } from '../../components/games/TeeLine';
 import { useViewport } from '../../components/HoleMap/useViewport';
@@ -58,21 +59,23 @@ function HoleView({ record }: { record: RoundRecord }): ReactNode {
   return (
     <GestureHandlerRootView style={styles.fill}>
       {isFocused && <StatusBar style="light" />}
-      <HoleHeader
-        record={record}
-        player={own}
-        row={row}
-        ground={holeOnGround(course.data?.holes ?? [], record.round, row)}
-        onStep={step}
-        onOpen={open}
-      />
-      <View style={styles.fill} onLayout={onLayout}>
-        {viewport && (
-          <HoleStage {...{ record, row, course, viewport, isPlaying }} onStep={step} onOpen={open}>
-            <TeeLine record={record} hole={row} />
-          </HoleStage>
-        )}
-      </View>
+      <Backstage isCovered={sheetRow !== null}>
+        <HoleHeader
+          record={record}
+          player={own}
+          row={row}
+          ground={holeOnGround(course.data?.holes ?? [], record.round, row)}
+          onStep={step}
+          onOpen={open}
+        />
+        <View style={styles.fill} onLayout={onLayout}>
+          {viewport && (
+            <HoleStage {...{ record, row, course, viewport, isPlaying }} onStep={step} onOpen={open}>
+              <TeeLine record={record} hole={row} />
+            </HoleStage>
+          )}
+        </View>
+      </Backstage>
       {sheetRow !== null && (
         <ScoreSheet
           record={record}

@@ -2,7 +2,7 @@ import { requireEditable, requireOwnCard, requirePlayer } from '@parlark/rules/r
 import { holeHistories } from '@parlark/rules/round/holeHistory';
 import { holeInPlay } from '@parlark/rules/round/progress';
 import type { Cell, RoundRecord } from '@parlark/rules/round/types';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { reportFailure } from '../../components/common/feedback';
 import { Fill } from '../../components/common/Row';
@@ -26,6 +26,8 @@ function WholeCard({ record }: { record: RoundRecord }): ReactNode {
   const { id: roundId, courseId } = record.round;
   const own = requireOwnCard(players, userId);
   const [cell, setCell] = useState<Cell | null>(null);
+  // The sheet shows a score first, and the card behind it just after.
+  const drawn = useDeferredValue(record);
   useRoundAction(record);
 
   const earlier = useRecordedRounds().data;
@@ -58,9 +60,9 @@ function WholeCard({ record }: { record: RoundRecord }): ReactNode {
     <Fill>
       <RoundTabs current="Card" roundId={roundId} />
       <Scorecard
-        record={record}
+        record={drawn}
         histories={hasRoom && histories?.size ? histories : null}
-        holeInPlay={own.status === 'in_progress' ? holeInPlay(record, userId) : null}
+        holeInPlay={own.status === 'in_progress' ? holeInPlay(drawn, userId) : null}
         onOpenHole={openHole}
         onPressCell={openCell}
       />
