@@ -5,6 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { addStartHints } from './startHints';
 
 const OUT = 'dist';
 
@@ -14,12 +15,7 @@ execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUT]
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
 });
 
-// The first screen waits for its fonts, so they are fetched beside the script and not after it has run.
-const page = path.join(OUT, 'index.html');
-const fontLinks = (await readdir(OUT, { recursive: true }))
-  .filter((file) => file.endsWith('.ttf'))
-  .map((file) => `<link rel="preload" href="/${file.replaceAll(path.sep, '/')}" as="font" crossorigin />`);
-await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${fontLinks.join('')}</head>`));
+await addStartHints(OUT);
 
 await generateSW({
   globDirectory: OUT,
