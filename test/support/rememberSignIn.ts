@@ -2,7 +2,11 @@ import type { User } from '@parlark/rules/golfer';
 import type { Page } from '@playwright/test';
 
 /** Leaves a browser as it would be after the golfer had signed in on it. */
-export async function rememberSignIn(page: Page, origin: string, { token, user }: { token: string; user: User }): Promise<void> {
+export async function rememberSignIn(
+  page: Page,
+  origin: string,
+  { token, user }: { token: string; user: User },
+): Promise<void> {
   const store = (database: string, table: string, entries: Record<string, string>): Promise<unknown> =>
     page.evaluate(
       ({ database, table, entries }) =>

@@ -15,7 +15,10 @@ export function createDeviceStore(): KeyValueStore {
       await delMany(names, database);
       otherTabs.postMessage(names);
     },
-    keys: (prefix) => database('readonly', (table) => promisifyRequest(table.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`)))) as Promise<string[]>,
+    keys: (prefix) =>
+      database('readonly', (table) =>
+        promisifyRequest(table.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`))),
+      ) as Promise<string[]>,
     exclusive: async (name, job) => navigator.locks.request(name, job),
     onOutsideChange(listener) {
       const onMessage = ({ data }: MessageEvent<string[]>): void => data.forEach(listener);

@@ -52,8 +52,7 @@ export function openShelf<Item extends object>(
     getMany,
     putMany,
     get: async (id) => (await getMany([id])).get(id),
-    ids: async () =>
-      (await store.keys(prefix)).map((key) => key.slice(prefix.length)),
+    ids: async () => (await store.keys(prefix)).map((key) => key.slice(prefix.length)),
     put: (id, item) => putMany([[id, item]]),
     remove: (...ids) => store.remove(ids.map((id) => prefix + id)),
     onOutsideChange: (listener) =>
