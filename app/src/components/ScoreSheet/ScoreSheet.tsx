@@ -16,6 +16,7 @@ import { Keypad } from './Keypad';
 import { PlayerTiles } from './PlayerTiles';
 import { ScoreDetail } from './ScoreDetail';
 import { lastSitting, startSitting, type Sitting } from './sitting';
+import { onTypedScore } from './typedScore';
 import { useHoleEntries, whoseScore } from './useHoleEntries';
 
 interface Props {
@@ -61,11 +62,6 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
     if (outcome === 'completed' || (outcome === 'corrected' && playerId)) onClose();
   });
 
-  function scoreByKey(key: string): void {
-    if (/^[1-9]$/.test(key)) score({ strokes: Number(key) });
-    if (key.toLowerCase() === 'x') score({ pickedUp: true });
-  }
-
   const actions = (
     <>
       {turn && isEntered(turn) && (
@@ -80,7 +76,7 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
       actions={actions}
       foot={<Keypad centre={par ?? COMMONEST_PAR} par={turn?.par ?? null} onScore={score} />}
       onClose={onClose}
-      onKey={scoreByKey}
+      onKey={onTypedScore(score)}
     >
       {caution && <AppText type="detail">{caution}</AppText>}
       <PlayerTiles entries={entries} turnId={turnId} onChoose={sitting.choose} />

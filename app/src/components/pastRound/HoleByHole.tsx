@@ -2,6 +2,7 @@ import { countOf, formatToPar } from '@parlark/rules/format';
 import { isEntered } from '@parlark/rules/round/card';
 import { BLANK_VALUES } from '@parlark/rules/round/merge';
 import type { PlayedRound } from '@parlark/rules/round/played';
+import type { ScoreChanges } from '@parlark/rules/round/types';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../theme/theme';
@@ -13,6 +14,7 @@ import { Sheet } from '../common/Sheet';
 import { Keypad } from '../ScoreSheet/Keypad';
 import { ScoreDetail } from '../ScoreSheet/ScoreDetail';
 import type { Change } from '../ScoreSheet/sitting';
+import { onTypedScore } from '../ScoreSheet/typedScore';
 import { HoleGrid } from './HoleGrid';
 
 const USUAL_PAR = 4;
@@ -34,28 +36,24 @@ function KeyingSheet({ card, onChange, first, onClose }: Props & { first: number
     <ActionButton kind="quiet" label="Clear" onPress={() => onChange(next.hole, () => BLANK_VALUES)} />
   );
 
+  function score(changes: ScoreChanges): void {
+    if (!next) return;
+    onChange(next.hole, () => ({ strokes: null, pickedUp: false, ...changes }));
+    setTurn({ last: next.hole, next: holes.find((later) => later.hole > next.hole && !isEntered(later))?.hole });
+  }
+
+  const foot = next ? (
+    <Keypad centre={next.par ?? USUAL_PAR} par={next.par} onScore={score} />
+  ) : (
+    <ActionButton label="Done" onPress={onClose} style={styles.done} />
+  );
   return (
-    <Sheet title={title} actions={clear} onClose={onClose}>
+    <Sheet title={title} actions={clear} foot={foot} onKey={onTypedScore(score)} onClose={onClose}>
       <HoleGrid holes={holes} current={turn.next} onPick={(hole) => setTurn({ next: hole, last: hole })} />
       <AppText type="detail" tone="onSurfaceVariant">
         <AppText type="label">Hole {turn.last}</AppText> · optional detail
       </AppText>
       {last && <ScoreDetail entry={last} onChange={(change) => onChange(last.hole, change)} />}
-      {next ? (
-        <Keypad
-          centre={next.par ?? USUAL_PAR}
-          par={next.par}
-          onScore={(changes) => {
-            onChange(next.hole, () => ({ strokes: null, pickedUp: false, ...changes }));
-            setTurn({
-              last: next.hole,
-              next: holes.find((later) => later.hole > next.hole && !isEntered(later))?.hole,
-            });
-          }}
-        />
-      ) : (
-        <ActionButton label="Done" onPress={onClose} style={styles.done} />
-      )}
     </Sheet>
   );
 }

@@ -23,7 +23,7 @@ export function Figures({ figures, columns = figures.length, onHero }: Props): R
           aria-label={`${label} ${figure}`}
           style={{ width: `${Math.floor(100 / columns)}%` }}
         >
-          <AppText type="figure" align="center" tone={onHero ? 'onHeader' : 'onSurface'}>
+          <AppText type="figure" maxFontSizeMultiplier={1.25} align="center" tone={onHero ? 'onHeader' : 'onSurface'}>
             {figure}
           </AppText>
           <AppText type="caption" align="center" tone={onHero ? 'onHeaderAccent' : 'onSurfaceVariant'}>

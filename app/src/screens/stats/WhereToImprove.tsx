@@ -24,7 +24,7 @@ export function WhereToImprove({ rounds }: { rounds: PlayedRound[] }): ReactNode
               <AppText type="figure" tone={rank === 0 ? 'onGold' : 'onSurface'}>
                 {formatStat(strokes, 'perRound')}
               </AppText>
-              <AppText type="caption" tone={rank === 0 ? 'onGold' : 'onSurfaceVariant'}>
+              <AppText type="caption" maxFontSizeMultiplier={1.25} tone={rank === 0 ? 'onGold' : 'onSurfaceVariant'}>
                 strokes
               </AppText>
             </View>
