@@ -1,4 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { scoreFromEdit } from '@parlark/rules/round/merge';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { addCourse, sendScores, startRoundOn } from '../support/play';
 import { DAY_MS, startTestServer } from '../support/server';
@@ -83,3 +84,25 @@ test.each([{ strokes: 0 }, { strokes: 16 }, { strokes: 4.5 }, { putts: -1 }, { f
     await expect(edit(ann, 0, changes)).rejects.toMatchObject({ status: 400, fields });
   },
 );
+
+test('a round that is locked holds up only its own scores, and a stale write changes nothing', async () => {
+  const { pool, scoreStore } = server.context;
+  const free = await startRoundOn(course, ann);
+  const write = ({ round, players }, strokes) => {
+    const score = scoreFromEdit({ playerId: players[0].id, hole: 1, changes: { strokes }, stamp: [1, 'test', 1] });
+    const about = { roundId: round.id, revision: round.revision };
+    const cells = [{ score, held: [], markedBy: null }];
+    return scoreStore.writeIfUnmoved({ ...about, cells, events: [{ type: 'score', ...about, score }] });
+  };
+  const holder = await pool.connect();
+  await holder.query(`begin; select from rounds where id = '${view.round.id}' for no key update`);
+
+  const [held, ...rivals] = [write(view, 4), write(free, 5), write(free, 6)];
+  const won = await Promise.all(rivals);
+  expect(won.toSorted()).toEqual([false, true]);
+  const { scores } = await ann.api('GET /rounds/:id', { params: { id: free.round.id } });
+  expect([scores, await stored()]).toMatchObject([[{ strokes: won[0] ? 5 : 6 }], []]);
+
+  holder.release(true);
+  expect([await held, await stored()]).toMatchObject([true, [{ strokes: 4 }]]);
+});

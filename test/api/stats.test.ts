@@ -96,3 +96,9 @@ test('the export holds every stat and trophy', async () => {
   expect([stats.length, trophies.length]).toEqual([41, 27]);
   expect(stats).toContainEqual(expect.objectContaining({ group: 'Putting', label: 'Putts', value: 31, holes: 18 }));
 });
+
+test('a period reaches back past any number of rounds left unfinished', async () => {
+  const { golfer, course } = await golferWithA79();
+  await Promise.all(Array.from({ length: 16 }, () => startRoundOn(course, golfer, { date: '2026-07-01' })));
+  expect(await statsOf(golfer, 'last5')).toMatchObject({ rounds: 1, stats: { scoringAverage: 79 } });
+});

@@ -3,6 +3,8 @@ import { routes } from '@parlark/contract/routes';
 import { profileOf } from '@parlark/server/account/profile';
 import { users } from '@parlark/server/account/tables';
 import { openSession } from '@parlark/server/auth/sessions';
+import { openDatabase } from '@parlark/server/database/connect';
+import { createLog } from '@parlark/server/log';
 import { createApi } from '../../app/src/services/api/client';
 import { createHttpTransport } from '../../app/src/services/api/transport';
 import { createDatabaseIfMissing, devDatabaseUrl, dropDatabase, withDatabaseName } from '../../dev/server/database';
@@ -28,23 +30,12 @@ export function checkedApi(transport, token) {
   };
 }
 
-/** The real server with dev's stand-ins, on a throw-away database unless it is given `databaseUrl` to share. */
-export async function startTestServer({ databaseUrl, environment = {}, ...options } = {}) {
-  const database = databaseUrl ? { url: databaseUrl, drop: async () => {} } : await createThrowAwayDatabase();
-  const running = await startDevServer(
-    { DATABASE_URL: database.url, PORT: '0', LOG_LEVEL: 'error', ...environment },
-    options,
-  );
-  const url = `http://127.0.0.1:${running.port}`;
+function accessTo(url, db) {
   const transport = createHttpTransport(url);
-  const { db } = running.context;
-
   return {
     url,
     transport,
     db,
-    databaseUrl: database.url,
-    context: running.context,
     signedOut: checkedApi(transport),
     as: (token) => checkedApi(transport, token),
 
@@ -63,7 +54,25 @@ export async function startTestServer({ databaseUrl, environment = {}, ...option
       const token = await openSession(db, { userId: row.id, scope: 'full', deviceName: 'Test' });
       return { id: row.id, user: profileOf(row), token, api: checkedApi(transport, token) };
     },
+  };
+}
 
+/** For a server that some other process runs. */
+export async function reachServer(url, databaseUrl) {
+  return accessTo(url, (await openDatabase(databaseUrl, createLog('error'))).db);
+}
+
+/** The real server with dev's stand-ins, on a throw-away database unless it is given `databaseUrl` to share. */
+export async function startTestServer({ databaseUrl, environment = {}, ...options } = {}) {
+  const database = databaseUrl ? { url: databaseUrl, drop: async () => {} } : await createThrowAwayDatabase();
+  const running = await startDevServer(
+    { DATABASE_URL: database.url, PORT: '0', LOG_LEVEL: 'error', ...environment },
+    options,
+  );
+  return {
+    ...accessTo(`http://127.0.0.1:${running.port}`, running.context.db),
+    databaseUrl: database.url,
+    context: running.context,
     async close() {
       await running.close();
       await database.drop();

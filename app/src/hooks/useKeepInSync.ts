@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { useAccount, useServices } from '../contexts/appContexts';
-
-const RETRY_MS = 20_000;
+import { retryFailedSyncs } from '../services/sync/retryFailedSyncs';
 
 /** Catches up at start, whenever the app wakes or reconnects, and again while that keeps failing. */
 export function useKeepInSync(): void {
@@ -14,13 +13,10 @@ export function useKeepInSync(): void {
       void account.sync();
       void account.queries.client.invalidateQueries();
     });
-    const retries = setInterval(() => {
-      const { error, isSyncing } = account.syncState.getState();
-      if (error && !isSyncing) void account.sync();
-    }, RETRY_MS);
+    const stopRetrying = retryFailedSyncs(account);
     return () => {
       stopListening();
-      clearInterval(retries);
+      stopRetrying();
     };
   }, [account, onWake]);
 }

@@ -48,6 +48,17 @@ function markCounted(scores: HandicapScore[]): void {
   for (const score of lowestFirst.slice(0, averagingFor(scores.length)?.lowest ?? 0)) score.counted = true;
 }
 
+/** A change to one round leaves nearly all the others with the handicap that they had on their day. */
+const lastWorked = new WeakMap<PlayedRound, { index: number | null; working: Working | Omission }>();
+
+function workingOff(index: number | null, round: PlayedRound): Working | Omission {
+  const last = lastWorked.get(round);
+  if (last?.index === index) return last.working;
+  const working = workingOf(round, index);
+  lastWorked.set(round, { index, working });
+  return working;
+}
+
 /** Takes all of a golfer's rounds, in any order and state. */
 export function replayHandicap(played: readonly PlayedRound[]): HandicapRecord {
   const rounds: HandicapRecord['rounds'] = new Map();
@@ -62,7 +73,7 @@ export function replayHandicap(played: readonly PlayedRound[]): HandicapRecord {
   for (const round of played.filter(countsOnRecord).sort(oldestFirst)) {
     const { date } = round;
     if (date !== morning.date) morning = { date, estimate, safeguarded: safeguarded.index };
-    const working = workingOf(round, morning.estimate);
+    const working = workingOff(morning.estimate, round);
     rounds.set(round.id, working);
     if (typeof working === 'string') continue;
 
