@@ -1,6 +1,6 @@
 import { findPlayedRounds } from '@parlark/server/rounds/playedRounds';
 import { changeRound } from '@parlark/server/rounds/save';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { FIVES, post } from '../support/official';
 import { addCourse, playRound, sendScores, startRoundOn } from '../support/play';
 import { startTestServer } from '../support/server';
@@ -56,4 +56,21 @@ test('what was read inside a change that was rolled back is not kept', async () 
   expect(await findPlayedRounds(server.db, golfer.id)).toMatchObject([
     { courseName: 'Test Links', totals: { gross: 89 } },
   ]);
+});
+
+test('five hundred friends cost a few statements, not some for each', async () => {
+  const [golfer, keen] = [await server.addGolfer(), await server.addGolfer({ displayName: 'Friend 0' })];
+  const course = await addCourse(keen);
+  for (const adjustedGross of [90, 85, 80]) await startRoundOn(course, keen, { adjustedGross });
+  const { pool } = server.context;
+  await pool.query(`insert into users (email, display_name) select n, 'Friend ' || n from generate_series(1, 499) n`);
+  await pool.query(`insert into friendships select $1, id, 'accepted' from users where display_name like 'Friend %'`, [
+    golfer.id,
+  ]);
+
+  const statements = vi.spyOn(pool, 'query');
+  const { golfers } = await golfer.api('GET /friends');
+  expect(golfers.map(({ estimate }) => estimate)).toEqual([6, ...Array(499).fill(null)]);
+  expect(statements.mock.calls.length).toBeLessThan(40);
+  statements.mockRestore();
 });

@@ -2,7 +2,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { isAmong } from '../database/conditions';
 import type { Database } from '../database/connect';
 import { findPlayedRounds } from '../rounds/playedRounds';
-import { roundVersion } from '../rounds/queries';
+import { inPages, roundVersion } from '../rounds/queries';
 import { cards, rounds } from '../rounds/tables';
 import { workedHandicaps } from './tables';
 import { workOutHandicap, type WorkedHandicap } from './workOut';
@@ -10,13 +10,21 @@ import { workOutHandicap, type WorkedHandicap } from './workOut';
 const isFinished = inArray(cards.status, ['completed', 'posted']);
 
 /** The version is that of the very rounds that were read, so a change made meanwhile leaves the row out of date. */
-async function workOutAndKeep(db: Database, userId: string): Promise<WorkedHandicap> {
-  const played = await findPlayedRounds(db, userId, { where: isFinished });
-  const version = String(played.reduce((total, round) => total + BigInt(round.version), 0n));
-  const worked = workOutHandicap(played);
+async function workOutAndKeep(db: Database, userIds: string[]): Promise<(WorkedHandicap & { userId: string })[]> {
+  const withRounds = await db
+    .selectDistinct({ userId: cards.userId })
+    .from(cards)
+    .where(and(isAmong(cards.userId, userIds), isFinished));
+  const worked = [];
+  for (const userId of userIds) {
+    const hasPlayed = withRounds.some((golfer) => golfer.userId === userId);
+    const played = hasPlayed ? await findPlayedRounds(db, userId, { where: isFinished }) : [];
+    const version = String(played.reduce((total, round) => total + BigInt(round.version), 0n));
+    worked.push({ userId, version, ...workOutHandicap(played) });
+  }
   await db
     .insert(workedHandicaps)
-    .values({ userId, version, ...worked })
+    .values(worked)
     .onConflictDoUpdate({
       target: workedHandicaps.userId,
       set: {
@@ -46,8 +54,8 @@ export async function findHandicaps<Part extends keyof WorkedHandicap>(
     .where(and(isAmong(workedHandicaps.userId, userIds), eq(workedHandicaps.version, currentVersion)));
   const found = new Map(rows.map(({ userId, value }) => [userId, value as WorkedHandicap[Part]]));
   // In one order, so that two transactions cannot deadlock on the same golfers.
-  for (const userId of userIds.toSorted()) {
-    if (!found.has(userId)) found.set(userId, (await workOutAndKeep(db, userId))[part]);
+  for (const stale of inPages([...new Set(userIds)].filter((userId) => !found.has(userId)).sort())) {
+    for (const worked of await workOutAndKeep(db, stale)) found.set(worked.userId, worked[part]);
   }
   return found;
 }
