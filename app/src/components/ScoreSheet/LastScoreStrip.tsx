@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW.raised,
   },
   head: { marginRight: -SPACE.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -61,5 +61,5 @@ export function TabsHeader<Value>({ actions, ...props }: TabsProps<Value>): Reac
 const styles = StyleSheet.create({
   header: { minHeight: 60, paddingHorizontal: 6, paddingTop: SPACE.sm },
   top: { paddingLeft: SPACE.lg },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

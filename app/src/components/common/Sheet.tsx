@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   head: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
   foot: { paddingTop: SPACE.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   padded: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
 });
