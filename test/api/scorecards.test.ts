@@ -34,6 +34,12 @@ describe('reading', () => {
     expect(rows[0]).toMatchObject({ notation: 'strokes', writtenTotals: [42, 43] });
   });
 
+  test('a good printed score is not mistaken for the pars that the card leaves out', async () => {
+    const steady = PARS.map((par, at) => par + ([1, 0, -1][at % 9] ?? 0));
+    const card = drawCard({ players: { Steady: steady, Sam: SAM }, order: ['holes', 'player', 'player'] });
+    expect(valuesOf(await read(card))).toEqual([steady, SAM]);
+  });
+
   test('a faintly ruled card is read upside down, folded, in shadow and from an angle', async () => {
     const card = await drawCard({ players: { Sam: SAM }, rule: '#ddd' });
     expect(

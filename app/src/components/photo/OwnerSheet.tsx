@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RowOwner } from '../../hooks/useRowClaims';
 import { SPACE } from '../../theme/theme';
 import { ActionButton } from '../common/ActionButton';
-import { askToConfirm } from '../common/feedback';
+import { askToDiscard } from '../common/feedback';
 import { FormField } from '../common/FormField';
 import { Sheet } from '../common/Sheet';
 import { FriendPicker } from '../together/FriendPicker';
@@ -26,8 +26,7 @@ export function OwnerSheet({ takenUserIds, onPick, onClose }: Props): ReactNode 
   const addGuest = (): void => void handleSubmit(({ name }) => onPick({ name: name.trim() }))();
 
   async function close(): Promise<void> {
-    const question = { title: 'Leave this guest out?', message: 'They are not added yet.', confirmLabel: 'Leave out' };
-    if (!isDirty || (await askToConfirm(question))) onClose();
+    if (!isDirty || (await askToDiscard('Leave this guest out?', 'They are not added yet.'))) onClose();
   }
 
   return (

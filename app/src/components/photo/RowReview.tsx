@@ -8,6 +8,7 @@ import type { ClaimedRow } from '../../hooks/useRowClaims';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Choice } from '../common/Choice';
+import { ErrorText } from '../common/ErrorText';
 import { Icon } from '../common/Icon';
 import { Panel } from '../common/Panel';
 import { Fill, Row } from '../common/Row';
@@ -69,9 +70,7 @@ function NineTiles({ side, holes, total, disputedTotal, onPick }: ReviewedNine &
         </View>
       </Row>
       {disputedTotal !== null && (
-        <AppText type="detail" tone="error">
-          These add up to {total}, but the card’s {SUM_NAMES[side]} makes it {disputedTotal}.
-        </AppText>
+        <ErrorText message={`These add up to ${total}, but the card’s ${SUM_NAMES[side]} makes it ${disputedTotal}.`} />
       )}
     </>
   );

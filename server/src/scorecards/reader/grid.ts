@@ -64,8 +64,8 @@ function findColumnEdges(flat: Picture, { holeXs, gridY }: Sheet): number[] {
     return (greatest(xs, (x) => votes[x]! * (1 - Math.abs(x - expected) / (2 * after))) ?? expected - 0.5) + 0.5;
   };
   const inner = pairs(holeXs, (left, right) => edgeNear((left + right) / 2, (right - left) * 0.36));
-  const first = edgeNear(2 * inner[0]! - inner[1]!, 0.35 * PITCH);
-  const last = edgeNear(2 * inner[7]! - inner[6]!, 0.35 * PITCH);
+  const first = edgeNear(inner[0]! - Math.max(0.7 * PITCH, inner[1]! - inner[0]!), 0.35 * PITCH);
+  const last = edgeNear(inner[7]! + Math.max(0.7 * PITCH, inner[7]! - inner[6]!), 0.35 * PITCH);
   return [first, ...inner, last, edgeNear(last + 1.1 * PITCH, 0.4 * PITCH, 1.6 * PITCH)];
 }
 

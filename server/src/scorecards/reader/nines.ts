@@ -82,12 +82,14 @@ function nineOf(rows: NumberRow[], pars: Nine[]): CardNine {
   );
   const parMatch = ({ seen }: NumberRow): number => max(pars, (nine) => agreement(seen, nine))!;
   const likePars = others.filter((row) => row.isPrinted && (couldBePars(row.seen) || parMatch(row) >= 6));
-  // Where the scores are printed too, a good one looks like a row of pars, so only the closest row is taken for them.
+  // Where the scores are printed too, a good one looks like pars, so only the one row that must be them is set aside.
+  const areParsUnknown = pars.flat().includes(null) && others.length > 1;
   const closest = greatest(
-    likePars.filter((row) => others.length > 1 || parMatch(row) === 9),
+    likePars.filter((row) => areParsUnknown || parMatch(row) >= 8),
     parMatch,
   );
-  const parRows = others.some((row) => !row.isPrinted) ? likePars : closest ? [closest] : [];
+  const isHandwritten = others.some(({ isPrinted, sureness }) => !isPrinted && sureness > 4);
+  const parRows = likePars.filter((row) => isHandwritten || row === closest);
   const players = others.filter((row) => !parRows.includes(row));
   return { numbering: heading ? numberingOf(heading) : -1, heading, parRows, players };
 }

@@ -15,6 +15,8 @@ export interface Run {
 type Finder = (near: Spot, radius: number, like: Glyph) => Glyph[];
 
 const FEWEST_IN_A_RUN = 5;
+/** Eighteen holes and their totals. In gravel a walk could otherwise go round for ever. */
+const FURTHEST_WALK = 24;
 const WIDEST_BEND = Math.cos(0.42);
 
 /** Looks up glyphs of much the same size as a given one, nearest first. */
@@ -46,8 +48,8 @@ function shortNumbers(glyphs: Glyph[]): Glyph[] {
 }
 
 /** Steps on from `last`, over up to two missing numbers at a time. */
-function walk(find: Finder, last: Glyph, step: Spot): Spot[] {
-  for (const steps of [1, 2, 3]) {
+function walk(find: Finder, last: Glyph, step: Spot, stepsLeft = FURTHEST_WALK): Spot[] {
+  for (const steps of [1, 2, 3].slice(0, stepsLeft)) {
     const expected = moved(last, step, steps);
     const stride = Math.hypot(step.x, step.y);
     const aside = (glyph: Glyph): number => Math.abs(dot(minus(glyph, expected), { x: -step.y, y: step.x })) / stride;
@@ -57,7 +59,8 @@ function walk(find: Finder, last: Glyph, step: Spot): Spot[] {
     if (!next) continue;
     const taken = moved({ x: 0, y: 0 }, minus(next, last), 1 / steps);
     const gaps = Array.from({ length: steps - 1 }, (_, gap) => moved(last, taken, gap + 1));
-    const onward = apart(next, last) > last.size ? walk(find, next, moved(step, minus(taken, step), 0.65)) : [];
+    const onward =
+      apart(next, last) > last.size ? walk(find, next, moved(step, minus(taken, step), 0.65), stepsLeft - steps) : [];
     return [...gaps, next, ...onward];
   }
   return [moved(last, step)];
