@@ -116,10 +116,9 @@ export const courseDetail = z.object({
   scenery: z.array(z.object({ type: sceneryType, points })),
 }) satisfies z.ZodType<CourseDetail>;
 
-/** In a query string a number is text, and an empty one is none. */
-function queryNumber(schema: z.ZodNumber): z.ZodOptional<z.ZodType<number | undefined, string | number>> {
-  const given = z.union([z.number(), z.string()]).transform((value) => (value === '' ? undefined : Number(value)));
-  return given.pipe(schema.optional()).optional();
+/** In a query string a number is text. */
+function queryNumber(schema: z.ZodNumber): z.ZodOptional<z.ZodType<number, string | number>> {
+  return z.union([z.number(), z.string()]).transform(Number).pipe(schema).optional();
 }
 
 export const courseRoutes = {
