@@ -1,4 +1,4 @@
-import type { Board } from '@parlark/rules/together/board';
+import type { Board } from '@parlark/rules/group/board';
 import { z } from 'zod';
 import { id, isoDate } from './common';
 import { cardRow } from './roundShapes';

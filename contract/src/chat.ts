@@ -1,4 +1,4 @@
-import { CHAT_IS_FULL, SOCIAL_LIMITS } from '@parlark/rules/together/limits';
+import { CHAT_IS_FULL, SOCIAL_LIMITS } from '@parlark/rules/friends/limits';
 import { z } from 'zod';
 import { board, totals } from './boardShapes';
 import { byId, done, id, isoDate, isoTime, text, wholeNumber } from './common';

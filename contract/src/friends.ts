@@ -1,4 +1,4 @@
-import { SOCIAL_LIMITS } from '@parlark/rules/together/limits';
+import { SOCIAL_LIMITS } from '@parlark/rules/friends/limits';
 import { z } from 'zod';
 import { byId, done, id, isoDate, text } from './common';
 import type { RouteTable } from './route';

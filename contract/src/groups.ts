@@ -1,5 +1,5 @@
 import { GENDERS } from '@parlark/rules/golfer';
-import { CODE_LENGTH, NOT_A_CODE, tidyCode } from '@parlark/rules/together/inviteCode';
+import { CODE_LENGTH, NOT_A_CODE, tidyCode } from '@parlark/rules/group/inviteCode';
 import { z } from 'zod';
 import { board, totals } from './boardShapes';
 import { byId, done, id, isoDate, isoTime, text } from './common';

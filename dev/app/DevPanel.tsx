@@ -10,7 +10,7 @@ import { Tap } from '../../app/src/components/common/Tap';
 import { useSession } from '../../app/src/contexts/appContexts';
 import { createQueryClient } from '../../app/src/services/api/queryClient';
 import { useColors } from '../../app/src/theme/theme';
-import { TEST_LOGINS, TEST_PASSWORD } from '../shared/testLogins';
+import { TEST_LOGINS, TEST_PASSWORD } from '../common/testLogins';
 import { Inbox } from './Inbox';
 import { LocationControls } from './LocationControls';
 import { PlatformSwitch } from './PlatformSwitch';

@@ -4,7 +4,7 @@ import { AppText } from '../../app/src/components/common/AppText';
 import { Choice } from '../../app/src/components/common/Choice';
 import { reportFailure } from '../../app/src/components/common/feedback';
 import { useServices } from '../../app/src/contexts/appContexts';
-import type { PlatformSwitchState } from '../shared/platformSwitch';
+import type { PlatformSwitchState } from '../common/platformSwitch';
 
 const MODES = [
   { value: 'succeed', label: 'Succeeds' },

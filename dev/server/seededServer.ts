@@ -1,6 +1,6 @@
 import { closeOnSignal, type RunningServer } from '@parlark/server/server';
 import { loadEnvironment, type Environment } from '@parlark/server/settings';
-import { TEST_LOGINS, TEST_PASSWORD } from '../shared/testLogins';
+import { TEST_LOGINS, TEST_PASSWORD } from '../common/testLogins';
 import { createDatabaseIfMissing, devDatabaseUrl } from './database';
 import { startDevServer, type DevServerOptions } from './devServer';
 import { seed } from './seed/seed';

@@ -8,8 +8,8 @@ import { createLog } from '@parlark/server/log';
 import { serverPath } from '@parlark/server/paths';
 import { readSettings } from '@parlark/server/settings';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/common/testLogins';
 import { withDatabaseName } from '../../dev/server/database';
-import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/shared/testLogins';
 import { createThrowAwayDatabase } from '../support/server';
 import { openSocket } from '../support/together';
 

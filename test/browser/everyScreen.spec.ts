@@ -1,6 +1,6 @@
 import { screens } from '../../app/src/navigation/screens';
+import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/common/testLogins';
 import { seed } from '../../dev/server/seed/seed';
-import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/shared/testLogins';
 import { button, expect, mainAction, shown, test } from '../support/browser';
 import { addCourse, sendScores, startRoundOn } from '../support/play';
 import { addGuest, cardRow, key, radio, sheet } from '../support/scoring';

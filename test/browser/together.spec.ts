@@ -1,4 +1,4 @@
-import { formatCode } from '@parlark/rules/together/inviteCode';
+import { formatCode } from '@parlark/rules/group/inviteCode';
 import { button, expect, expectAccessible, mainAction, shown, test, webFolder } from '../support/browser';
 import { PARS } from '../support/golf';
 import { addCourse, sendScores, startRoundOn } from '../support/play';

@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { TEST_PASSWORD } from '../../dev/shared/testLogins';
+import { TEST_PASSWORD } from '../../dev/common/testLogins';
 
 const inRepo = (part) => fileURLToPath(new URL(`../../${part}`, import.meta.url));
 

@@ -4,7 +4,7 @@ import { setItemAsync } from 'expo-secure-store';
 import { go, navigationRef } from '../../app/src/navigation/go';
 import { screens } from '../../app/src/navigation/screens';
 import { createApi } from '../../app/src/services/api/client';
-import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/shared/testLogins';
+import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/common/testLogins';
 import { createMemoryServer } from '../standIns/memoryServer';
 import { looseText, seededTransport, signIn, tap } from './phone';
 

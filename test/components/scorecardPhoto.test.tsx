@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { launchCameraAsync } from 'expo-image-picker';
 import { go } from '../../app/src/navigation/go';
-import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/shared/testLogins';
+import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/common/testLogins';
 import { seededTransport, signIn, tap } from './phone';
 
 jest.mock('expo-image-picker', () => ({

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { openAccountStorage } from '../../app/src/services/storage/accountStorage';
-import { greenMapShelf, openCourseStorage } from '../../app/src/services/storage/courseStorage';
+import { greenMapShelf, openCourseStorage } from '../../app/src/services/storage/downloadStorage';
 import { createMemoryDisk } from '../standIns/memoryDisk';
 
 test('a download that is removed, or dropped to make room, takes its green maps with it', async () => {

@@ -1,6 +1,6 @@
 // The app's real sync and live-update code, with no screen.
 import { randomUUID } from 'node:crypto';
-import { boardOf } from '@parlark/rules/together/board';
+import { boardOf } from '@parlark/rules/group/board';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { OfflineError } from '../../app/src/services/api/errors';

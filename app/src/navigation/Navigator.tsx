@@ -3,7 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { reportFailure } from '../components/common/feedback';
-import { Footer } from '../components/Footer/Footer';
+import { Footer } from '../components/footer/Footer';
 import { useServices } from '../contexts/appContexts';
 import { useColors } from '../theme/theme';
 import { navigationRef } from './go';

@@ -6,7 +6,7 @@ import { createLog } from '@parlark/server/log';
 import { insertRound } from '@parlark/server/rounds/save';
 import { subscriptions } from '@parlark/server/subscriptions/tables';
 import { randomLcg } from 'd3-random';
-import { TEST_LOGINS, TEST_PASSWORD } from '../../shared/testLogins';
+import { TEST_LOGINS, TEST_PASSWORD } from '../../common/testLogins';
 import { seedCourses, type DemoCourses } from './demoCourses';
 import { seedGreens } from './demoGreens';
 import { seasonOf } from './season';

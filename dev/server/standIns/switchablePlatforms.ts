@@ -4,7 +4,7 @@ import type { OfficialTee } from '@parlark/rules/official/types';
 import { PlatformRefusal, PlatformUnreached, type HandicapPlatform } from '@parlark/server/official/platform';
 import type { Platforms } from '@parlark/server/official/platforms';
 import express from 'express';
-import { POSTING_MODES, type PlatformSwitchState } from '../../shared/platformSwitch';
+import { POSTING_MODES, type PlatformSwitchState } from '../../common/platformSwitch';
 import { COURSE_PLANS, type CoursePlan } from '../seed/coursePlans';
 import type { StandIn } from './types';
 

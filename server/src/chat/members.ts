@@ -1,6 +1,6 @@
 // Who is in a chat. Every change holds the chat's row lock, which also puts its messages in order.
+import { CHAT_IS_FULL, SOCIAL_LIMITS } from '@parlark/rules/friends/limits';
 import { Refusal, invalidField } from '@parlark/rules/refusal';
-import { CHAT_IS_FULL, SOCIAL_LIMITS } from '@parlark/rules/together/limits';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { publish } from '../events/bus';

@@ -1,7 +1,7 @@
 import type { chatRoutes } from '@parlark/contract/chat';
+import { boardOf } from '@parlark/rules/group/board';
 import { Refusal } from '@parlark/rules/refusal';
 import { findOwnCard } from '@parlark/rules/round/access';
-import { boardOf } from '@parlark/rules/together/board';
 import { and, lt } from 'drizzle-orm';
 import type { Context } from '../context';
 import { publish } from '../events/bus';

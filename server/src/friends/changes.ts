@@ -1,8 +1,8 @@
 import type { Golfer } from '@parlark/contract/friends';
+import { SOCIAL_LIMITS } from '@parlark/rules/friends/limits';
 import type { User } from '@parlark/rules/golfer';
+import { afterBlock } from '@parlark/rules/group/joining';
 import { Refusal } from '@parlark/rules/refusal';
-import { afterBlock } from '@parlark/rules/together/joining';
-import { SOCIAL_LIMITS } from '@parlark/rules/together/limits';
 import { and, eq, ne, or, type SQL } from 'drizzle-orm';
 import { closeDirectThread } from '../chat/members';
 import type { Database } from '../database/connect';

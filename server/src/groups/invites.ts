@@ -1,12 +1,12 @@
 import type { Invitation, JoinChoices } from '@parlark/contract/groups';
 import type { Tee } from '@parlark/rules/course/types';
+import { claimableCards, formerCard } from '@parlark/rules/group/joining';
+import { whyNoRoom } from '@parlark/rules/group/players';
 import { Refusal } from '@parlark/rules/refusal';
 import { findOwnCard, requireOwnCard } from '@parlark/rules/round/access';
 import { cardOf } from '@parlark/rules/round/card';
 import { membersOf } from '@parlark/rules/round/lifecycle';
 import type { Round, RoundRecord } from '@parlark/rules/round/types';
-import { whyNoRoom } from '@parlark/rules/together/group';
-import { claimableCards, formerCard } from '@parlark/rules/together/joining';
 import { findCourse } from '../courses/queries';
 import type { Database } from '../database/connect';
 import { isBlockedAmong } from '../friends/relations';

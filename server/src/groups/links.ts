@@ -1,8 +1,8 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import type { RoundLinks } from '@parlark/contract/groups';
+import { CODE_ALPHABET, CODE_LENGTH, INVITE_HOURS } from '@parlark/rules/group/inviteCode';
 import { requireOwner, roundNotFound } from '@parlark/rules/round/access';
 import type { RoundRecord } from '@parlark/rules/round/types';
-import { CODE_ALPHABET, CODE_LENGTH, INVITE_HOURS } from '@parlark/rules/together/inviteCode';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { findRecords } from '../rounds/queries';

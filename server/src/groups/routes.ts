@@ -1,11 +1,11 @@
 import type { groupRoutes } from '@parlark/contract/groups';
 import type { RoundView } from '@parlark/contract/roundShapes';
+import { boardOf } from '@parlark/rules/group/board';
+import { acceptCard, declineCard, joinRound } from '@parlark/rules/group/joining';
+import { addPlayer, handOver, releaseCard, removePlayer, setScorer } from '@parlark/rules/group/players';
 import { Refusal } from '@parlark/rules/refusal';
 import { requireOwner } from '@parlark/rules/round/access';
 import { membersOf } from '@parlark/rules/round/lifecycle';
-import { boardOf } from '@parlark/rules/together/board';
-import { addPlayer, handOver, releaseCard, removePlayer, setScorer } from '@parlark/rules/together/group';
-import { acceptCard, declineCard, joinRound } from '@parlark/rules/together/joining';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Handlers } from '../http/handlers';

@@ -1,8 +1,8 @@
 import type { ScoreChangeView } from '@parlark/contract/groups';
+import { scoreChangeOf } from '@parlark/rules/group/scoreChange';
 import type { Seat } from '@parlark/rules/round/access';
 import { cellKey, mergeScores, scoreFromEdit } from '@parlark/rules/round/merge';
 import type { HoleScore, ScoreEdit } from '@parlark/rules/round/types';
-import { scoreChangeOf } from '@parlark/rules/together/scoreChange';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Database } from '../database/connect';

@@ -1,4 +1,4 @@
-import type { ScoreChange } from '@parlark/rules/together/scoreChange';
+import type { ScoreChange } from '@parlark/rules/group/scoreChange';
 import { bigint, foreignKey, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../account/tables';
 import { moment } from '../database/columns';

@@ -4,8 +4,8 @@ import { useAccount } from '../../contexts/appContexts';
 import { useMe } from '../../hooks/useMe';
 import { useSubmit } from '../../hooks/useSubmit';
 import { Sheet } from '../common/Sheet';
+import { SubmitButton } from '../common/SubmitButton';
 import { EmailField, PasswordField } from './CredentialFields';
-import { SubmitButton } from './SubmitButton';
 
 export function CorrectAddressSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { api, profile } = useAccount();

@@ -3,14 +3,14 @@ import { UNITS, type User } from '@parlark/rules/golfer';
 import { LIMITS } from '@parlark/rules/limits';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useCourse } from '../../hooks/useCourse';
+import { useCourse } from '../../hooks/course/useCourse';
 import { FormField } from '../common/FormField';
 import { IconAction } from '../common/IconAction';
+import { LabelledChoice } from '../common/LabelledChoice';
 import { MenuRow } from '../common/MenuRow';
 import { Panel } from '../common/Panel';
 import { Fill, Row } from '../common/Row';
 import { CoursePicker } from '../course/CoursePicker';
-import { LabelledChoice } from './LabelledChoice';
 
 export type ProfileValues = Pick<User, 'displayName' | 'homeCourseId' | 'gender' | 'handedness' | 'units'>;
 

@@ -1,7 +1,7 @@
 import { sum } from '@parlark/rules/numbers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useThreads } from '../../hooks/useThreads';
+import { useThreads } from '../../hooks/chat/useThreads';
 import { go } from '../../navigation/go';
 import { IconAction } from '../common/IconAction';
 import { UnreadBadge } from './UnreadBadge';

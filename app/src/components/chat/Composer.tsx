@@ -1,8 +1,8 @@
-import { SOCIAL_LIMITS } from '@parlark/rules/together/limits';
+import { SOCIAL_LIMITS } from '@parlark/rules/friends/limits';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { useAccount } from '../../contexts/appContexts';
-import { useChatActions } from '../../hooks/useChatActions';
+import { useChatActions } from '../../hooks/chat/useChatActions';
 import { SPACE, TOUCH, useColors } from '../../theme/theme';
 import { TYPE } from '../../theme/type';
 import { ErrorText } from '../common/ErrorText';

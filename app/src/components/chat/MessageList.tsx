@@ -4,7 +4,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '../../contexts/appContexts';
-import { useConversation, type UnsentMessage } from '../../hooks/useConversation';
+import { useConversation, type UnsentMessage } from '../../hooks/chat/useConversation';
 import { go } from '../../navigation/go';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
 import { formatClock, formatDayOf, isSameDay } from '../../utils/clockTime';

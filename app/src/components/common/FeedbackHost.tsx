@@ -4,12 +4,12 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
+import { useFooterClearance } from '../footer/footerSize';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { feedback } from './feedback';
 import { Overlay, useHasOverlay } from './Overlay';
 import { Row } from './Row';
-import { useFooterClearance } from '../Footer/footerSize';
 
 export function QuestionDialog(): ReactNode {
   const question = useStore(feedback, (state) => state.question);

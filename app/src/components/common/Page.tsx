@@ -2,7 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { SPACE } from '../../theme/theme';
-import { useFooterClearance } from '../Footer/footerSize';
+import { useFooterClearance } from '../footer/footerSize';
 import { Loaded, type Loadable } from './Loaded';
 import { StateMessage, type StateMessageProps } from './StateMessage';
 

@@ -6,15 +6,15 @@ import { span } from '@parlark/rules/numbers';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAccount, useServices } from '../../contexts/appContexts';
-import { useFindPosition } from '../../hooks/useGps';
+import { useFindPosition } from '../../hooks/location/useGps';
 import { useSubmit } from '../../hooks/useSubmit';
 import { addCourse } from '../../services/courses/courseActions';
-import { LabelledChoice } from '../account/LabelledChoice';
-import { SubmitButton } from '../account/SubmitButton';
 import { AppText } from '../common/AppText';
 import { askToDiscard } from '../common/feedback';
 import { FormField } from '../common/FormField';
+import { LabelledChoice } from '../common/LabelledChoice';
 import { Sheet } from '../common/Sheet';
+import { SubmitButton } from '../common/SubmitButton';
 import { HOLE_COUNTS } from './teeForm';
 
 interface Props {

@@ -1,10 +1,10 @@
-import { isStandInTee } from '@parlark/rules/course/detail';
 import { isOpenToNumbering } from '@parlark/rules/course/checks';
+import { isStandInTee } from '@parlark/rules/course/detail';
 import type { CourseDetail } from '@parlark/rules/course/types';
 import { countOf } from '@parlark/rules/format';
 import type { ReactNode } from 'react';
+import { useCorrectCourse } from '../../hooks/course/useCourse';
 import { useAction } from '../../hooks/useAction';
-import { useCorrectCourse } from '../../hooks/useCourse';
 import { go } from '../../navigation/go';
 import { notify } from '../common/feedback';
 import { NoticePanel } from '../common/NoticePanel';

@@ -5,7 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { MARKS, useGroundColors } from '../../theme/mapColors';
-import { dotsPath, linesPath, woundAlike } from '../HoleMap/drawing/paths';
+import { dotsPath, linesPath, woundAlike } from '../holeMap/drawing/paths';
 import type { Overview } from './overview';
 
 const STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;

@@ -1,7 +1,7 @@
 import type { Course } from '@parlark/rules/course/types';
 import { useState, type ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { useCourseSearch } from '../../hooks/useCourseSearch';
+import { useCourseSearch } from '../../hooks/course/useCourseSearch';
 import { SPACE } from '../../theme/theme';
 import { Sheet } from '../common/Sheet';
 import { AddCourseSheet } from './AddCourseSheet';

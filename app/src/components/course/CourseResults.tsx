@@ -1,7 +1,7 @@
 import type { Course } from '@parlark/rules/course/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CourseSearch } from '../../hooks/useCourseSearch';
+import type { CourseSearch } from '../../hooks/course/useCourseSearch';
 import type { Tone } from '../../theme/colors';
 import { SPACE } from '../../theme/theme';
 import { ActionButton } from '../common/ActionButton';

@@ -6,7 +6,7 @@ import { countOf } from '@parlark/rules/format';
 import type { Units } from '@parlark/rules/golfer';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsDownloaded } from '../../hooks/useDownloads';
+import { useIsDownloaded } from '../../hooks/course/useDownloads';
 import { useMe } from '../../hooks/useMe';
 import type { Tone } from '../../theme/colors';
 import { AppText } from '../common/AppText';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../../contexts/appContexts';
+import { useIsDownloaded } from '../../hooks/course/useDownloads';
 import { useAction } from '../../hooks/useAction';
-import { useIsDownloaded } from '../../hooks/useDownloads';
 import { go } from '../../navigation/go';
 import { loadCourse } from '../../services/courses/courseActions';
 import { ActionButton } from '../common/ActionButton';

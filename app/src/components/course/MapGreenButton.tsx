@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useCourse } from '../../hooks/useCourse';
+import { useCourse } from '../../hooks/course/useCourse';
 import { ActionButton } from '../common/ActionButton';
 import { MapGreenSheet } from './MapGreenSheet';
 

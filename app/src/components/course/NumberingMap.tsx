@@ -3,7 +3,7 @@ import type { XY } from '@parlark/rules/distance/plane';
 import { isInBox } from '@parlark/rules/distance/shapes';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useGps } from '../../hooks/useGps';
+import { useGps } from '../../hooks/location/useGps';
 import { MARKS } from '../../theme/mapColors';
 import { RADIUS, SHADOW, SPACE, TOUCH, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';

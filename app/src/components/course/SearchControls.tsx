@@ -1,7 +1,7 @@
 import { LIMITS } from '@parlark/rules/limits';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CourseSearch } from '../../hooks/useCourseSearch';
+import type { CourseSearch } from '../../hooks/course/useCourseSearch';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { ErrorText } from '../common/ErrorText';

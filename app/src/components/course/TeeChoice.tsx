@@ -2,7 +2,7 @@ import { describeTee } from '@parlark/rules/course/labels';
 import type { Tee } from '@parlark/rules/course/types';
 import type { ReactNode } from 'react';
 import { useMe } from '../../hooks/useMe';
-import { OptionList } from '../together/OptionList';
+import { OptionList } from '../common/OptionList';
 
 interface Props {
   tees: readonly Tee[];

@@ -1,7 +1,7 @@
 import type { Contact } from '@parlark/contract/friends';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useContacts } from '../../hooks/useContacts';
+import { useContacts } from '../../hooks/friends/useContacts';
 import { SPACE } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Field } from '../common/Field';

@@ -1,7 +1,7 @@
 import type { Contact, Golfer } from '@parlark/contract/friends';
 import { formatHandicap } from '@parlark/rules/format';
 import type { ReactNode } from 'react';
-import { useFriendship } from '../../hooks/useFriendship';
+import { useFriendship } from '../../hooks/friends/useFriendship';
 import { go } from '../../navigation/go';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';

@@ -1,6 +1,6 @@
-import { meetingsWith } from '@parlark/rules/together/rivalry';
+import { meetingsWith } from '@parlark/rules/friends/rivalry';
 import type { ReactNode } from 'react';
-import { useRecordedRounds } from '../../hooks/useRounds';
+import { useRecordedRounds } from '../../hooks/round/useRounds';
 import { go } from '../../navigation/go';
 import { formatDay } from '../../utils/dates';
 import { AppText } from '../common/AppText';

@@ -1,12 +1,12 @@
 import { describeTee } from '@parlark/rules/course/labels';
 import type { Tee } from '@parlark/rules/course/types';
 import { countOf, formatCourseHandicap } from '@parlark/rules/format';
-import { strokesGiven } from '@parlark/rules/together/rivalry';
+import { strokesGiven } from '@parlark/rules/friends/rivalry';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCourse } from '../../hooks/useCourse';
+import { useCourse } from '../../hooks/course/useCourse';
+import { useRecordedRounds } from '../../hooks/round/useRounds';
 import { useMe } from '../../hooks/useMe';
-import { useRecordedRounds } from '../../hooks/useRounds';
 import { SPACE, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Loaded } from '../common/Loaded';

@@ -1,7 +1,7 @@
 import type { GamePrompt } from '@parlark/rules/games/prompts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Calls } from '../../hooks/useCalls';
+import type { Calls } from '../../hooks/games/useCalls';
 import type { Tone } from '../../theme/colors';
 import { SPACE } from '../../theme/theme';
 import { AppText } from '../common/AppText';

@@ -2,7 +2,7 @@ import { scorePrompts } from '@parlark/rules/games/prompts';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCalls } from '../../hooks/useCalls';
+import { useCalls } from '../../hooks/games/useCalls';
 import { SPACE } from '../../theme/theme';
 import { PromptRows } from './PromptRows';
 

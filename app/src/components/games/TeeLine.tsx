@@ -5,7 +5,7 @@ import type { RoundRecord } from '@parlark/rules/round/types';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../contexts/appContexts';
-import { useCalls } from '../../hooks/useCalls';
+import { useCalls } from '../../hooks/games/useCalls';
 import { SPACE, TOUCH, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

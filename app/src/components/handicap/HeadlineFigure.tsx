@@ -6,7 +6,7 @@ import { span } from '@parlark/rules/numbers';
 import { PLATFORMS } from '@parlark/rules/official/platforms';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useActiveLink } from '../../hooks/useOfficialLink';
+import { useActiveLink } from '../../hooks/handicap/useOfficialLink';
 import { useToday } from '../../hooks/useToday';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
 import { TrendChart } from '../charts/TrendChart';

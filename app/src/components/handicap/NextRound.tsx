@@ -10,9 +10,9 @@ import { likelyTee } from '@parlark/rules/round/plan';
 import { ALL_ROWS, FRONT_ROWS } from '@parlark/rules/round/rows';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCourse } from '../../hooks/useCourse';
+import { useCourse } from '../../hooks/course/useCourse';
+import { usePlayingIndex } from '../../hooks/handicap/usePlayingIndex';
 import { useMe } from '../../hooks/useMe';
-import { usePlayingIndex } from '../../hooks/usePlayingIndex';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
 import { formatDay } from '../../utils/dates';
 import { AppText } from '../common/AppText';
@@ -21,7 +21,7 @@ import { Panel } from '../common/Panel';
 import { Fill, Row } from '../common/Row';
 import { Section } from '../common/Section';
 import { CoursePicker } from '../course/CoursePicker';
-import { TeeSheet } from '../pastRound/TeeSheet';
+import { TeeSheet } from '../course/TeeSheet';
 
 function Tile({ figure, caption, isMain }: { figure: string | number; caption: string; isMain?: boolean }): ReactNode {
   const backgroundColor = useColors()[isMain ? 'primaryContainer' : 'tile'];

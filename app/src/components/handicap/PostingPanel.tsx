@@ -3,7 +3,7 @@ import { playedRoundOf } from '@parlark/rules/round/played';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../contexts/appContexts';
-import { useHandicapRecord } from '../../hooks/useHandicapRecord';
+import { useHandicapRecord } from '../../hooks/handicap/useHandicapRecord';
 import { MenuRow } from '../common/MenuRow';
 import { Panel } from '../common/Panel';
 import { PostingStatus } from '../official/PostingStatus';

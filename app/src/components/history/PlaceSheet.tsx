@@ -13,7 +13,7 @@ import { MenuRow } from '../common/MenuRow';
 import { Fill, Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
 import { CoursePicker } from '../course/CoursePicker';
-import { TeeOptions } from '../pastRound/TeeSheet';
+import { TeeOptions } from '../course/TeeSheet';
 
 type Typed = Record<keyof Rating, string>;
 

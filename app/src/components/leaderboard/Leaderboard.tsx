@@ -1,5 +1,5 @@
+import type { Board } from '@parlark/rules/group/board';
 import { standingsOf, type Basis } from '@parlark/rules/round/standings';
-import type { Board } from '@parlark/rules/together/board';
 import { useState, type ReactNode } from 'react';
 import { formatDay } from '../../utils/dates';
 import { AppText } from '../common/AppText';

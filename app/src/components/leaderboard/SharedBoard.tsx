@@ -1,7 +1,7 @@
+import type { Board } from '@parlark/rules/group/board';
 import { shortName } from '@parlark/rules/names';
 import { UNKNOWN_HOLE } from '@parlark/rules/round/layout';
 import { BLANK_VALUES } from '@parlark/rules/round/merge';
-import type { Board } from '@parlark/rules/together/board';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { isFinalRefusal } from '../../services/api/errors';
@@ -9,8 +9,8 @@ import { Loaded } from '../common/Loaded';
 import { Panel } from '../common/Panel';
 import { Section } from '../common/Section';
 import { StateMessage } from '../common/StateMessage';
-import { ninesOf } from '../Scorecard/nines';
-import { NineTable } from '../summary/NineTable';
+import { NineTable } from '../roundSummary/NineTable';
+import { ninesOf } from '../scorecard/nines';
 import { Leaderboard } from './Leaderboard';
 
 const REFRESH_MS = 4000;

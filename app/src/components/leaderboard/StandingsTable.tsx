@@ -1,6 +1,6 @@
 import { countOf, formatToPar } from '@parlark/rules/format';
+import { formatPlace, type BoardPlayer } from '@parlark/rules/group/board';
 import type { Basis, Standing } from '@parlark/rules/round/standings';
-import { formatPlace, type BoardPlayer } from '@parlark/rules/together/board';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';

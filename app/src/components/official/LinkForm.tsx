@@ -4,15 +4,15 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { useAccount } from '../../contexts/appContexts';
-import { useOfficialLink } from '../../hooks/useOfficialLink';
+import { useOfficialLink } from '../../hooks/handicap/useOfficialLink';
 import { useSubmit } from '../../hooks/useSubmit';
 import { openApprovalPage } from '../../services/official/openApprovalPage';
-import { SubmitButton } from '../account/SubmitButton';
 import { FormField } from '../common/FormField';
 import { MenuRow } from '../common/MenuRow';
 import { NoticePanel } from '../common/NoticePanel';
+import { OptionList } from '../common/OptionList';
 import { Panel } from '../common/Panel';
-import { OptionList } from '../together/OptionList';
+import { SubmitButton } from '../common/SubmitButton';
 
 const APPROVAL_STEP: Record<HandicapSystem, string> = {
   national: 'GHIN will e-mail you to ask whether Parlark may see your index and post your scores.',

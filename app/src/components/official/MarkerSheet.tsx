@@ -3,14 +3,14 @@ import { PLATFORMS, memberIdProblem } from '@parlark/rules/official/platforms';
 import type { HandicapSystem, Marker } from '@parlark/rules/official/types';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { usePostingAnswer } from '../../hooks/usePostingAnswer';
+import { usePostingAnswer } from '../../hooks/handicap/usePostingAnswer';
 import { useServer } from '../../hooks/useServer';
 import { useSubmit } from '../../hooks/useSubmit';
-import { SubmitButton } from '../account/SubmitButton';
 import { ActionButton } from '../common/ActionButton';
 import { FormField } from '../common/FormField';
 import { Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
+import { SubmitButton } from '../common/SubmitButton';
 
 interface Props {
   roundId: string;

@@ -6,19 +6,19 @@ import type { HandicapSystem, OfficialCourse, OfficialTee } from '@parlark/rules
 import type { PlayedRound } from '@parlark/rules/round/played';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePostingAnswer } from '../../hooks/handicap/usePostingAnswer';
 import { useAction } from '../../hooks/useAction';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useMe } from '../../hooks/useMe';
-import { usePostingAnswer } from '../../hooks/usePostingAnswer';
 import { useServer } from '../../hooks/useServer';
 import { SPACE } from '../../theme/theme';
 import { ActionButton } from '../common/ActionButton';
 import { Field } from '../common/Field';
 import { Loaded } from '../common/Loaded';
 import { MenuRow } from '../common/MenuRow';
+import { OptionList, type ListOption } from '../common/OptionList';
 import { Sheet } from '../common/Sheet';
 import { StateMessage } from '../common/StateMessage';
-import { OptionList, type ListOption } from '../together/OptionList';
 
 interface Props {
   round: PlayedRound;

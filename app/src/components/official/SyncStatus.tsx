@@ -1,7 +1,7 @@
 import { countOf } from '@parlark/rules/format';
 import type { ReactNode } from 'react';
-import { useOfficialLink } from '../../hooks/useOfficialLink';
-import { useFinishedRounds } from '../../hooks/useRounds';
+import { useOfficialLink } from '../../hooks/handicap/useOfficialLink';
+import { useFinishedRounds } from '../../hooks/round/useRounds';
 import { go } from '../../navigation/go';
 import { formatDay } from '../../utils/dates';
 import { MenuRow } from '../common/MenuRow';

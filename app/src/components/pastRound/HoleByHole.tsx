@@ -11,10 +11,10 @@ import { AppText } from '../common/AppText';
 import { Panel } from '../common/Panel';
 import { Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
-import { Keypad } from '../ScoreSheet/Keypad';
-import { ScoreDetail } from '../ScoreSheet/ScoreDetail';
-import type { Change } from '../ScoreSheet/sitting';
-import { onTypedScore } from '../ScoreSheet/typedScore';
+import { Keypad } from '../scoreSheet/Keypad';
+import { ScoreDetail } from '../scoreSheet/ScoreDetail';
+import type { Change } from '../scoreSheet/sitting';
+import { onTypedScore } from '../scoreSheet/typedScore';
 import { HoleGrid } from './HoleGrid';
 
 const USUAL_PAR = 4;

@@ -1,8 +1,8 @@
 import { describeTee } from '@parlark/rules/course/labels';
 import type { CourseDetail } from '@parlark/rules/course/types';
 import { useState, type ReactNode } from 'react';
+import type { PastRoundDraft } from '../../hooks/pastRound/usePastRoundDraft';
 import { useMe } from '../../hooks/useMe';
-import type { PastRoundDraft } from '../../hooks/usePastRoundDraft';
 import { go } from '../../navigation/go';
 import { DateInput } from '../common/DateInput';
 import { ErrorText } from '../common/ErrorText';
@@ -11,8 +11,8 @@ import { MenuRow } from '../common/MenuRow';
 import { Panel } from '../common/Panel';
 import { StateMessage } from '../common/StateMessage';
 import { CoursePicker } from '../course/CoursePicker';
-import { RoutingChoice } from '../setup/HolesSetup';
-import { TeeSheet } from './TeeSheet';
+import { TeeSheet } from '../course/TeeSheet';
+import { RoutingChoice } from '../roundSetup/HolesSetup';
 
 function Holes({ draft: { outing, tee, change }, course }: { draft: PastRoundDraft } & CourseDetail): ReactNode {
   if (outing && tee) {

@@ -1,13 +1,13 @@
-import { COMMONEST_PAR } from '@parlark/rules/scorecard/types';
 import type { ReviewedHole } from '@parlark/rules/scorecard/review';
+import { COMMONEST_PAR } from '@parlark/rules/scorecard/types';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../theme/theme';
-import { AppText } from '../common/AppText';
 import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
 import { Fill, Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
-import { Keypad } from '../ScoreSheet/Keypad';
+import { Keypad } from '../scoreSheet/Keypad';
 
 interface Props extends ReviewedHole {
   who: string;

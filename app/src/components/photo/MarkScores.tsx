@@ -6,15 +6,15 @@ import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
-import type { MarkedCorners } from '../../hooks/useCardReading';
+import type { MarkedCorners } from '../../hooks/pastRound/useCardReading';
 import type { CardPhoto } from '../../services/photo/cardPhoto';
 import { RADIUS, SHADOW, useColors } from '../../theme/theme';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { notify } from '../common/feedback';
 import { Section } from '../common/Section';
-import { useMainAction } from '../Footer/mainAction';
-import { Handle } from '../HoleMap/Handle';
+import { useMainAction } from '../footer/mainAction';
+import { Handle } from '../holeMap/Handle';
 import { PhotoPage } from './PhotoPage';
 
 const CORNER_NAMES = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];

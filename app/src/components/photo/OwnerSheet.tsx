@@ -2,13 +2,13 @@ import { LIMITS } from '@parlark/rules/limits';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { RowOwner } from '../../hooks/useRowClaims';
+import type { RowOwner } from '../../hooks/pastRound/useRowClaims';
 import { SPACE } from '../../theme/theme';
 import { ActionButton } from '../common/ActionButton';
 import { askToDiscard } from '../common/feedback';
 import { FormField } from '../common/FormField';
 import { Sheet } from '../common/Sheet';
-import { FriendPicker } from '../together/FriendPicker';
+import { FriendPicker } from '../friends/FriendPicker';
 
 interface Props {
   takenUserIds: string[];

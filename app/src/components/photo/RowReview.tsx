@@ -4,7 +4,7 @@ import type { ReviewedHole, ReviewedNine } from '@parlark/rules/scorecard/review
 import type { Notation } from '@parlark/rules/scorecard/types';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import type { ClaimedRow } from '../../hooks/useRowClaims';
+import type { ClaimedRow } from '../../hooks/pastRound/useRowClaims';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Choice } from '../common/Choice';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
+import type { PastRoundDraft } from '../../hooks/pastRound/usePastRoundDraft';
+import type { PastOuting } from '../../hooks/pastRound/useSavePastRound';
 import { useAction } from '../../hooks/useAction';
-import type { PastRoundDraft } from '../../hooks/usePastRoundDraft';
-import type { PastOuting } from '../../hooks/useSavePastRound';
 import { getCardPhoto, type CardPhoto, type PhotoSource } from '../../services/photo/cardPhoto';
 import { SPACE } from '../../theme/theme';
 import { ActionButton } from '../common/ActionButton';
@@ -10,7 +10,7 @@ import { AppText } from '../common/AppText';
 import { reportFailure } from '../common/feedback';
 import { HeroPanel } from '../common/HeroPanel';
 import { Panel } from '../common/Panel';
-import { useMainAction } from '../Footer/mainAction';
+import { useMainAction } from '../footer/mainAction';
 import { PastRoundFields } from '../pastRound/PastRoundFields';
 import { FramedCard } from './FramedCard';
 

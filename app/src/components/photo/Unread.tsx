@@ -8,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { messageOf } from '../common/feedback';
 import { Spinner } from '../common/Loaded';
 import { StateMessage, type StateMessageProps } from '../common/StateMessage';
-import { useMainAction, type MainAction } from '../Footer/mainAction';
+import { useMainAction, type MainAction } from '../footer/mainAction';
 import { PhotoPage } from './PhotoPage';
 
 interface Props {

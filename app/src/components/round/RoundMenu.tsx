@@ -2,7 +2,7 @@ import { requireOwnCard } from '@parlark/rules/round/access';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../contexts/appContexts';
-import { useRoundEnding } from '../../hooks/useRoundEnding';
+import { useRoundEnding } from '../../hooks/round/useRoundEnding';
 import { go } from '../../navigation/go';
 import { IconAction } from '../common/IconAction';
 import { MenuRow } from '../common/MenuRow';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useRound } from '../../hooks/useRounds';
+import { useRound } from '../../hooks/round/useRounds';
 import { go } from '../../navigation/go';
 import { TabsHeader } from '../common/PageHeader';
 import { RoundMenu } from './RoundMenu';

@@ -4,7 +4,7 @@ import type { RoundDigest } from '@parlark/rules/round/played';
 import { standingsOf } from '@parlark/rules/round/standings';
 import { memo, type ReactNode } from 'react';
 import { useAccount } from '../../contexts/appContexts';
-import { useRoundsInPlay } from '../../hooks/useRounds';
+import { useRoundsInPlay } from '../../hooks/round/useRounds';
 import { go } from '../../navigation/go';
 import { AppText } from '../common/AppText';
 import { Backstage } from '../common/Backstage';

@@ -1,6 +1,6 @@
 import type { RoundRecord } from '@parlark/rules/round/types';
 import type { ComponentType, ReactNode } from 'react';
-import { useRound } from '../../hooks/useRounds';
+import { useRound } from '../../hooks/round/useRounds';
 import { Backstage } from '../common/Backstage';
 import { Loaded } from '../common/Loaded';
 import { Page } from '../common/Page';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { ActionButton } from '../common/ActionButton';
+import { KeyGrid } from '../common/KeyGrid';
 import { Sheet } from '../common/Sheet';
 import { PUTT_UNITS } from './describeShot';
-import { KeyGrid } from './KeyGrid';
 
 export function PuttLength(choice: { value: number | null; onChange: (puttMetres: number) => void }): ReactNode {
   const { name, metres, usual } = PUTT_UNITS[useMe().units];

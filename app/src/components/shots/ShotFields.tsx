@@ -2,9 +2,9 @@ import { CLUBS } from '@parlark/rules/shots/clubs';
 import { lieChangedTo } from '@parlark/rules/shots/marking';
 import { LIES, LIE_NAMES, type Shot } from '@parlark/rules/shots/types';
 import type { ReactNode } from 'react';
-import { KeyGrid } from './KeyGrid';
+import type { HoleShots } from '../../hooks/shots/useHoleShots';
+import { KeyGrid } from '../common/KeyGrid';
 import { PuttLength } from './PuttSheet';
-import type { HoleShots } from './useHoleShots';
 
 const LIE_OPTIONS = LIES.map((lie) => ({ value: lie, label: LIE_NAMES[lie] }));
 

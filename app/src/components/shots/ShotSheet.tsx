@@ -6,17 +6,17 @@ import { insertShot, markAtBall, movedTo } from '@parlark/rules/shots/marking';
 import type { Shot, ShotEdit } from '@parlark/rules/shots/types';
 import { formatStat } from '@parlark/rules/stats/units';
 import { useState, type ReactNode } from 'react';
+import { useHoleShots, type HoleInRound } from '../../hooks/shots/useHoleShots';
 import { useMe } from '../../hooks/useMe';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { notify } from '../common/feedback';
 import { IconAction } from '../common/IconAction';
+import { KeyGrid } from '../common/KeyGrid';
 import { Fill, Row } from '../common/Row';
 import { Sheet } from '../common/Sheet';
 import { captionOf } from './describeShot';
-import { KeyGrid } from './KeyGrid';
 import { ShotFields } from './ShotFields';
-import { useHoleShots, type HoleInRound } from './useHoleShots';
 
 interface Props extends HoleInRound {
   /** Opens on this shot, or else on the hole's last. */

@@ -3,14 +3,14 @@ import type { RoundRecord } from '@parlark/rules/round/types';
 import { puttFromMemory } from '@parlark/rules/shots/marking';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCourse } from '../../hooks/useCourse';
+import { useCourse } from '../../hooks/course/useCourse';
+import { useHoleShots } from '../../hooks/shots/useHoleShots';
 import { SPACE, TOUCH } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Tap } from '../common/Tap';
 import { PuttSheet } from './PuttSheet';
 import { ShotSheet } from './ShotSheet';
-import { useHoleShots } from './useHoleShots';
 
 /** The score sheet's way to the golfer's shots. It asks for the first putt where a tracked hole lacks one. */
 export function ShotsLink({ record, hole }: { record: RoundRecord; hole: number }): ReactNode {

@@ -5,13 +5,13 @@ import { startOf } from '@parlark/rules/shots/played';
 import { LIE_NAMES, type Shot } from '@parlark/rules/shots/types';
 import { selectionAsync } from 'expo-haptics';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useHoleShots, type HoleInRound } from '../../hooks/shots/useHoleShots';
 import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 import { ActionButton } from '../common/ActionButton';
 import { captionOf } from './describeShot';
 import { PuttSheet } from './PuttSheet';
 import { ShotSheet } from './ShotSheet';
-import { useHoleShots, type HoleInRound } from './useHoleShots';
 
 export interface TrailMark {
   id: string;

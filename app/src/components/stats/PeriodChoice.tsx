@@ -1,11 +1,11 @@
 import type { PlayedRound } from '@parlark/rules/round/played';
 import { RECENT_PERIODS, yearsOf, type Period } from '@parlark/rules/stats/period';
 import type { ReactNode } from 'react';
+import { choosePeriod, usePeriod } from '../../hooks/stats/usePeriod';
 import { AppText } from '../common/AppText';
 import { Choice } from '../common/Choice';
 import { IconAction } from '../common/IconAction';
 import { Row } from '../common/Row';
-import { choosePeriod, usePeriod } from './period';
 
 const RECENT = Object.entries(RECENT_PERIODS).map(([value, count]) => ({
   value: value as Period,

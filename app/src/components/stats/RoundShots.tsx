@@ -2,6 +2,7 @@ import { countOf } from '@parlark/rules/format';
 import type { PlayedRound } from '@parlark/rules/round/played';
 import { deepStats, unpricedHoles } from '@parlark/rules/shots/deepStats';
 import type { ReactNode } from 'react';
+import { golferOff, useOwnLevel } from '../../hooks/stats/useOwnLevel';
 import { useIsPro, useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 import { AppText } from '../common/AppText';
@@ -9,7 +10,6 @@ import { MenuRow } from '../common/MenuRow';
 import { Panel } from '../common/Panel';
 import { Footnote } from './Footnote';
 import { GainedBars } from './GainedBars';
-import { golferOff, useOwnLevel } from './useOwnLevel';
 
 /** A round's strokes gained, and the way to its shots on the map. */
 export function RoundShots({ round }: { round: PlayedRound }): ReactNode {

@@ -3,7 +3,7 @@ import { STATS, type StatId } from '@parlark/rules/stats/definitions';
 import { scoredHoles } from '@parlark/rules/stats/holes';
 import { useMemo, type ReactNode } from 'react';
 import { useAccount } from '../../contexts/appContexts';
-import { useRound } from '../../hooks/useRounds';
+import { useRound } from '../../hooks/round/useRounds';
 import { Panel } from '../common/Panel';
 import { Section } from '../common/Section';
 import { Figures } from './Figures';

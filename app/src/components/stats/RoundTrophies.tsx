@@ -2,7 +2,7 @@ import { TROPHIES } from '@parlark/rules/trophies/catalogue';
 import { trophyRoom } from '@parlark/rules/trophies/standing';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCareer } from '../../hooks/useCareer';
+import { useCareer } from '../../hooks/stats/useCareer';
 import { go } from '../../navigation/go';
 import { SPACE } from '../../theme/theme';
 import { AppText } from '../common/AppText';

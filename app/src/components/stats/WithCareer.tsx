@@ -1,6 +1,6 @@
 import type { PlayedRound } from '@parlark/rules/round/played';
 import type { ReactNode } from 'react';
-import { useCareer } from '../../hooks/useCareer';
+import { useCareer } from '../../hooks/stats/useCareer';
 import { go } from '../../navigation/go';
 import { Loaded } from '../common/Loaded';
 import { StateMessage } from '../common/StateMessage';

@@ -4,10 +4,10 @@ import { CodeField, EmailField, PasswordField } from '../../components/account/C
 import { EntrancePage } from '../../components/account/EntrancePage';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { ResendCode } from '../../components/account/ResendCode';
-import { SubmitButton } from '../../components/account/SubmitButton';
 import { ActionButton } from '../../components/common/ActionButton';
+import { SubmitButton } from '../../components/common/SubmitButton';
 import { useSession } from '../../contexts/appContexts';
-import { useEntranceForm } from '../../hooks/useEntranceForm';
+import { useEntranceForm } from '../../hooks/account/useEntranceForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { go } from '../../navigation/go';
 import { ApiError } from '../../services/api/errors';

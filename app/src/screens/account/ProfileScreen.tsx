@@ -4,7 +4,7 @@ import { ProfileFields, profileValuesOf } from '../../components/account/Profile
 import { notify, reportFailure } from '../../components/common/feedback';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
-import { useMainAction } from '../../components/Footer/mainAction';
+import { useMainAction } from '../../components/footer/mainAction';
 import { useAccount } from '../../contexts/appContexts';
 import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
 import { useMe } from '../../hooks/useMe';

@@ -3,16 +3,16 @@ import { getLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { ProfileFields, profileValuesOf, type ProfileValues } from '../../components/account/ProfileFields';
-import { SubmitButton } from '../../components/account/SubmitButton';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
+import { SubmitButton } from '../../components/common/SubmitButton';
 import { useAccount } from '../../contexts/appContexts';
+import { useSignOut } from '../../hooks/account/useSignOut';
 import { useMe } from '../../hooks/useMe';
-import { useSignOut } from '../../hooks/useSignOut';
 import { useSubmit } from '../../hooks/useSubmit';
 import { go } from '../../navigation/go';
 

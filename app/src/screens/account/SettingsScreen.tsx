@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { LabelledChoice } from '../../components/account/LabelledChoice';
 import { ProfileCard } from '../../components/account/ProfileCard';
 import { UNIT_OPTIONS } from '../../components/account/ProfileFields';
 import { reportFailure } from '../../components/common/feedback';
+import { LabelledChoice } from '../../components/common/LabelledChoice';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
 import { Section } from '../../components/common/Section';
-import { ClubAdviceSwitch } from '../../components/stats/ClubAdviceSwitch';
+import { ClubAdviceSwitch } from '../../components/shots/ClubAdviceSwitch';
 import { useAccount, useServices } from '../../contexts/appContexts';
+import { useSignOut } from '../../hooks/account/useSignOut';
 import { useIsPro, useMe } from '../../hooks/useMe';
-import { useSignOut } from '../../hooks/useSignOut';
 import { go } from '../../navigation/go';
 import { chooseTheme, chosenTheme } from '../../services/storage/appearance';
 

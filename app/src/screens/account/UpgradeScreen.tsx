@@ -1,14 +1,14 @@
 import { STORE_TITLES, type PaidFeature, type StoreName } from '@parlark/rules/pro';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Checkout, RestoreButton } from '../../components/account/Checkout';
 import { LegalLinks } from '../../components/account/LegalLinks';
-import { ProFeatures } from '../../components/account/ProFeatures';
-import { ProHero } from '../../components/account/ProHero';
 import { ActionButton } from '../../components/common/ActionButton';
 import { openLink } from '../../components/common/openLink';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
+import { Checkout, RestoreButton } from '../../components/pro/Checkout';
+import { ProFeatures } from '../../components/pro/ProFeatures';
+import { ProHero } from '../../components/pro/ProHero';
 import { useServices } from '../../contexts/appContexts';
 import { useIsPro } from '../../hooks/useMe';
 import { useServer } from '../../hooks/useServer';

@@ -9,9 +9,9 @@ import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { StateMessage } from '../../components/common/StateMessage';
+import { useThreads } from '../../hooks/chat/useThreads';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useServer } from '../../hooks/useServer';
-import { useThreads } from '../../hooks/useThreads';
 import { isFinalRefusal } from '../../services/api/errors';
 import { useColors } from '../../theme/theme';
 

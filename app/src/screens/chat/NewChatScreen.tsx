@@ -1,4 +1,4 @@
-import { CHAT_IS_FULL, SOCIAL_LIMITS } from '@parlark/rules/together/limits';
+import { CHAT_IS_FULL, SOCIAL_LIMITS } from '@parlark/rules/friends/limits';
 import { useState, type ReactNode } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { notify } from '../../components/common/feedback';
@@ -6,10 +6,10 @@ import { Field } from '../../components/common/Field';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
-import { useMainAction } from '../../components/Footer/mainAction';
+import { useMainAction } from '../../components/footer/mainAction';
 import { FriendChecklist } from '../../components/friends/FriendChecklist';
+import { useChatActions } from '../../hooks/chat/useChatActions';
 import { useAction } from '../../hooks/useAction';
-import { useChatActions } from '../../hooks/useChatActions';
 import { go } from '../../navigation/go';
 
 export function NewChatScreen(): ReactNode {

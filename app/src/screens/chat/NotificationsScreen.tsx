@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { NotificationPrompt } from '../../components/chat/NotificationPrompt';
 import { AppText } from '../../components/common/AppText';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
 import { SwitchRow } from '../../components/common/SwitchRow';
-import { NotificationPrompt } from '../../components/together/NotificationPrompt';
 import { useAccount } from '../../contexts/appContexts';
 import { useAction } from '../../hooks/useAction';
 import { isSwitchedOn, setSwitch } from '../../services/push/switches';

@@ -16,12 +16,12 @@ import { DataCredit } from '../../components/course/DataCredit';
 import { DownloadButton } from '../../components/course/DownloadButton';
 import { HoleTable } from '../../components/course/HoleTable';
 import { TeeList } from '../../components/course/TeeList';
-import { useMainAction } from '../../components/Footer/mainAction';
+import { WithCourse } from '../../components/course/WithCourse';
+import { useMainAction } from '../../components/footer/mainAction';
 import { RoundTile } from '../../components/round/RoundTile';
+import { useFinishedRounds } from '../../hooks/round/useRounds';
 import { useMe } from '../../hooks/useMe';
-import { useFinishedRounds } from '../../hooks/useRounds';
 import { go } from '../../navigation/go';
-import { WithCourse } from './WithCourse';
 
 const ROUNDS_SHOWN = 3;
 

@@ -7,8 +7,8 @@ import { ListTabs } from '../../components/common/SectionTabs';
 import { AddCourseSheet } from '../../components/course/AddCourseSheet';
 import { CourseResults } from '../../components/course/CourseResults';
 import { SearchControls } from '../../components/course/SearchControls';
-import { useCourseSearch } from '../../hooks/useCourseSearch';
-import { useDownloads } from '../../hooks/useDownloads';
+import { useCourseSearch } from '../../hooks/course/useCourseSearch';
+import { useDownloads } from '../../hooks/course/useDownloads';
 import { go } from '../../navigation/go';
 
 export function CourseSearchScreen(): ReactNode {

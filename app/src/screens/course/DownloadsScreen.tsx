@@ -11,11 +11,11 @@ import { Row } from '../../components/common/Row';
 import type { StateMessageProps } from '../../components/common/StateMessage';
 import { Tap } from '../../components/common/Tap';
 import { useAccount } from '../../contexts/appContexts';
+import { useDownloads } from '../../hooks/course/useDownloads';
 import { useAction } from '../../hooks/useAction';
-import { useDownloads } from '../../hooks/useDownloads';
 import { go } from '../../navigation/go';
 import { downloadCourse } from '../../services/courses/courseActions';
-import type { Download } from '../../services/storage/courseStorage';
+import type { Download } from '../../services/storage/downloadStorage';
 import { SPACE } from '../../theme/theme';
 import { formatDay } from '../../utils/dates';
 

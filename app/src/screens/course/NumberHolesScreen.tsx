@@ -15,14 +15,14 @@ import { Fill, Row } from '../../components/common/Row';
 import { StateMessage } from '../../components/common/StateMessage';
 import { DataCredit } from '../../components/course/DataCredit';
 import { NumberingMap, type Marker } from '../../components/course/NumberingMap';
-import { useMainAction } from '../../components/Footer/mainAction';
+import { WithCourse } from '../../components/course/WithCourse';
+import { useMainAction } from '../../components/footer/mainAction';
+import { useCorrectCourse } from '../../hooks/course/useCourse';
 import { useAction } from '../../hooks/useAction';
 import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
-import { useCorrectCourse } from '../../hooks/useCourse';
 import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 import { SPACE } from '../../theme/theme';
-import { WithCourse } from './WithCourse';
 
 const TITLE = 'Number the holes';
 const CLOSE_UP = 2.2;

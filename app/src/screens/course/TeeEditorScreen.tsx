@@ -8,11 +8,11 @@ import { span } from '@parlark/rules/numbers';
 import { useState, type ReactNode } from 'react';
 import { set, useController, useForm, type Control, type FieldErrors } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
-import { LabelledChoice } from '../../components/account/LabelledChoice';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
 import { notify, reportFailure } from '../../components/common/feedback';
 import { FormField } from '../../components/common/FormField';
+import { LabelledChoice } from '../../components/common/LabelledChoice';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
@@ -27,13 +27,13 @@ import {
   type TeeValues,
 } from '../../components/course/teeForm';
 import { TeeGrid } from '../../components/course/TeeGrid';
-import { useMainAction } from '../../components/Footer/mainAction';
+import { WithCourse } from '../../components/course/WithCourse';
+import { useMainAction } from '../../components/footer/mainAction';
 import { useServices } from '../../contexts/appContexts';
+import { useCorrectCourse } from '../../hooks/course/useCourse';
 import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
-import { useCorrectCourse } from '../../hooks/useCourse';
 import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
-import { WithCourse } from './WithCourse';
 
 const GENDER_OPTIONS = GENDERS.map((value) => ({ value, label: GENDER_LABELS[value] }));
 

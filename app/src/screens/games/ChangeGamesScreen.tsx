@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
-import { useMainAction } from '../../components/Footer/mainAction';
+import { useMainAction } from '../../components/footer/mainAction';
 import { GamesSetup } from '../../components/games/GamesSetup';
 import { WithRound } from '../../components/round/WithRound';
 import { useAccount } from '../../contexts/appContexts';

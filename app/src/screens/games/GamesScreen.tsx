@@ -7,7 +7,7 @@ import { Section } from '../../components/common/Section';
 import { GameGuide } from '../../components/games/GameGuide';
 import { StandingRows } from '../../components/games/GameStandings';
 import { SeasonLedger } from '../../components/games/ledger/SeasonLedger';
-import { useRound, useRoundsInPlay } from '../../hooks/useRounds';
+import { useRound, useRoundsInPlay } from '../../hooks/round/useRounds';
 import { go } from '../../navigation/go';
 
 function RoundInPlay({ roundId, courseName }: { roundId: string; courseName: string }): ReactNode {

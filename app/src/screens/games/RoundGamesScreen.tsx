@@ -12,7 +12,7 @@ import { RunningTotal } from '../../components/games/round/RunningTotal';
 import { RoundTabs } from '../../components/round/RoundTabs';
 import { WithRound } from '../../components/round/WithRound';
 import { useAccount } from '../../contexts/appContexts';
-import { useRoundAction } from '../../hooks/useRoundAction';
+import { useRoundAction } from '../../hooks/round/useRoundAction';
 import { go } from '../../navigation/go';
 
 function RoundGames({ record }: { record: RoundRecord }): ReactNode {

@@ -1,7 +1,6 @@
 import { formatHandicap } from '@parlark/rules/format';
 import { latestScores, type HandicapRecord } from '@parlark/rules/handicap/replay';
 import type { ReactNode } from 'react';
-import { AdSlot } from '../../components/account/AdSlot';
 import { HeroPanel } from '../../components/common/HeroPanel';
 import { Loaded } from '../../components/common/Loaded';
 import { MenuRow } from '../../components/common/MenuRow';
@@ -14,7 +13,8 @@ import { HeadlineFigure, HeadlineNote } from '../../components/handicap/Headline
 import { NextRound } from '../../components/handicap/NextRound';
 import { ScoreHistory } from '../../components/handicap/ScoreHistory';
 import { SyncStatus } from '../../components/official/SyncStatus';
-import { useHandicapRecord } from '../../hooks/useHandicapRecord';
+import { AdSlot } from '../../components/pro/AdSlot';
+import { useHandicapRecord } from '../../hooks/handicap/useHandicapRecord';
 import { go } from '../../navigation/go';
 
 function Standing({ record }: { record: HandicapRecord }): ReactNode {

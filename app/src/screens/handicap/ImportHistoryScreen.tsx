@@ -8,10 +8,10 @@ import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
 import { Section } from '../../components/common/Section';
-import { useMainAction } from '../../components/Footer/mainAction';
+import { useMainAction } from '../../components/footer/mainAction';
 import { ImportPreview } from '../../components/history/ImportPreview';
 import { Sources } from '../../components/history/Sources';
-import { useHistoryImport, type HistoryImport } from '../../hooks/useHistoryImport';
+import { useHistoryImport, type HistoryImport } from '../../hooks/pastRound/useHistoryImport';
 
 function Asked({ field, prompt, options, answer }: HistoryQuestion & Pick<HistoryImport, 'answer'>): ReactNode {
   return (

@@ -10,8 +10,8 @@ import { describeLink } from '../../components/official/describeLink';
 import { LinkForm } from '../../components/official/LinkForm';
 import { LiveLink } from '../../components/official/LiveLink';
 import { useAccount } from '../../contexts/appContexts';
+import { useOfficialLink } from '../../hooks/handicap/useOfficialLink';
 import { useAction } from '../../hooks/useAction';
-import { useOfficialLink } from '../../hooks/useOfficialLink';
 import { go } from '../../navigation/go';
 
 function LinkState({ link, available }: RouteReply<'GET /official/link'>): ReactNode {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AdSlot } from '../../components/account/AdSlot';
 import { ConfirmEmailPrompt } from '../../components/account/ConfirmEmailPrompt';
 import { ActionButton } from '../../components/common/ActionButton';
 import { Loaded } from '../../components/common/Loaded';
@@ -11,11 +10,12 @@ import { Row } from '../../components/common/Row';
 import { Section } from '../../components/common/Section';
 import { StateMessage } from '../../components/common/StateMessage';
 import { HandicapHero } from '../../components/handicap/HandicapHero';
+import { ChatButton } from '../../components/home/ChatButton';
+import { PendingInvites } from '../../components/home/PendingInvites';
+import { AdSlot } from '../../components/pro/AdSlot';
 import { NO_ROUNDS, RoundTile, RoundsInPlay } from '../../components/round/RoundTile';
 import { SyncNotice } from '../../components/round/SyncNotice';
-import { ChatButton } from '../../components/together/ChatButton';
-import { PendingInvites } from '../../components/together/PendingInvites';
-import { useRecordedRounds } from '../../hooks/useRounds';
+import { useRecordedRounds } from '../../hooks/round/useRounds';
 import { go } from '../../navigation/go';
 
 const ROUNDS_SHOWN = 3;

@@ -4,9 +4,9 @@ import { PhotoPage } from '../../components/photo/PhotoPage';
 import { ReadCard } from '../../components/photo/ReadCard';
 import { TakePhoto } from '../../components/photo/TakePhoto';
 import { Unread } from '../../components/photo/Unread';
-import { ProOnly } from '../../components/stats/ProOnly';
-import { useCardReading } from '../../hooks/useCardReading';
-import { usePastRoundDraft } from '../../hooks/usePastRoundDraft';
+import { ProOnly } from '../../components/pro/ProOnly';
+import { useCardReading } from '../../hooks/pastRound/useCardReading';
+import { usePastRoundDraft } from '../../hooks/pastRound/usePastRoundDraft';
 import { go } from '../../navigation/go';
 
 export function ScorecardPhotoScreen({ courseId }: { courseId?: string }): ReactNode {

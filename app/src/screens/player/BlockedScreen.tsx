@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ListPage } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { GolferTile } from '../../components/friends/GolferTile';
-import { useContacts } from '../../hooks/useContacts';
+import { useContacts } from '../../hooks/friends/useContacts';
 
 export function BlockedScreen(): ReactNode {
   return (

@@ -1,5 +1,5 @@
 import type { Golfer } from '@parlark/contract/friends';
-import { SOCIAL_LIMITS } from '@parlark/rules/together/limits';
+import { SOCIAL_LIMITS } from '@parlark/rules/friends/limits';
 import { useState, type ReactNode } from 'react';
 import { ChatsLink } from '../../components/chat/ChatsLink';
 import { Field } from '../../components/common/Field';

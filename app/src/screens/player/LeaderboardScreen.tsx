@@ -1,6 +1,6 @@
+import { boardOf } from '@parlark/rules/group/board';
 import { requireOwnCard } from '@parlark/rules/round/access';
 import type { RoundRecord } from '@parlark/rules/round/types';
-import { boardOf } from '@parlark/rules/together/board';
 import { useNetworkState } from 'expo-network';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -8,14 +8,14 @@ import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
 import { GameStandings } from '../../components/games/GameStandings';
+import { CardOffer } from '../../components/group/CardOffer';
+import { LinkRows } from '../../components/group/LinkRows';
+import { ScoreChangeNotice } from '../../components/group/ScoreChangeNotice';
 import { Leaderboard } from '../../components/leaderboard/Leaderboard';
 import { RoundTabs } from '../../components/round/RoundTabs';
 import { WithRound } from '../../components/round/WithRound';
-import { CardOffer } from '../../components/together/CardOffer';
-import { LinkRows } from '../../components/together/LinkRows';
-import { ScoreChangeNotice } from '../../components/together/ScoreChangeNotice';
 import { useAccount } from '../../contexts/appContexts';
-import { useRoundAction } from '../../hooks/useRoundAction';
+import { useRoundAction } from '../../hooks/round/useRoundAction';
 import { go } from '../../navigation/go';
 import { liveState } from '../../services/realtime/liveState';
 

@@ -1,7 +1,7 @@
+import { whyNoRoom } from '@parlark/rules/group/players';
 import { requireOwnCard } from '@parlark/rules/round/access';
 import type { PlannedPlayer } from '@parlark/rules/round/plan';
 import type { Player, RoundRecord } from '@parlark/rules/round/types';
-import { whyNoRoom } from '@parlark/rules/together/group';
 import { useState, type ReactNode } from 'react';
 import { AppText } from '../../components/common/AppText';
 import { MenuRow } from '../../components/common/MenuRow';
@@ -10,16 +10,16 @@ import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
 import { Tag } from '../../components/common/Tag';
 import { PersonRow } from '../../components/friends/PersonRow';
+import { LinkRows } from '../../components/group/LinkRows';
+import { PlayerMenu } from '../../components/group/PlayerMenu';
 import { describeCard } from '../../components/round/describeRound';
 import { PlayerForm } from '../../components/round/PlayerForm';
 import { WithRound } from '../../components/round/WithRound';
-import { AddPlayerSheet } from '../../components/setup/AddPlayerSheet';
-import { LinkRows } from '../../components/together/LinkRows';
-import { PlayerMenu } from '../../components/together/PlayerMenu';
+import { AddPlayerSheet } from '../../components/roundSetup/AddPlayerSheet';
 import { useAccount, useServices } from '../../contexts/appContexts';
-import { useCourse } from '../../hooks/useCourse';
-import { useGroupActions } from '../../hooks/useGroupActions';
-import { useRoundAction } from '../../hooks/useRoundAction';
+import { useCourse } from '../../hooks/course/useCourse';
+import { useGroupActions } from '../../hooks/round/useGroupActions';
+import { useRoundAction } from '../../hooks/round/useRoundAction';
 
 type OpenSheet = { kind: 'add' } | { kind: 'menu'; playerId: string } | { kind: 'form'; player: PlannedPlayer } | null;
 

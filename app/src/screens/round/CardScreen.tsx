@@ -8,12 +8,12 @@ import { reportFailure } from '../../components/common/feedback';
 import { Fill } from '../../components/common/Row';
 import { RoundTabs } from '../../components/round/RoundTabs';
 import { WithRound } from '../../components/round/WithRound';
-import { Scorecard } from '../../components/Scorecard/Scorecard';
-import { LastScoreStrip } from '../../components/ScoreSheet/LastScoreStrip';
-import { ScoreSheet } from '../../components/ScoreSheet/ScoreSheet';
+import { Scorecard } from '../../components/scorecard/Scorecard';
+import { LastScoreStrip } from '../../components/scoreSheet/LastScoreStrip';
+import { ScoreSheet } from '../../components/scoreSheet/ScoreSheet';
 import { useAccount } from '../../contexts/appContexts';
-import { useRoundAction } from '../../hooks/useRoundAction';
-import { useRecordedRounds } from '../../hooks/useRounds';
+import { useRoundAction } from '../../hooks/round/useRoundAction';
+import { useRecordedRounds } from '../../hooks/round/useRounds';
 import { go } from '../../navigation/go';
 import { FRAME_WIDTH } from '../../theme/theme';
 

@@ -4,7 +4,7 @@ import { Field } from '../../components/common/Field';
 import { ListPage } from '../../components/common/Page';
 import { ListTabs } from '../../components/common/SectionTabs';
 import { NO_ROUNDS, RoundTile } from '../../components/round/RoundTile';
-import { useFinishedRounds, useRoundsInPlay } from '../../hooks/useRounds';
+import { useFinishedRounds, useRoundsInPlay } from '../../hooks/round/useRounds';
 
 /** Fewer than this are quicker to scroll than to search. */
 const SEARCHABLE_FROM = 8;

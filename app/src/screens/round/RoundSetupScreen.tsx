@@ -7,13 +7,13 @@ import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
 import { CoursePicker } from '../../components/course/CoursePicker';
-import { useMainAction } from '../../components/Footer/mainAction';
+import { useMainAction } from '../../components/footer/mainAction';
 import { WithRound } from '../../components/round/WithRound';
-import { PlanEditor } from '../../components/setup/PlanEditor';
+import { PlanEditor } from '../../components/roundSetup/PlanEditor';
 import { useAccount } from '../../contexts/appContexts';
+import { useCourse } from '../../hooks/course/useCourse';
+import { usePlan } from '../../hooks/round/usePlan';
 import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
-import { useCourse } from '../../hooks/useCourse';
-import { usePlan } from '../../hooks/usePlan';
 import type { RoundParams } from './screens';
 
 function Setup({ start, teeId }: { start: Partial<Plan>; teeId?: string }): ReactNode {

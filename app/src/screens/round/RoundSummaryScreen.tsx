@@ -2,24 +2,24 @@ import { requireOwnCard } from '@parlark/rules/round/access';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { useRef, type ReactNode } from 'react';
 import type { View } from 'react-native';
-import { AdSlot } from '../../components/account/AdSlot';
+import { SendToChat } from '../../components/chat/SendToChat';
 import { IconAction } from '../../components/common/IconAction';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
-import { useMainAction } from '../../components/Footer/mainAction';
+import { useMainAction } from '../../components/footer/mainAction';
 import { Settlement } from '../../components/games/Settlement';
 import { PostingPanel } from '../../components/handicap/PostingPanel';
+import { AdSlot } from '../../components/pro/AdSlot';
 import { WithRound } from '../../components/round/WithRound';
+import { NoteField } from '../../components/roundSummary/NoteField';
+import { RoundPicture } from '../../components/roundSummary/RoundPicture';
 import { RoundStats } from '../../components/stats/RoundStats';
-import { NoteField } from '../../components/summary/NoteField';
-import { RoundPicture } from '../../components/summary/RoundPicture';
-import { SendToChat } from '../../components/together/SendToChat';
 import { useAccount } from '../../contexts/appContexts';
+import { usePostAction } from '../../hooks/handicap/usePostAction';
+import { useRoundEnding } from '../../hooks/round/useRoundEnding';
 import { useAction } from '../../hooks/useAction';
-import { usePostAction } from '../../hooks/usePostAction';
-import { useRoundEnding } from '../../hooks/useRoundEnding';
 import { go } from '../../navigation/go';
 
 function Summary({ record }: { record: RoundRecord }): ReactNode {
@@ -29,7 +29,7 @@ function Summary({ record }: { record: RoundRecord }): ReactNode {
   const picture = useRef<View>(null);
   // What draws the picture in a browser is large, so it is fetched on first use.
   const share = useAction(async () =>
-    (await import('../../components/summary/shareAsImage')).shareAsImage(picture, record.round),
+    (await import('../../components/roundSummary/shareAsImage')).shareAsImage(picture, record.round),
   );
   useMainAction(usePostAction(record));
 

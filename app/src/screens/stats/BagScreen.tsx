@@ -14,15 +14,15 @@ import { Panel } from '../../components/common/Panel';
 import { Row } from '../../components/common/Row';
 import { Section } from '../../components/common/Section';
 import { Tap } from '../../components/common/Tap';
-import { useClubTable } from '../../components/shots/useBag';
-import { ClubAdviceSwitch } from '../../components/stats/ClubAdviceSwitch';
-import { ProOnly } from '../../components/stats/ProOnly';
+import { ProOnly } from '../../components/pro/ProOnly';
+import { ClubAdviceSwitch } from '../../components/shots/ClubAdviceSwitch';
+import { DistanceSheet } from '../../components/shots/DistanceSheet';
 import { useAccount } from '../../contexts/appContexts';
+import { useClubTable } from '../../hooks/shots/useBag';
 import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 import { SPACE, TOUCH } from '../../theme/theme';
 import { createSerially } from '../../utils/serially';
-import { DistanceSheet } from './DistanceSheet';
 
 const MOST_CLUBS_IN_PLAY = 14;
 

@@ -8,18 +8,18 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { BalanceBar } from '../../components/charts/Bar';
 import { AppText } from '../../components/common/AppText';
+import { KeyGrid } from '../../components/common/KeyGrid';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
 import { Fill, Row } from '../../components/common/Row';
-import { KeyGrid } from '../../components/shots/KeyGrid';
+import { ProOnly } from '../../components/pro/ProOnly';
 import { Footnote } from '../../components/stats/Footnote';
 import { Headline } from '../../components/stats/Headline';
-import { usePeriod } from '../../components/stats/period';
 import { PeriodChoice } from '../../components/stats/PeriodChoice';
-import { ProOnly } from '../../components/stats/ProOnly';
-import { golferOff, useOwnLevel } from '../../components/stats/useOwnLevel';
 import { WithCareer } from '../../components/stats/WithCareer';
+import { golferOff, useOwnLevel } from '../../hooks/stats/useOwnLevel';
+import { usePeriod } from '../../hooks/stats/usePeriod';
 import { SPACE } from '../../theme/theme';
 
 function ComparisonRow({ comparison, handicap }: { comparison: Comparison; handicap: number }): ReactNode {

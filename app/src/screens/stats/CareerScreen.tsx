@@ -15,12 +15,12 @@ import { Fill, Row } from '../../components/common/Row';
 import { Section } from '../../components/common/Section';
 import { Change } from '../../components/stats/Change';
 import { Figures } from '../../components/stats/Figures';
+import { HardestHoles } from '../../components/stats/HardestHoles';
 import { Headline } from '../../components/stats/Headline';
+import { StatTrend } from '../../components/stats/StatTrend';
 import { WithCareer } from '../../components/stats/WithCareer';
 import { go } from '../../navigation/go';
 import { formatDay } from '../../utils/dates';
-import { HardestHoles } from './HardestHoles';
-import { StatTrend } from './StatTrend';
 
 const YEAR_FIGURES: [string, StatId][] = [
   ['Score', 'scoringAverage'],

@@ -17,9 +17,9 @@ import { Fill, Row } from '../../components/common/Row';
 import { StateMessage } from '../../components/common/StateMessage';
 import { Tap } from '../../components/common/Tap';
 
-import { useClubTable } from '../../components/shots/useBag';
+import { ProOnly } from '../../components/pro/ProOnly';
 import { Footnote } from '../../components/stats/Footnote';
-import { ProOnly } from '../../components/stats/ProOnly';
+import { useClubTable } from '../../hooks/shots/useBag';
 import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 import { SPACE } from '../../theme/theme';

@@ -14,11 +14,11 @@ import { Panel } from '../../components/common/Panel';
 import { Sheet } from '../../components/common/Sheet';
 import { Change } from '../../components/stats/Change';
 import { Footnote } from '../../components/stats/Footnote';
-import { periodBefore, usePeriod } from '../../components/stats/period';
 import { PeriodChoice } from '../../components/stats/PeriodChoice';
 import { GroupPicture } from '../../components/stats/pictures';
+import { StatTrend } from '../../components/stats/StatTrend';
 import { WithCareer } from '../../components/stats/WithCareer';
-import { StatTrend } from './StatTrend';
+import { periodBefore, usePeriod } from '../../hooks/stats/usePeriod';
 
 function StatTable({ career, group }: { career: PlayedRound[]; group: StatGroup }): ReactNode {
   const period = usePeriod();

@@ -4,22 +4,22 @@ import { STATS, STAT_GROUPS, STAT_GROUP_IDS, type StatId } from '@parlark/rules/
 import { reportOn } from '@parlark/rules/stats/report';
 import { formatStat } from '@parlark/rules/stats/units';
 import { useMemo, type ReactNode } from 'react';
-import { AdSlot } from '../../components/account/AdSlot';
 import { Page } from '../../components/common/Page';
 import { Section } from '../../components/common/Section';
 import { ProgressTabs } from '../../components/common/SectionTabs';
+import { AdSlot } from '../../components/pro/AdSlot';
 import { changeSince } from '../../components/stats/Change';
 import { Figures } from '../../components/stats/Figures';
+import { GoDeeper } from '../../components/stats/GoDeeper';
 import { Headline } from '../../components/stats/Headline';
-import { periodBefore, usePeriod } from '../../components/stats/period';
+import { LinkedPanel } from '../../components/stats/LinkedPanel';
 import { PeriodChoice } from '../../components/stats/PeriodChoice';
 import { GroupPicture } from '../../components/stats/pictures';
+import { StatTrend } from '../../components/stats/StatTrend';
+import { WhereToImprove } from '../../components/stats/WhereToImprove';
 import { WithCareer } from '../../components/stats/WithCareer';
+import { periodBefore, usePeriod } from '../../hooks/stats/usePeriod';
 import { go } from '../../navigation/go';
-import { GoDeeper } from './GoDeeper';
-import { LinkedPanel } from './LinkedPanel';
-import { StatTrend } from './StatTrend';
-import { WhereToImprove } from './WhereToImprove';
 
 function Overview({ career }: { career: PlayedRound[] }): ReactNode {
   const period = usePeriod();

@@ -13,14 +13,14 @@ import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
 import { Section } from '../../components/common/Section';
 import { StateMessage } from '../../components/common/StateMessage';
+import { ProOnly } from '../../components/pro/ProOnly';
 import { Footnote } from '../../components/stats/Footnote';
 import { GainedBars } from '../../components/stats/GainedBars';
 import { Headline } from '../../components/stats/Headline';
-import { usePeriod } from '../../components/stats/period';
 import { PeriodChoice } from '../../components/stats/PeriodChoice';
-import { ProOnly } from '../../components/stats/ProOnly';
-import { golferOff, useOwnLevel } from '../../components/stats/useOwnLevel';
 import { WithCareer } from '../../components/stats/WithCareer';
+import { golferOff, useOwnLevel } from '../../hooks/stats/useOwnLevel';
+import { usePeriod } from '../../hooks/stats/usePeriod';
 import { useMe } from '../../hooks/useMe';
 
 const RIVALS = [

@@ -4,8 +4,8 @@ import { checkChange } from '@parlark/rules/course/checks';
 import { describeChange } from '@parlark/rules/course/labels';
 import type { CourseChange, CourseDetail } from '@parlark/rules/course/types';
 import type { Account } from '../session/account';
-import { downloadGreenMaps } from '../storage/greenMapStorage';
 import type { QueuedWrite } from '../sync/writes';
+import { downloadGreenMaps } from './greenMaps';
 
 /** A refused correction no longer shows, but a refused course stays in sight for the round that is on it. */
 export function writesOnCourse(queue: readonly QueuedWrite[], courseId: string): QueuedWrite[] {

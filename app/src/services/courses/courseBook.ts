@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSerially } from '../../utils/serially';
 import type { Api } from '../api/client';
 import type { AccountStorage } from '../storage/accountStorage';
-import { openCourseStorage, type Download } from '../storage/courseStorage';
+import { openCourseStorage, type Download } from '../storage/downloadStorage';
 import type { Device } from '../sync/device';
 import type { Outbox } from '../sync/outbox';
 

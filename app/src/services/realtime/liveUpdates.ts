@@ -2,7 +2,7 @@
 // the same news is fetched over REST, and both merge to the same result.
 import type { RouteName } from '@parlark/contract/routes';
 import type { Room, ServerMessage } from '@parlark/contract/socket';
-import { describeScoreChange } from '@parlark/rules/together/scoreChange';
+import { describeScoreChange } from '@parlark/rules/group/scoreChange';
 import { ApiError, OfflineError } from '../api/errors';
 import { friendRequestNews, messageNews, roundNews } from '../push/news';
 import { raiseIfWanted } from '../push/switches';

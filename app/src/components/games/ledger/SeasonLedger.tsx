@@ -3,7 +3,7 @@ import { formatMoney } from '@parlark/rules/games/currencies';
 import { seasonTotals, tabsOf, type LedgerEntry } from '@parlark/rules/games/ledger';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLedger, type Ledger } from '../../../hooks/useLedger';
+import { useLedger, type Ledger } from '../../../hooks/games/useLedger';
 import { AppText } from '../../common/AppText';
 import { HeroPanel } from '../../common/HeroPanel';
 import { Loaded } from '../../common/Loaded';

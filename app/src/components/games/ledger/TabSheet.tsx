@@ -2,7 +2,7 @@ import { formatMoney } from '@parlark/rules/games/currencies';
 import { unpaidOn, type LedgerEntry, type Tab } from '@parlark/rules/games/ledger';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Ledger } from '../../../hooks/useLedger';
+import type { Ledger } from '../../../hooks/games/useLedger';
 import { SPACE, TOUCH } from '../../../theme/theme';
 import { formatDay } from '../../../utils/dates';
 import { ActionButton } from '../../common/ActionButton';

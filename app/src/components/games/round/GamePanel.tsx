@@ -5,7 +5,7 @@ import type { GameResult } from '@parlark/rules/games/results';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCalls } from '../../../hooks/useCalls';
+import { useCalls } from '../../../hooks/games/useCalls';
 import { RADIUS, SPACE, useColors } from '../../../theme/theme';
 import { ActionButton } from '../../common/ActionButton';
 import { AppText } from '../../common/AppText';

@@ -2,7 +2,7 @@ import { holdUpsOf } from '@parlark/rules/games/holdUps';
 import { namerOf } from '@parlark/rules/games/words';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import type { ReactNode } from 'react';
-import { useCalls } from '../../../hooks/useCalls';
+import { useCalls } from '../../../hooks/games/useCalls';
 import { NoticePanel } from '../../common/NoticePanel';
 
 /** Says whose missing score the games are waiting for, and lets them go on without someone who has gone home. */

@@ -4,8 +4,8 @@ import { hasPresses } from '@parlark/rules/games/paid';
 import { ANIMALS, type GameTerms, type Settings } from '@parlark/rules/games/types';
 import type { ReactNode } from 'react';
 import { SPACE } from '../../../theme/theme';
-import { LabelledChoice } from '../../account/LabelledChoice';
 import { Labelled } from '../../common/Labelled';
+import { LabelledChoice } from '../../common/LabelledChoice';
 import { Row } from '../../common/Row';
 import { ToggleChip } from '../ToggleChip';
 

@@ -1,5 +1,5 @@
-import { addPlayer, handOver, releaseCard, removePlayer, setScorer } from '@parlark/rules/together/group';
-import { acceptCard, declineCard } from '@parlark/rules/together/joining';
+import { acceptCard, declineCard } from '@parlark/rules/group/joining';
+import { addPlayer, handOver, releaseCard, removePlayer, setScorer } from '@parlark/rules/group/players';
 import type { RoundEffects } from './types';
 
 export const groupEffects: RoundEffects = {

@@ -1,0 +1,77 @@
+import type { HistoryRequest, PlaceChoice } from '@parlark/contract/history';
+import type { RouteReply } from '@parlark/contract/routes';
+import { countOf } from '@parlark/rules/format';
+import { useQuery } from '@tanstack/react-query';
+import { getDocumentAsync } from 'expo-document-picker';
+import { useState } from 'react';
+import { messageOf, notify } from '../../components/common/feedback';
+import type { Loadable } from '../../components/common/Loaded';
+import { useAccount, useServices } from '../../contexts/appContexts';
+import { go } from '../../navigation/go';
+import { isFinalRefusal } from '../../services/api/errors';
+import { bytesOf } from '../../services/files/bytesOf';
+import { golfFilesIn, type GolfFile } from '../../services/history/golfFiles';
+import { useAction } from '../useAction';
+
+type Answers = Pick<HistoryRequest, 'dateOrder' | 'player' | 'choices'>;
+
+const SLOW = { timeoutMs: 180_000 };
+
+export interface HistoryImport {
+  pick: () => void;
+  /** Why the chosen file cannot be used. */
+  problem: string | null;
+  /** Null until a usable file is chosen. */
+  preview: Loadable<RouteReply<'POST /history/preview'>> | null;
+  answer: (answers: Partial<Answers>) => void;
+  choose: (choice: PlaceChoice) => void;
+  save: () => void;
+  isBusy: boolean;
+}
+
+export function useHistoryImport(): HistoryImport {
+  const account = useAccount();
+  const { newId } = useServices();
+  const [picked, setPicked] = useState<{ id: string; files: GolfFile[] } | null>(null);
+  const [answers, setAnswers] = useState<Answers>({ choices: [] });
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const body = { files: picked?.files ?? [], timeZone, ...answers };
+
+  const preview = useQuery({
+    queryKey: ['history preview', picked?.id, answers],
+    queryFn: () => account.api('POST /history/preview', { body }, SLOW),
+    enabled: picked !== null,
+    placeholderData: (previous, query) => (query?.queryKey[1] === picked?.id ? previous : undefined),
+    gcTime: 0,
+  });
+
+  const pick = useAction(
+    async () => {
+      const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+      if (!assets) return;
+      const files = await golfFilesIn(assets.map((asset) => ({ ...asset, read: () => bytesOf(asset.uri) })));
+      setPicked({ id: newId(), files });
+      setAnswers({ choices: [] });
+    },
+    { onError: () => setPicked(null) },
+  );
+
+  const save = useAction(async () => {
+    const { added, rerated } = await account.api('POST /history/import', { body }, SLOW);
+    await account.sync();
+    notify(added > 0 ? `${countOf(added, 'round')} brought in.` : `${countOf(rerated, 'round')} given a rating.`);
+    go.fromHome('Handicap');
+  });
+
+  const refusal = pick.error ?? (isFinalRefusal(preview.error) ? preview.error : null);
+  return {
+    pick: pick.mutate,
+    problem: refusal && messageOf(refusal),
+    preview: picked && !refusal ? preview : null,
+    answer: (more) => setAnswers({ ...answers, ...more }),
+    choose: (choice) =>
+      setAnswers({ ...answers, choices: [...answers.choices.filter(({ key }) => key !== choice.key), choice] }),
+    save: save.mutate,
+    isBusy: save.isPending,
+  };
+}
