@@ -4,6 +4,9 @@ import { CARD_ROWS } from './types';
 
 export const UNKNOWN_HOLE: TeeHole = { par: null, strokeIndex: null, metres: null };
 
+/** Assumed where a hole's par is unknown, only to decide what is likely. */
+export const COMMONEST_PAR = 4;
+
 /** No nine is rated this high, so such a figure on a nine-hole tee is for going round twice. */
 export const TWICE_ROUND_RATING = 47;
 

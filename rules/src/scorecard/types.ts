@@ -3,9 +3,6 @@ export const NOTATIONS = ['strokes', 'toPar'] as const;
 
 export type Notation = (typeof NOTATIONS)[number];
 
-/** Assumed where a hole's par is unknown, only to decide what is likely. */
-export const COMMONEST_PAR = 4;
-
 export const PHOTO_LIMITS = { megabytes: 15, megapixels: 50 } as const;
 
 /** A place on a picture, from its top left corner. */

@@ -1,7 +1,8 @@
 // Turns what the cells of a paper card look like into strokes, by what golfers tend to score and what they added up to.
 import { LIMITS } from '../limits';
 import { span, sum, sumIfKnown } from '../numbers';
-import { COMMONEST_PAR, type Guess, type Notation } from './types';
+import { COMMONEST_PAR } from '../round/layout';
+import type { Guess, Notation } from './types';
 
 /** How likely a cell is to show each number, as written: "5", "12", "+1", "-1". What is left over is no number. */
 export type Sighting = ReadonlyMap<string, number>;

@@ -12,7 +12,7 @@ const MOST_ROUNDS_KEPT = 12_000;
 /** This many shots take as much memory as a round without any. */
 const SHOTS_TO_A_ROUND = 12;
 
-export type VersionedRound = PlayedRound & { version: string };
+type VersionedRound = PlayedRound & { version: string };
 
 const kept = new LRUCache<string, VersionedRound>({
   maxSize: MOST_ROUNDS_KEPT,

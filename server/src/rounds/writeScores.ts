@@ -16,7 +16,7 @@ import { changeRound } from './save';
 import type { StoredCell, Touched } from './scoreStore';
 import { viewOfScore } from './viewOf';
 
-export interface WrittenScores {
+interface WrittenScores {
   revision: number;
   scores: ScoreView[];
 }

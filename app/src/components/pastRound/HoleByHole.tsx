@@ -1,5 +1,6 @@
 import { countOf, formatToPar } from '@parlark/rules/format';
 import { isEntered } from '@parlark/rules/round/card';
+import { COMMONEST_PAR } from '@parlark/rules/round/layout';
 import { BLANK_VALUES } from '@parlark/rules/round/merge';
 import type { PlayedRound } from '@parlark/rules/round/played';
 import type { ScoreChanges } from '@parlark/rules/round/types';
@@ -16,8 +17,6 @@ import { ScoreDetail } from '../scoreSheet/ScoreDetail';
 import type { Change } from '../scoreSheet/sitting';
 import { onTypedScore } from '../scoreSheet/typedScore';
 import { HoleGrid } from './HoleGrid';
-
-const USUAL_PAR = 4;
 
 interface Props {
   card: PlayedRound;
@@ -43,7 +42,7 @@ function KeyingSheet({ card, onChange, first, onClose }: Props & { first: number
   }
 
   const foot = next ? (
-    <Keypad centre={next.par ?? USUAL_PAR} par={next.par} onScore={score} />
+    <Keypad centre={next.par ?? COMMONEST_PAR} par={next.par} onScore={score} />
   ) : (
     <ActionButton label="Done" onPress={onClose} style={styles.done} />
   );

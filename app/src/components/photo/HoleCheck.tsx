@@ -1,5 +1,5 @@
+import { COMMONEST_PAR } from '@parlark/rules/round/layout';
 import type { ReviewedHole } from '@parlark/rules/scorecard/review';
-import { COMMONEST_PAR } from '@parlark/rules/scorecard/types';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../theme/theme';

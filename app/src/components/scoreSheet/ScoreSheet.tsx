@@ -1,5 +1,6 @@
 import { officialRecordNote } from '@parlark/rules/official/notes';
 import { isEntered } from '@parlark/rules/round/card';
+import { COMMONEST_PAR } from '@parlark/rules/round/layout';
 import type { RoundRecord, ScoreChanges } from '@parlark/rules/round/types';
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -30,8 +31,6 @@ interface Props {
   /** Called just before `onClose` when the hole's last blank is filled. */
   onHoleScored?: () => void;
 }
-
-const COMMONEST_PAR = 4;
 
 /** Scores the whole group on one hole, with a tap for each player. */
 export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleScored }: Props): ReactNode {

@@ -17,7 +17,8 @@ const SIDES: Record<string, { side: string; nine: number | null } | undefined> =
 
 const FIRST_PAGE = { page: '1', per_page: '100' };
 
-const withQuery = (path: string, query: Record<string, string>): string => `${path}?${new URLSearchParams(query)}`;
+const withQuery = (path: string, query: Record<string, string>): string =>
+  `${path}?${new URLSearchParams(query).toString()}`;
 
 async function consentOf(call: GhinCall, memberId: string): Promise<string | null> {
   const path = withQuery('/users/accesses.json', { golfer_id: memberId, ...FIRST_PAGE });

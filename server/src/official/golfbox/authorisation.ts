@@ -42,7 +42,7 @@ export function createAuthorisation(settings: GolfBoxSettings): Authorisation {
         state: request.state,
       });
       return {
-        approvalUrl: `${settings.GOLFBOX_AUTH_URL}/connect/authorize?${query}`,
+        approvalUrl: `${settings.GOLFBOX_AUTH_URL}/connect/authorize?${query.toString()}`,
         secret: await seal({ request }),
       };
     },

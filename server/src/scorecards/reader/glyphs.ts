@@ -19,7 +19,7 @@ const SIZE = { min: 6, max: 110 };
 
 function specksIn(mask: OpenCv.Mat, isFlat: Uint8Array): Glyph[] {
   const [labels, boxes, centres] = [new cv.Mat(), new cv.Mat(), new cv.Mat()];
-  const count = cv.connectedComponentsWithStats(mask, labels, boxes, centres, 8, cv.CV_32S) as number;
+  const count = cv.connectedComponentsWithStats(mask, labels, boxes, centres, 8, cv.CV_32S as number);
   const [labelAt, figures] = [labels.data32S, boxes.data32S];
   const flatPixels = new Uint32Array(count);
   for (let at = 0; at < isFlat.length; at++) flatPixels[labelAt[at]!]! += isFlat[at]!;
@@ -41,7 +41,7 @@ function specksIn(mask: OpenCv.Mat, isFlat: Uint8Array): Glyph[] {
 export async function findGlyphs({ width, height, pixels }: Photo): Promise<Glyph[][]> {
   await cvIsReady;
   const [sheet, lightest, darkest] = [new cv.Mat(height, width, cv.CV_8UC1), new cv.Mat(), new cv.Mat()];
-  const window = cv.Mat.ones(NEIGHBOURHOOD, NEIGHBOURHOOD, cv.CV_8UC1);
+  const window = cv.Mat.ones(NEIGHBOURHOOD, NEIGHBOURHOOD, cv.CV_8UC1 as number);
   sheet.data.set(pixels);
   cv.dilate(sheet, lightest, window);
   cv.erode(sheet, darkest, window);
