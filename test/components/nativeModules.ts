@@ -7,6 +7,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', PROVIDER_GOOGLE: 'google' }));
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-font', () => ({ useFonts: () => [true] }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));

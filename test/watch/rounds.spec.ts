@@ -148,11 +148,16 @@ test('known fault: the watch dies after 15 holes, the phone carries on, and the 
 }) => {
   const round = await phone.teeOff(course);
   await wrist.do('sync');
-  for (let hole = 1; hole <= 15; hole++) {
+  for (let hole = 1; hole <= 13; hole++) {
     await wrist.score(5, 2);
-    if (hole <= 13) await wrist.do('tick');
+    await wrist.do('tick');
   }
+  // Holes 14 and 15 are never sent, and were played ten minutes before the phone comes out.
+  wrist.clock = () => Date.now() - 10 * 60_000;
+  await wrist.score(5, 2);
+  await wrist.score(5, 2);
   await wrist.die();
+  wrist.clock = Date.now;
 
   await round.score(15, { strokes: 7 });
   await round.score(16, { strokes: 4 });
