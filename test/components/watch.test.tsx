@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { go } from '../../app/src/navigation/go';
 import { createApi } from '../../app/src/services/api/client';
-import { TEST_PASSWORD } from '../../dev/shared/testLogins';
+import { TEST_PASSWORD } from '../../dev/common/testLogins';
 import { seededTransport, signIn, tap } from './phone';
 
 test('a phone pairs the watch that asks, and after unpairing only when the golfer says so', async () => {
