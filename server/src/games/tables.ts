@@ -4,7 +4,10 @@ import { bigint, foreignKey, index, integer, jsonb, pgTable, primaryKey, text, u
 import { users } from '../account/tables';
 import { cards, rounds } from '../rounds/tables';
 
-/** A cache of each round's settle-up, good for one revision, so that the ledger need not replay a whole career. */
+/**
+ * A cache of each round's settle-up, good for one revision, so that the ledger need not replay a whole career.
+ * A release that changes what a game pays must empty it in a migration.
+ */
 export const settlements = pgTable('settlements', {
   roundId: uuid()
     .primaryKey()

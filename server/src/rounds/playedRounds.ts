@@ -1,7 +1,7 @@
 // A golfer's own cards, which the handicap, stats and trophies are worked out from. Each call asks PostgreSQL for the
 // version of every round and loads only those that this process does not hold, so what it keeps is never out of date.
 import { oldestFirst, playedRoundOf, type PlayedRound } from '@parlark/rules/round/played';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { isAmong } from '../database/conditions';
 import type { Database } from '../database/connect';
@@ -27,15 +27,20 @@ export interface Wanted {
   withShots?: boolean;
 }
 
-async function findVersions(db: Database, userId: string, { where, latest }: Wanted): Promise<Map<string, string>> {
-  const listing = db
-    .select({ id: rounds.id, version: roundVersion })
+/** As one value, since a row for each round of a career would cost several times as much. */
+async function findVersions(
+  db: Database,
+  userId: string,
+  { where, latest }: Wanted,
+): Promise<[id: string, version: string][]> {
+  const all = db
+    .select({ pair: sql`array[${rounds.id}::text, ${roundVersion}::text]` })
     .from(cards)
     .innerJoin(rounds, eq(rounds.id, cards.roundId))
-    .where(and(heldBy(userId), where))
-    .orderBy(desc(rounds.date), desc(rounds.startedAt), desc(rounds.id));
-  const rows = await (latest === undefined ? listing : listing.limit(latest));
-  return new Map(rows.map(({ id, version }) => [id, version]));
+    .where(and(heldBy(userId), where));
+  const pairs = latest ? all.orderBy(desc(rounds.date), desc(rounds.startedAt), desc(rounds.id)).limit(latest) : all;
+  const { rows } = await db.execute<{ pairs: [string, string][] }>(sql`select to_json(array${pairs}) as pairs`);
+  return rows[0]?.pairs ?? [];
 }
 
 /** A golfer's card in each of their rounds, finished or not, oldest first. */
