@@ -55,7 +55,11 @@ export const roundRoutes = {
     access: 'play',
     params: byId,
     body: scoreBatch,
-    reply: z.object({ revision: z.int(), scores: z.array(holeScore) }),
+    reply: z.object({
+      revision: z.int(),
+      changed: z.boolean().describe('False when the edits were repeats or too old, so that the revision is not theirs'),
+      scores: z.array(holeScore),
+    }),
   },
   'PUT /rounds/:id/players/:playerId': {
     summary: "Change a card's tee, handicap or note, or a guest's name",

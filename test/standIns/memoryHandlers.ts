@@ -116,7 +116,7 @@ function roundHandlers({ courses, rounds }) {
     },
     'PUT /rounds/:id/scores'(asked) {
       const { round, scores } = changeAndView(cardEffects['PUT /rounds/:id/scores'])(asked);
-      return { revision: round.revision, scores };
+      return { revision: round.revision, changed: true, scores };
     },
     'POST /rounds/:id/post': changeAndView((record, _asked, actor) => postCard(record, actor, false)),
     'DELETE /rounds/:id': (asked) => change(cardEffects['DELETE /rounds/:id'], asked) && ok,

@@ -45,6 +45,22 @@ test('known fault: a failed upload is retried by itself, and each score arrives 
   expect(strokesIn(stored)).toEqual([4, 5]);
 });
 
+test('the reply to a repeated score does not hide a change that the phone has missed', async () => {
+  const golfer = await server.addGolfer();
+  let losesReplies = true;
+  const app = await open(golfer, (request) =>
+    server.transport(request).then((reply) => (losesReplies && request.method === 'PUT' ? noSignal() : reply)),
+  );
+  const { id, playerId } = await playHoles(app, [4]);
+  await app.sync();
+  const scores = [{ playerId, hole: 2, strokes: 5, editedAt: new Date().toISOString() }];
+  await golfer.api('PUT /rounds/:id/scores', { params: { id }, body: { deviceId: 'watch', scores } });
+
+  losesReplies = false;
+  await app.sync();
+  expect(strokesIn(app.shownRound(id))).toEqual([4, 5]);
+});
+
 test('a round played with no signal survives a restart and an expired token', async () => {
   const golfer = await server.addGolfer();
   const first = await open(golfer, noSignal);

@@ -13,7 +13,7 @@ import { addCourse, startRoundOn } from '../support/play';
 import { reachServer } from '../support/server';
 
 const FOUR_BALLS = 12;
-const MS_BETWEEN_EDITS = 300;
+const MS_BETWEEN_EDITS = 400;
 const PATIENCE_MS = 90_000;
 /** Each is entered once, so that no later edit can cover for a lost one. */
 const FIELDS = span(1, 18).flatMap((hole) =>

@@ -18,6 +18,7 @@ import { viewOfScore } from './viewOf';
 
 interface WrittenScores {
   revision: number;
+  changed: boolean;
   scores: ScoreView[];
 }
 
@@ -60,7 +61,7 @@ async function tryWrite(
   const changed = merged.filter((cell) => cell !== stored.get(cellKey(cell.score)));
   async function answer(revision: number, { players }: Touched): Promise<WrittenScores> {
     await noteScoreChanges(db, { roundId, editor, players, edits, stored, merged });
-    return { revision, scores: merged.map(view) };
+    return { revision, changed: changed.length > 0, scores: merged.map(view) };
   }
   if (changed.length === 0) return answer(touched.revision, touched);
 

@@ -11,7 +11,7 @@ export interface ConfirmedRounds {
   records: ReadonlyMap<string, RoundRecord>;
   load(roundId: string): Promise<void>;
   adopt(...records: RoundRecord[]): Promise<void>;
-  /** `revision` is the round's after these scores, or null when more of the same change is to come. */
+  /** `revision` is the one that these scores made; null when they made none, or more of the same change is to come. */
   adoptScores(roundId: string, scores: HoleScore[], revision: number | null): Promise<void>;
   remove(roundId: string): Promise<void>;
   close(): void;

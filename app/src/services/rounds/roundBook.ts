@@ -69,7 +69,7 @@ function scoreWrite({ round, players, scores }: RoundRecord, edits: CellEdit[], 
 async function keepReply(confirmed: ConfirmedRounds, sent: SentWrite): Promise<void> {
   if (sent.roundId === undefined) return;
   if (sent.route === 'PUT /rounds/:id/scores')
-    return confirmed.adoptScores(sent.roundId, sent.reply.scores, sent.reply.revision);
+    return confirmed.adoptScores(sent.roundId, sent.reply.scores, sent.reply.changed ? sent.reply.revision : null);
   const reply = sent.reply as RoundRecord | { ok: true };
   return 'ok' in reply ? confirmed.remove(sent.roundId) : confirmed.adopt(reply);
 }
