@@ -63,7 +63,7 @@ test('an edit from a clock a year fast does not outrank a later correction, even
   const at = Date.now() + 365 * DAY_MS;
   const first = await edit(ann, 1, { strokes: 9 }, { at });
   await pause(5);
-  expect(await edit(ann, 1, { strokes: 9 }, { at })).toEqual(first);
+  expect(await edit(ann, 1, { strokes: 9 }, { at })).toEqual({ ...first, changed: false });
 
   await edit(bo, 1, { strokes: 4 });
   await edit(ann, 1, { strokes: 9 }, { at });
