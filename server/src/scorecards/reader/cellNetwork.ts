@@ -1,6 +1,6 @@
 // Our own network, which reads one cell. scripts/train_cell_reader.py makes it and defines its input and outputs.
 import { readFile } from 'node:fs/promises';
-import { greatest, mean } from 'd3-array';
+import { greatest, mean, sum } from 'd3-array';
 import { InferenceSession, Tensor, env } from 'onnxruntime-web';
 import { serverPath } from '../../paths';
 import { grown, type Quad } from './geometry';
@@ -23,6 +23,8 @@ const MARGIN = 0.15;
 const SPELLINGS = ['', ...'123456789-+'].map((lead) => [...'0123456789'].map((last) => lead + last));
 /** Larger batches are no faster, and the runtime keeps the memory of its largest. */
 const BATCH = 16;
+/** Training spreads this much over every answer, which would leave even a plain hole in one in doubt. */
+const LABEL_SMOOTHING = 0.01;
 
 env.wasm.numThreads = 1;
 env.logLevel = 'error';
@@ -32,7 +34,9 @@ const network = readFile(serverPath('models', 'cell-reader.onnx')).then((model) 
 function readingAt(outputs: InferenceSession.ReturnType, index: number): Reading {
   const head = (name: string): number[] => {
     const size = outputs[name]!.dims[1]!;
-    return Array.from((outputs[name]!.data as Float32Array).subarray(index * size, (index + 1) * size));
+    const smoothed = (outputs[name]!.data as Float32Array).subarray(index * size, (index + 1) * size);
+    const odds = Array.from(smoothed, (share) => Math.max(share - LABEL_SMOOTHING / size, share / 5));
+    return odds.map((share) => share / sum(odds));
   };
   const [digits = 0, isBlank = 0, triangle = 0, , isText = 0] = head('kind');
   const lasts = head('last');

@@ -105,11 +105,21 @@ export async function locateNines(photo: Photo, pars: Nine[]): Promise<(CardNine
   return null;
 }
 
+/** Most digits pass for another upside down, but these do not. */
+const ONE_WAY_UP = [3, 4, 7];
+
+function isPlainlyUpright(rows: NumberRow[]): boolean {
+  const plain = rows.filter(({ sureness }) => sureness > 7);
+  const telling = plain.flatMap(({ seen }) => seen.filter((value) => value !== null && ONE_WAY_UP.includes(value)));
+  return plain.length >= rows.length / 2 && telling.length >= 2;
+}
+
 /** The corners say neither which way is up nor which way the holes run: each is tried. */
 export async function nineWithin(photo: Photo, clockwise: Spot[], pars: Nine[]): Promise<CardNine | undefined> {
   const attempts: NumberRow[][] = [];
   for (const turns of LIKELY_TURNS) {
     for (const isDown of [false, true]) {
+      if (attempts.some(isPlainlyUpright)) break;
       const quad = clockwise.map((_, at) => clockwise[(at + turns) % 4]) as Quad;
       attempts.push(await readNumberRows(photo, findGrid(photo, sheetWithin(photo, quad, isDown))));
     }
