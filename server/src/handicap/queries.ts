@@ -49,7 +49,7 @@ export async function findHandicaps<Part extends keyof WorkedHandicap>(
     .innerJoin(rounds, eq(rounds.id, cards.roundId))
     .where(and(eq(cards.userId, workedHandicaps.userId), isFinished));
   const rows = await db
-    .select({ userId: workedHandicaps.userId, value: workedHandicaps[part as keyof WorkedHandicap] })
+    .select({ userId: workedHandicaps.userId, value: workedHandicaps[part] })
     .from(workedHandicaps)
     .where(and(isAmong(workedHandicaps.userId, userIds), eq(workedHandicaps.version, currentVersion)));
   const found = new Map(rows.map(({ userId, value }) => [userId, value as WorkedHandicap[Part]]));
