@@ -1,11 +1,12 @@
 import { button, expect, expectAccessible, mainAction, shown, test } from '../support/browser';
-import { ANN, SAM, drawCard } from '../support/drawCard';
+import { SAM, drawCard } from '../support/drawCard';
 import { PARS } from '../support/golf';
 import { addCourse } from '../support/play';
 import { key, radio, sheet } from '../support/scoring';
 import { proFor } from '../support/server';
 
 const READING = { timeout: 90_000 };
+const ANN = [6, 5, 4, 11, 5, 6, 4, 7, 6, 5, 5, 7, 14, 6, 5, 4, 6, 5];
 
 async function proAtCourse(server) {
   const golfer = await server.addGolfer(proFor(30));
