@@ -1,9 +1,10 @@
-import type { RoundView } from '@parlark/contract/roundShapes';
 import { roundHalfUp, sumIfKnown } from '@parlark/rules/numbers';
-import { requireOwnCard } from '@parlark/rules/round/access';
 import { greenInRegulation } from '@parlark/rules/round/card';
-import { playedRoundOf, type PlayedRound } from '@parlark/rules/round/played';
+import { oldestFirst, playedRoundOf, type PlayedRound } from '@parlark/rules/round/played';
 import { stringify } from 'csv-stringify/sync';
+import type { Database } from '../database/connect';
+import { workOutHandicap } from '../handicap/workOut';
+import { heldBy, selectCards } from '../rounds/queries';
 
 type Columns<Row> = Record<string, (row: Row) => string | number | boolean | null | undefined>;
 
@@ -20,12 +21,16 @@ function toCsv<Row>(rows: Row[], columns: Columns<NoInfer<Row>>): string {
   });
 }
 
-function ownCardIn(
-  view: RoundView,
-): PlayedRound & Pick<RoundView['round'], 'adjustedGross' | 'differential'> & { note: string } {
-  const { userId, adjustedGross, differential } = view.round;
-  const card = requireOwnCard(view.players, userId);
-  return { ...playedRoundOf(view, card), adjustedGross, differential, note: card.note };
+type OwnCard = PlayedRound & { note: string; adjustedGross: number | null; differential?: number };
+
+export async function findOwnCards(db: Database, userId: string): Promise<OwnCard[]> {
+  const stored = await selectCards(db, heldBy(userId), { withStamps: false, withShots: false, withGames: false });
+  const played = stored.map((card) => ({ ...playedRoundOf(card, card.player), note: card.player.note }));
+  const { figures } = workOutHandicap(played);
+  const byRound = new Map(figures.map(([id, adjustedGross, differential]) => [id, { adjustedGross, differential }]));
+  return played
+    .sort(oldestFirst)
+    .map((round) => ({ ...round, adjustedGross: round.totalOnly, ...byRound.get(round.id) }));
 }
 
 const WHICH_ROUND: Columns<Pick<PlayedRound, 'id' | 'date' | 'courseName'>> = {
@@ -34,8 +39,8 @@ const WHICH_ROUND: Columns<Pick<PlayedRound, 'id' | 'date' | 'courseName'>> = {
   Course: ({ courseName }) => courseName,
 };
 
-export function roundsAsCsv(views: RoundView[]): string {
-  return toCsv(views.map(ownCardIn), {
+export function roundsAsCsv(cards: OwnCard[]): string {
+  return toCsv(cards, {
     ...WHICH_ROUND,
     Tee: ({ tee }) => tee.name,
     Rating: ({ tee }) => tee.rating,
@@ -52,8 +57,8 @@ export function roundsAsCsv(views: RoundView[]): string {
   });
 }
 
-export function holesAsCsv(views: RoundView[]): string {
-  const byHole = views.map(ownCardIn).filter(({ totalOnly }) => totalOnly === null);
+export function holesAsCsv(cards: OwnCard[]): string {
+  const byHole = cards.filter(({ totalOnly }) => totalOnly === null);
   return toCsv(
     byHole.flatMap(({ id, date, courseName, holes }) => holes.map((hole) => ({ id, date, courseName, ...hole }))),
     {

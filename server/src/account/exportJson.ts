@@ -5,17 +5,17 @@ import { oldestFirst } from '@parlark/rules/round/played';
 import type { Database } from '../database/connect';
 import { workOutHandicap } from '../handicap/workOut';
 import { findPlayedRounds } from '../rounds/playedRounds';
-import { findRecords, inPages, type Parts } from '../rounds/queries';
+import { findRecords, inPages } from '../rounds/queries';
 import { viewOf } from '../rounds/viewOf';
 import { exportStats } from '../stats/queries';
 import { findHeldRecords } from './heldRecords';
 
-export async function exportRounds(db: Database, userId: string, parts?: Parts): Promise<RoundView[]> {
+async function exportRounds(db: Database, userId: string): Promise<RoundView[]> {
   const played = await findPlayedRounds(db, userId);
   const { figures } = workOutHandicap(played);
   const views: RoundView[] = [];
   for (const ids of inPages(played.map(({ id }) => id))) {
-    views.push(...(await findRecords(db, ids, parts)).map((record) => viewOf(record, userId, figures)));
+    views.push(...(await findRecords(db, ids)).map((record) => viewOf(record, userId, figures)));
   }
   return views.sort((a, b) => oldestFirst(a.round, b.round));
 }

@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import type { Handlers } from '../http/handlers';
 import { requirePro } from '../subscriptions/requirePro';
 import { closeAccount } from './erasure';
-import { holesAsCsv, roundsAsCsv } from './exportCsv';
-import { exportAccount, exportRounds } from './exportJson';
+import { findOwnCards, holesAsCsv, roundsAsCsv } from './exportCsv';
+import { exportAccount } from './exportJson';
 import { users } from './tables';
 
 const SHEETS = { rounds: roundsAsCsv, holes: holesAsCsv };
@@ -28,9 +28,7 @@ export function accountHandlers({ db }: Context): Handlers<typeof accountRoutes>
     'GET /me/export': ({ caller }) => exportAccount(db, caller.user),
 
     'GET /me/export/:sheet': async ({ caller, params }) => ({
-      csv: SHEETS[params.sheet](
-        await exportRounds(db, caller.user.id, { withStamps: false, withShots: false, withGames: false }),
-      ),
+      csv: SHEETS[params.sheet](await findOwnCards(db, caller.user.id)),
     }),
   };
 }

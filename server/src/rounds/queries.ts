@@ -11,7 +11,7 @@ const { roundId, position, shots, ...playerColumns } = getTableColumns(cards);
 export const roundVersion = sql<string>`uuid_hash_extended(${rounds.id}, ${rounds}.xmin::text::bigint << 31 | ${rounds.revision})`;
 
 /** The heavy parts of a round. One that is left out comes back empty. */
-export interface Parts {
+interface Parts {
   withStamps?: boolean;
   withShots?: boolean;
   withGames?: boolean;
