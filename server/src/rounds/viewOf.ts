@@ -6,7 +6,10 @@ import type { HoleScore, RoundRecord } from '@parlark/rules/round/types';
 import type { RoundFigures } from '../handicap/workOut';
 
 export function viewOfScore(score: HoleScore, par: number | null): ScoreView {
-  return { ...score, fairway: fairwayOn(score, par), gir: greenInRegulation(score, par) };
+  // Spelt out, because a spread that adds a field is many times slower, and an export makes tens of thousands.
+  const { playerId, hole, strokes, pickedUp, putts, penalties, sand, stamps } = score;
+  const [fairway, gir] = [fairwayOn(score, par), greenInRegulation(score, par)];
+  return { playerId, hole, strokes, pickedUp, putts, fairway, penalties, sand, stamps, gir };
 }
 
 /** A round as the API sends it to one of its members. */
