@@ -26,6 +26,7 @@ interface SittingState {
 export interface Sitting {
   roundId: string;
   hole: number;
+  /** Moves on once a tap is stored, so that the turn and the score are drawn together. */
   state: StoreApi<SittingState>;
   choose(playerId: string): void;
   /** Scores the player whose turn it is. `completed` means that this filled the hole's last blank among `cards`. */
@@ -40,11 +41,13 @@ export interface Sitting {
 export const lastSitting = createStore<Sitting | null>(() => null);
 
 export function startSitting(rounds: RoundBook, roundId: string, hole: number, playerId: string): Sitting {
-  const state = createStore<SittingState>(() => ({ turnId: playerId, detailId: playerId, steps: [] }));
+  const tapped = createStore<SittingState>(() => ({ turnId: playerId, detailId: playerId, steps: [] }));
+  const shown = createStore(tapped.getState);
+  const show = (): void => shown.setState(tapped.getState());
 
   function isScored(id: string): boolean {
     const scores = rounds.state.getState().records[roundId]?.scores ?? [];
-    const latest = state
+    const latest = tapped
       .getState()
       .steps.filter((step) => step.playerId === id && step.kind !== 'detail')
       .at(-1);
@@ -54,15 +57,16 @@ export function startSitting(rounds: RoundBook, roundId: string, hole: number, p
 
   function write(id: string, kind: Step['kind'], change: Change): void {
     const step: Step = { playerId: id, replaced: {}, kind };
-    state.setState(({ steps }) => ({ steps: [...steps, step] }));
+    tapped.setState(({ steps }) => ({ steps: [...steps, step] }));
     function changes(current: ScoreValues): ScoreChanges {
       const next = change(current);
       const fields = (kind === 'score' ? ['strokes', 'pickedUp'] : Object.keys(next)) as ScoreField[];
       step.replaced = Object.fromEntries(fields.map((field) => [field, current[field]]));
       return next;
     }
-    rounds.score(roundId, [{ playerId: id, hole, changes }]).catch((error: unknown) => {
-      state.setState(({ steps }) => ({ turnId: id, steps: steps.filter((other) => other !== step) }));
+    rounds.score(roundId, [{ playerId: id, hole, changes }]).then(show, (error: unknown) => {
+      tapped.setState(({ steps }) => ({ turnId: id, steps: steps.filter((other) => other !== step) }));
+      show();
       reportFailure(error);
     });
   }
@@ -70,29 +74,35 @@ export function startSitting(rounds: RoundBook, roundId: string, hole: number, p
   return {
     roundId,
     hole,
-    state,
-    choose: (id) => state.setState({ turnId: id, detailId: id }),
+    state: shown,
+    choose(id) {
+      tapped.setState({ turnId: id, detailId: id });
+      show();
+    },
     score(changes, cards) {
-      const { turnId } = state.getState();
+      const { turnId } = tapped.getState();
       const wasScored = isScored(turnId);
       write(turnId, 'score', () => changes);
       const after = cards.findIndex(({ id }) => id === turnId) + 1;
       const next = [...cards.slice(after), ...cards.slice(0, after)].find(
         ({ id, status }) => status === 'in_progress' && !isScored(id),
       );
-      state.setState({ turnId: next?.id ?? turnId, detailId: turnId });
+      tapped.setState({ turnId: next?.id ?? turnId, detailId: turnId });
       if (next) return 'more';
       return wasScored ? 'corrected' : 'completed';
     },
-    clear: () => write(state.getState().turnId, 'clear', () => BLANK_VALUES),
-    changeDetail: (change) => write(state.getState().detailId, 'detail', change),
+    clear: () => write(tapped.getState().turnId, 'clear', () => BLANK_VALUES),
+    changeDetail: (change) => write(tapped.getState().detailId, 'detail', change),
     undo() {
-      const { steps, turnId } = state.getState();
+      const { steps, turnId } = tapped.getState();
       const step = steps.at(-1);
       if (!step) return;
       const id = step.playerId;
-      state.setState({ steps: steps.slice(0, -1), turnId: step.kind === 'detail' ? turnId : id, detailId: id });
-      rounds.score(roundId, [{ playerId: id, hole, changes: () => step.replaced }]).catch(reportFailure);
+      tapped.setState({ steps: steps.slice(0, -1), turnId: step.kind === 'detail' ? turnId : id, detailId: id });
+      rounds
+        .score(roundId, [{ playerId: id, hole, changes: () => step.replaced }])
+        .finally(show)
+        .catch(reportFailure);
     },
   };
 }
