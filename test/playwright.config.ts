@@ -1,12 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './support/chromium';
+import { WORKERS } from './support/workers';
 
 export default defineConfig({
   globalSetup: './support/buildWebApps.ts',
   testMatch: '**/*.spec.ts',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  workers: '75%',
+  workers: WORKERS,
   forbidOnly: true,
   reporter: 'list',
   use: {

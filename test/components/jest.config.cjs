@@ -9,7 +9,8 @@ const ES_MODULES = 'd3-|internmap|uqr|uuid|fflate';
 function projectFor(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [scripts, [babelJest, options]] = Object.entries(preset.transform).find(([, use]) => use[0] === 'babel-jest');
-  const babel = { ...options, presets: ['babel-preset-expo'], plugins: ['@babel/plugin-transform-dynamic-import'] };
+  const plugins = ['@babel/plugin-transform-dynamic-import', 'react-native-paper/babel'];
+  const babel = { ...options, presets: ['babel-preset-expo'], plugins };
   return {
     preset: `jest-expo/${platform}`,
     rootDir,

@@ -32,3 +32,8 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: async () => true,
   watchPositionAsync: jest.fn(async () => ({ remove() {} })),
 }));
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
+  launchCameraAsync: jest.fn(),
+}));

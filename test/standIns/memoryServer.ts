@@ -1,4 +1,4 @@
-// The spec's in-memory server: the main routes, checked by the contract and answered by the rules, with no database.
+// An in-memory server: the main routes, checked by the contract and answered by the rules, with no database.
 import { routes } from '@parlark/contract/routes';
 import { Refusal } from '@parlark/rules/refusal';
 import { HttpError, describeFailure, parseOrRefuse } from '@parlark/server/http/errors';
