@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { WORKERS } from './test/support/workers';
+import { WORKERS } from './test/support/workers.ts';
 
 const project = (name, include, testTimeout, options) => ({
   test: { name, include, testTimeout, hookTimeout: testTimeout, ...options },
