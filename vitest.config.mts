@@ -17,7 +17,7 @@ export default defineConfig({
       // These mock no module, so files can share a process and load the server once.
       project('api', ['test/{api,native,watch}/**/*.test.ts'], 60_000, { isolate: false }),
       project('bundles', ['test/bundles/*.test.ts'], 1_200_000),
-      project('real-data', ['test/real-data/**/*.test.ts'], 600_000),
+      project('real-data', ['test/real-data/**/*.test.ts'], 600_000, { fileParallelism: false }),
     ],
   },
 });
