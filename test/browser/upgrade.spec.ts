@@ -33,6 +33,20 @@ test('check 6: a test payment makes a free golfer Pro, and Wolf selectable', asy
   await expect(page.getByTestId('ad')).toBeVisible();
 });
 
+test('a purchase that never reached the server is restored', async ({ page, server, openAs }) => {
+  const golfer = await server.addGolfer();
+  await openAs(golfer, '/pro');
+  await button(page, 'Restore purchase').click();
+  await expect(shown(page, 'No current subscription was found')).toBeVisible();
+
+  await page.route('**/subscription/verify', (route) => route.abort(), { times: 1 });
+  await Promise.all([page.waitForEvent('requestfailed'), button(page, 'Get Pro').click()]);
+  expect((await golfer.api('GET /me')).user.isPro).toBe(false);
+  await button(page, 'Restore purchase').click();
+  await expect(shown(page, 'Parlark Pro is restored.')).toBeVisible();
+  expect((await golfer.api('GET /me')).user.isPro).toBe(true);
+});
+
 test("the dev panel's inbox shows the code that was mailed", async ({ page }) => {
   await page.goto('/sign-in/code');
   await page.getByRole('textbox', { name: 'E-mail' }).fill('inbox@parlark.test');
