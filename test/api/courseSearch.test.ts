@@ -60,6 +60,14 @@ test('a word split in two, or with two slips in it, is still found', async () =>
   expect(await find({ q: 'xylophone' })).toEqual([]);
 });
 
+test('a two-letter word matches as a prefix when it is the last word', async () => {
+  expect(await find({ q: 'riverside oa' })).toEqual(['Riverside Oaks']);
+});
+
+test('a two-letter word must match exactly when another word follows it', async () => {
+  expect(await find({ q: 'oa sydney' })).toEqual([]);
+});
+
 test('a near course comes first, and otherwise the one whose whole name was typed', async () => {
   expect(await find({ q: 'riverside' })).toEqual(['Riverside Golf Club', 'Riverside Oaks']);
   expect(await find({ q: 'riverside', lat: -33.8, lng: 151.2 })).toEqual(['Riverside Oaks', 'Riverside Golf Club']);

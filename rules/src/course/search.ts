@@ -44,27 +44,32 @@ export function filterCourses(courses: readonly Course[], query: string): Course
   return matching(telling.map((spellings) => [...spellings, ...spellings.flatMap(nearSpellings)]));
 }
 
+function compareSortKeys(a: readonly number[], b: readonly number[]): number {
+  for (const [index, value] of a.entries()) {
+    if (value !== b[index]) return value - (b[index] ?? 0);
+  }
+  return 0;
+}
+
 /** Near courses come first; then a whole name beats part of a name, which beats a town; then the nearer wins. */
-export function rankCourses(courses: readonly Course[], query: string, from: Point | null): Course[] {
-  const wanted = queryTerms(query);
+export function rankCourses(courses: readonly Course[], query: string, origin: Point | null): Course[] {
+  const terms = queryTerms(query);
   const wholeName = tellingWords(query).join('');
 
-  function orderOf(course: Course): number[] {
-    const metres = from ? metresBetween(from, course) : 0;
-    if (wanted.length === 0) return [metres];
-    const isNear = from !== null && metres <= NEAR_METRES;
-    const isWholeName = tellingWords(course.name).join('') === wholeName;
-    const isInName = coversAll(wanted, indexTerms(course.name, []));
-    const richness = Number(course.confirmed) * 3 + Number(course.hasGps) + Number(course.hasRatings);
-    return [!isNear, !isWholeName, !isInName && !isNear, metres, -richness, course.name.length].map(Number);
+  function getSortKey(course: Course): number[] {
+    const metres = origin ? metresBetween(origin, course) : 0;
+    if (terms.length === 0) return [metres];
+    const isNear = origin !== null && metres <= NEAR_METRES;
+    const nameWords = tellingWords(course.name);
+    const isWholeName = nameWords.join('') === wholeName;
+    // `nameWords` is a subset of `indexTerms`, and is tried first because it is already computed.
+    const isNearOrInName = isNear || coversAll(terms, nameWords) || coversAll(terms, indexTerms(course.name, []));
+    const completeness = Number(course.confirmed) * 3 + Number(course.hasGps) + Number(course.hasRatings);
+    return [!isNear, !isWholeName, !isNearOrInName, metres, -completeness, course.name.length].map(Number);
   }
 
   return courses
-    .map((course) => ({ course, order: orderOf(course) }))
-    .sort(
-      (a, b) =>
-        a.order.map((value, at) => value - (b.order[at] ?? 0)).find((difference) => difference !== 0) ??
-        a.course.name.localeCompare(b.course.name),
-    )
+    .map((course) => ({ course, sortKey: getSortKey(course) }))
+    .sort((a, b) => compareSortKeys(a.sortKey, b.sortKey) || a.course.name.localeCompare(b.course.name))
     .map(({ course }) => course);
 }

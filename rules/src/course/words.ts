@@ -34,8 +34,8 @@ const UNSPACED_RUN = /([\u0e01-\u0e5b\u3005\u30a1-\u30fa\u30fc\u3400-\u9fff\uac0
 
 const HIRAGANA_TO_KATAKANA = 0x60;
 
-/** Lower case, with no accents or punctuation. */
-export function plainWords(text: string): string[] {
+/** Lower-cases, removes accents and apostrophes, maps hiragana to katakana, and separates unspaced scripts. */
+function foldUnicode(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'’`]/g, '')
@@ -44,9 +44,13 @@ export function plainWords(text: string): string[] {
     .replace(/[\u3041-\u3096]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA))
     .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(UNSPACED_RUN, ' $1 ')
-    .replace(UNSPACED_FILLER, ' $1 ')
-    .split(/[^\p{L}\p{M}\p{N}]+/u)
-    .filter(Boolean);
+    .replace(UNSPACED_FILLER, ' $1 ');
+}
+
+/** Lower case, with no accents or punctuation. */
+export function plainWords(text: string): string[] {
+  const needsFolding = /[^\w .,&()-]/.test(text);
+  return (needsFolding ? foldUnicode(text) : text.toLowerCase()).split(/[^\p{L}\p{M}\p{N}]+/u).filter(Boolean);
 }
 
 export function shortForm(word: string): string {

@@ -5,6 +5,7 @@ import { profileOf } from '../account/profile';
 import { users } from '../account/tables';
 import type { Context } from '../context';
 import { batched } from '../database/batched';
+import { isAmongPlaceholder } from '../database/conditions';
 import type { Database } from '../database/connect';
 import { publish } from '../events/bus';
 import { sessions } from './tables';
@@ -48,7 +49,7 @@ export function createAuthenticator({ db }: Context): (token: string) => Promise
     .select({ sessionId: id, tokenHash, scope, lastSeenAt, user: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(sql`${tokenHash} = any(${sql.placeholder('hashes')})`, not(isAbandoned)))
+    .where(and(isAmongPlaceholder(tokenHash, 'hashes'), not(isAbandoned)))
     .prepare('callers_by_token');
   const findByHash = batched(async (hashes: readonly string[]) => {
     const rows = await selectByHashes.execute({ hashes });

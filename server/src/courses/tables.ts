@@ -35,7 +35,9 @@ export const courses = pgTable(
   },
   (table) => [
     // With fastupdate, every search after an import would scan the index's pending list.
-    index('courses_by_term').using('gin', table.terms).with({ fastupdate: false }),
+    index('courses_by_prefix')
+      .using('gin', sql`term_prefixes(${table.terms})`)
+      .with({ fastupdate: false }),
     index('courses_by_position').using('gist', onSphere(table.lat, table.lng)),
     index().on(table.addedBy),
   ],

@@ -65,7 +65,12 @@ export const cards = pgTable(
     official: jsonb().$type<Player['official']>(),
     shots: json().$type<Player['shots']>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.roundId, table.id] }), uniqueIndex().on(table.userId, table.roundId)],
+  (table) => [
+    primaryKey({ columns: [table.roundId, table.id] }),
+    uniqueIndex().on(table.userId, table.roundId),
+    // Lists a user's rounds by index-only scan. A card row is about 2 kB.
+    index('cards_by_user_and_status').on(table.userId, table.status, table.roundId),
+  ],
 );
 
 export const holeScores = pgTable(

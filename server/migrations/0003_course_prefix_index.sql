@@ -1,0 +1,2 @@
+DROP INDEX "courses_by_term";--> statement-breakpoint
+CREATE INDEX "courses_by_prefix" ON "courses" USING gin (term_prefixes("terms")) WITH (fastupdate=false);

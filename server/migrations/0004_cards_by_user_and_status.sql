@@ -1,0 +1,1 @@
+CREATE INDEX "cards_by_user_and_status" ON "cards" USING btree ("user_id","status","round_id");
