@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '@parlark/rules/calendar';
+import { span } from '@parlark/rules/numbers';
 import { closeAccount } from '@parlark/server/account/erasure';
 import { openDatabase } from '@parlark/server/database/connect';
 import { parse } from 'csv-parse/sync';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { PARS } from '../support/golf';
-import { addCourse, playRound } from '../support/play';
+import { addCourse, playRound, startRoundOn } from '../support/play';
 import { listColumns, plantRow, tablesMentioning } from '../support/schema';
 import { createThrowAwayDatabase, startTestServer } from '../support/server';
 import { befriend, openChat, openSocket, say } from '../support/together';
@@ -154,4 +156,15 @@ test('an erasure that was waiting when the server stopped is done after it start
 
   server = await startTestServer({ databaseUrl: database.url });
   await expectNoTraceOf(golfer.user);
+});
+
+test('the export lists rounds oldest first across page boundaries', async () => {
+  const golfer = await server.addGolfer();
+  const dates = span(1, 60).map((dayOffset) => addDays('2026-01-01', dayOffset));
+  const course = await addCourse(golfer);
+  await Promise.all(dates.toReversed().map((date) => startRoundOn(course, golfer, { date })));
+
+  const { rounds } = await golfer.api('GET /me/export');
+
+  expect(rounds.map(({ round }) => round.date)).toEqual(dates);
 });

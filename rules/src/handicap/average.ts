@@ -29,13 +29,23 @@ export function averagingFor(scoreCount: number): Averaging | null {
   return TABLE.find(({ from }) => scoreCount >= from) ?? null;
 }
 
+/** Uses insertion sort, which for 20 values is several times faster than `Array.sort`. A replay calls it twice per round. */
+function sumLowest(values: readonly number[], count: number): number {
+  const sorted: number[] = [];
+  for (const value of values) {
+    let index = sorted.length;
+    for (; index > 0 && (sorted[index - 1] as number) > value; index--) sorted[index] = sorted[index - 1] as number;
+    sorted[index] = value;
+  }
+  return sum(sorted.slice(0, count));
+}
+
 /** The handicap that differentials, oldest first, come to; null while there are too few. */
 export function handicapFrom(differentials: readonly number[]): number | null {
   const tenths = differentials.slice(-SCORES_ON_RECORD).map(toTenths);
   const averaging = averagingFor(tenths.length);
   if (!averaging) return null;
-  const best = tenths.sort((a, b) => a - b).slice(0, averaging.lowest);
-  const average = roundHalfUp(sum(best) / best.length) + toTenths(averaging.adjustment);
+  const average = roundHalfUp(sumLowest(tenths, averaging.lowest) / averaging.lowest) + toTenths(averaging.adjustment);
   // The floor keeps a mistyped card from giving an estimate that no new card, theirs or a friend's, may carry.
   return clamp(average / 10, LIMITS.handicapIndex.min, LIMITS.handicapIndex.max);
 }

@@ -8,7 +8,7 @@ import { averagingFor, handicapFrom } from './average';
 import { exactDifferential, roundedDifferential } from './differential';
 import examples from './examples.json';
 import { replayHandicap } from './replay';
-import { exceptionalReduction, limitRise, lowsWith } from './safeguards';
+import { addLowIndexCandidate, exceptionalReduction, limitRise } from './safeguards';
 import { courseHandicap, holeCap, strokesReceived } from './strokes';
 import { workingOf } from './working';
 
@@ -28,7 +28,8 @@ const answers = {
   table: ({ counts }) => counts.map(averagingFor).map(({ lowest, adjustment }) => [lowest, adjustment]),
   index: ({ differentials }) => handicapFrom(differentials),
   cap: ({ average, lowIndex }) => limitRise(average, lowIndex),
-  lowIndex: ({ history }) => history.reduce((lows, [date, index]) => lowsWith(lows, { date, index }), [])[0].index,
+  lowIndex: ({ history }) =>
+    history.reduce((lows, [date, index]) => addLowIndexCandidate(lows, date, index), [])[0].index,
   exceptional: ({ index, differential }) => exceptionalReduction(index, differential),
   strokes: ({ handicap, strokeIndexes }) => strokesReceived(handicap, strokeIndexes),
   maxHole: ({ par, strokeIndex, courseHandicap: handicap }) =>

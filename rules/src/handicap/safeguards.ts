@@ -1,5 +1,5 @@
 // Rules 5.7 to 5.9 of the Rules of Handicapping. They give the second figure, never the estimate.
-import { addDays } from '../calendar';
+import { DAY_MS } from '../calendar';
 import { roundHalfUp, toTenths } from '../numbers';
 import { SCORES_ON_RECORD, handicapFrom } from './average';
 
@@ -11,7 +11,8 @@ const LOW_INDEX_DAYS = 365;
 const MARGIN = 1e-9;
 
 interface DatedIndex {
-  date: string;
+  /** Midnight UTC on the date of the score, in milliseconds. */
+  timestamp: number;
   index: number;
 }
 
@@ -37,10 +38,11 @@ export function limitRise(average: number, lowIndex: number): number {
   return excess <= 0 ? average : (low + Math.min(HARD_CAP_TENTHS, SOFT_CAP_TENTHS + roundHalfUp(excess / 2))) / 10;
 }
 
-/** The indexes that are, or may yet become, the lowest of the year up to `latest`. The first is the low index. */
-export function lowsWith(lows: readonly DatedIndex[], latest: DatedIndex): DatedIndex[] {
-  const since = addDays(latest.date, -LOW_INDEX_DAYS);
-  return [...lows.filter(({ date, index }) => date >= since && index < latest.index), latest];
+/** The indexes that are, or may yet become, the lowest of the year up to `date`. The first is the low index. */
+export function addLowIndexCandidate(lows: readonly DatedIndex[], date: string, index: number): DatedIndex[] {
+  const timestamp = Date.parse(date);
+  const windowStart = timestamp - LOW_INDEX_DAYS * DAY_MS;
+  return [...lows.filter((low) => low.timestamp >= windowStart && low.index < index), { timestamp, index }];
 }
 
 export function safeguardedWith(
@@ -51,5 +53,5 @@ export function safeguardedWith(
   const average = handicapFrom(differentials);
   if (average === null || differentials.length < SCORES_ON_RECORD) return { index: average, differentials, lows: [] };
   const index = limitRise(average, before.lows[0]?.index ?? average);
-  return { index, differentials, lows: lowsWith(before.lows, { date, index }) };
+  return { index, differentials, lows: addLowIndexCandidate(before.lows, date, index) };
 }

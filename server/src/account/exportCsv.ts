@@ -4,7 +4,7 @@ import { oldestFirst, playedRoundOf, type PlayedRound } from '@parlark/rules/rou
 import { stringify } from 'csv-stringify/sync';
 import type { Database } from '../database/connect';
 import { workOutHandicap } from '../handicap/workOut';
-import { heldBy, selectCards } from '../rounds/queries';
+import { listRevisions, selectOwnCards } from '../rounds/queries';
 
 type Columns<Row> = Record<string, (row: Row) => string | number | boolean | null | undefined>;
 
@@ -24,7 +24,12 @@ function toCsv<Row>(rows: Row[], columns: Columns<NoInfer<Row>>): string {
 type OwnCard = PlayedRound & { note: string; adjustedGross: number | null; differential?: number };
 
 export async function findOwnCards(db: Database, userId: string): Promise<OwnCard[]> {
-  const stored = await selectCards(db, heldBy(userId), { withStamps: false, withShots: false, withGames: false });
+  const roundIds = (await listRevisions(db, userId)).map(({ id }) => id);
+  const stored = await selectOwnCards(
+    db,
+    { roundIds, userId },
+    { withStamps: false, withShots: false, withGames: false },
+  );
   const played = stored.map((card) => ({ ...playedRoundOf(card, card.player), note: card.player.note }));
   const { figures } = workOutHandicap(played);
   const byRound = new Map(figures.map(([id, adjustedGross, differential]) => [id, { adjustedGross, differential }]));

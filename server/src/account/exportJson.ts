@@ -1,37 +1,42 @@
+import { Readable } from 'node:stream';
 import type { AccountExport } from '@parlark/contract/account';
-import type { RoundView } from '@parlark/contract/roundShapes';
 import type { User } from '@parlark/rules/golfer';
 import { oldestFirst } from '@parlark/rules/round/played';
 import type { Database } from '../database/connect';
-import { workOutHandicap } from '../handicap/workOut';
 import { findPlayedRounds } from '../rounds/playedRounds';
-import { findRecords, inPages } from '../rounds/queries';
-import { viewOf } from '../rounds/viewOf';
+import { inPages } from '../rounds/queries';
+import { findRoundViews } from '../rounds/view';
 import { exportStats } from '../stats/queries';
 import { findHeldRecords } from './heldRecords';
 
-async function exportRounds(db: Database, userId: string): Promise<RoundView[]> {
-  const played = await findPlayedRounds(db, userId);
-  const { figures } = workOutHandicap(played);
-  const views: RoundView[] = [];
-  for (const ids of inPages(played.map(({ id }) => id))) {
-    views.push(...(await findRecords(db, ids)).map((record) => viewOf(record, userId, figures)));
+/** Yields the JSON text of `header` with a `rounds` array appended, loading one page of `roundIds` at a time. */
+async function* serializeExport(
+  db: Database,
+  header: Omit<AccountExport, 'rounds'>,
+  roundIds: string[],
+): AsyncGenerator<string> {
+  yield `${JSON.stringify(header).slice(0, -1)},"rounds":[`;
+  let separator = '';
+  for (const pageIds of inPages(roundIds)) {
+    const views = await findRoundViews(db, pageIds, header.user.id);
+    for (const view of views.sort((a, b) => oldestFirst(a.round, b.round))) {
+      yield separator + JSON.stringify(view);
+      separator = ',';
+    }
   }
-  return views.sort((a, b) => oldestFirst(a.round, b.round));
+  yield ']}';
 }
 
-/** Reads from one snapshot, so that a round changed meanwhile is either wholly in or wholly out. */
-export function exportAccount(db: Database, user: User): Promise<AccountExport> {
-  return db.transaction(
-    async (tx) => ({
-      format: 'parlark-export',
-      version: 1,
-      exportedAt: new Date().toISOString(),
-      user,
-      rounds: await exportRounds(tx, user.id),
-      ...(await exportStats(tx, user.id)),
-      records: await findHeldRecords(tx, user.id),
-    }),
-    { isolationLevel: 'repeatable read' },
-  );
+/** Streams an `AccountExport`. It holds no transaction, so a slow download does not occupy a database connection. */
+export async function exportAccount(db: Database, user: User): Promise<Readable> {
+  const header: Omit<AccountExport, 'rounds'> = {
+    format: 'parlark-export',
+    version: 1,
+    exportedAt: new Date().toISOString(),
+    user,
+    ...(await exportStats(db, user.id)),
+    records: await findHeldRecords(db, user.id),
+  };
+  const roundIds = (await findPlayedRounds(db, user.id)).map(({ id }) => id);
+  return Readable.from(serializeExport(db, header, roundIds));
 }

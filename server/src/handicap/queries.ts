@@ -1,30 +1,66 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { isAmong } from '../database/conditions';
+import { users } from '../account/tables';
+import { isAmongPlaceholder } from '../database/conditions';
 import type { Database } from '../database/connect';
+import { definePreparedQuery } from '../database/prepared';
 import { findPlayedRounds } from '../rounds/playedRounds';
-import { inPages, roundVersion } from '../rounds/queries';
+import { roundVersion } from '../rounds/queries';
 import { cards, rounds } from '../rounds/tables';
 import { workedHandicaps } from './tables';
 import { workOutHandicap, type WorkedHandicap } from './workOut';
 
-const isFinished = inArray(cards.status, ['completed', 'posted']);
+const EMPTY_HANDICAP = workOutHandicap([]);
 
-/** The version is that of the very rounds that were read, so a change made meanwhile leaves the row out of date. */
-async function workOutAndKeep(db: Database, userIds: string[]): Promise<(WorkedHandicap & { userId: string })[]> {
-  const withRounds = await db
-    .selectDistinct({ userId: cards.userId })
-    .from(cards)
-    .where(and(isAmong(cards.userId, userIds), isFinished));
-  const worked = [];
-  for (const userId of userIds) {
-    const hasPlayed = withRounds.some((golfer) => golfer.userId === userId);
-    const played = hasPlayed ? await findPlayedRounds(db, userId, { where: isFinished }) : [];
-    const version = String(played.reduce((total, round) => total + BigInt(round.version), 0n));
-    worked.push({ userId, version, ...workOutHandicap(played) });
-  }
+interface CacheEntry {
+  userId: string;
+  /** The sum of `roundVersion` over the user's finished rounds; null when there are none. */
+  currentVersion: string | null;
+  cachedVersion: string | null;
+  value: unknown;
+}
+
+function defineCacheQuery(
+  part: keyof WorkedHandicap,
+): (db: Database, userIds: readonly string[]) => Promise<CacheEntry[]> {
+  const getQuery = definePreparedQuery((db) => {
+    const currentVersion = db
+      .select({ total: sql`sum(${roundVersion})` })
+      .from(cards)
+      .innerJoin(rounds, eq(rounds.id, cards.roundId))
+      .where(and(eq(cards.userId, users.id), inArray(cards.status, ['completed', 'posted'])));
+    return (
+      db
+        .select({
+          userId: users.id,
+          currentVersion: sql<string | null>`${currentVersion}`,
+          cachedVersion: workedHandicaps.version,
+          value: workedHandicaps[part],
+        })
+        .from(users)
+        .leftJoin(workedHandicaps, eq(workedHandicaps.userId, users.id))
+        .where(isAmongPlaceholder(users.id, 'userIds'))
+        // Stale entries are rewritten in this order, so that two transactions cannot deadlock on the same users.
+        .orderBy(users.id)
+        .prepare(`cached_handicap_${part}`)
+    );
+  });
+  return (db, userIds) => getQuery(db).execute({ userIds });
+}
+
+const CACHE_QUERIES = {
+  estimate: defineCacheQuery('estimate'),
+  summary: defineCacheQuery('summary'),
+  figures: defineCacheQuery('figures'),
+};
+
+/** Stores the version of the rounds that were read, so a concurrent change leaves the cache entry stale. */
+async function recomputeHandicap(db: Database, userId: string): Promise<WorkedHandicap> {
+  const finished = (await findPlayedRounds(db, userId)).filter(({ status }) => status !== 'in_progress');
+  const version = String(finished.reduce((total, round) => total + BigInt(round.version), 0n));
+  const handicap = workOutHandicap(finished);
   await db
     .insert(workedHandicaps)
-    .values(worked)
+    .values({ userId, version, ...handicap })
     .onConflictDoUpdate({
       target: workedHandicaps.userId,
       set: {
@@ -34,7 +70,7 @@ async function workOutAndKeep(db: Database, userIds: string[]): Promise<(WorkedH
         figures: sql`excluded.figures`,
       },
     });
-  return worked;
+  return handicap;
 }
 
 /** One part of each golfer's handicap, by golfer id. Only those whose finished rounds have changed are replayed. */
@@ -43,21 +79,13 @@ export async function findHandicaps<Part extends keyof WorkedHandicap>(
   userIds: readonly string[],
   part: Part,
 ): Promise<Map<string, WorkedHandicap[Part]>> {
-  const currentVersion = db
-    .select({ total: sql`coalesce(sum(${roundVersion}), 0)` })
-    .from(cards)
-    .innerJoin(rounds, eq(rounds.id, cards.roundId))
-    .where(and(eq(cards.userId, workedHandicaps.userId), isFinished));
-  const rows = await db
-    .select({ userId: workedHandicaps.userId, value: workedHandicaps[part] })
-    .from(workedHandicaps)
-    .where(and(isAmong(workedHandicaps.userId, userIds), eq(workedHandicaps.version, currentVersion)));
-  const found = new Map(rows.map(({ userId, value }) => [userId, value as WorkedHandicap[Part]]));
-  // In one order, so that two transactions cannot deadlock on the same golfers.
-  for (const stale of inPages([...new Set(userIds)].filter((userId) => !found.has(userId)).sort())) {
-    for (const worked of await workOutAndKeep(db, stale)) found.set(worked.userId, worked[part]);
+  const valuesByUserId = new Map<string, WorkedHandicap[Part]>();
+  for (const { userId, currentVersion, cachedVersion, value } of await CACHE_QUERIES[part](db, userIds)) {
+    if (currentVersion === null) valuesByUserId.set(userId, EMPTY_HANDICAP[part]);
+    else if (currentVersion === cachedVersion) valuesByUserId.set(userId, value as WorkedHandicap[Part]);
+    else valuesByUserId.set(userId, (await recomputeHandicap(db, userId))[part]);
   }
-  return found;
+  return valuesByUserId;
 }
 
 export async function findHandicap<Part extends keyof WorkedHandicap>(

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { DEFAULT_MAX_BODY_BYTES, type RouteSpec } from '@parlark/contract/route';
 import { routes, type RouteName } from '@parlark/contract/routes';
 import express, { type Request, type RequestHandler, type Router } from 'express';
@@ -69,7 +71,8 @@ export function createApiRouter(context: Context, handlers: Handlers<typeof rout
       const reply = await handle({ ...parseParts(spec, request), request, caller });
       // Devices correct their own clocks by this.
       response.setHeader('Server-Time', Date.now());
-      response.json(reply);
+      if (reply instanceof Readable) await pipeline(reply, response.type('json'));
+      else response.json(reply);
     });
   }
   return router;

@@ -69,10 +69,12 @@ const OUR_FAULT: Failure = {
 };
 
 export function answerErrors(log: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, next) => {
-    if (response.headersSent) return next(error);
+  // Express identifies an error handler by its four parameters.
+  return (error: unknown, _request, response, _next) => {
     const failure = describeFailure(error) ?? OUR_FAULT;
-    if (failure === OUR_FAULT) log.error({ error }, 'request failed');
+    const isClientAbort = (Object(error) as { code?: unknown }).code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (failure === OUR_FAULT && !isClientAbort) log.error({ error }, 'request failed');
+    if (response.headersSent) return void response.destroy();
     response
       .status(failure.status)
       .set(failure.headers ?? {})

@@ -13,7 +13,7 @@ import { postAndQueue } from '../official/posting';
 import { createRound } from './create';
 import { findRecords, listRevisions } from './queries';
 import { changeRound, wasDeleted, type RoundChange } from './save';
-import { viewOfRound, viewsOfRounds } from './view';
+import { findRoundViews, viewOfRound } from './view';
 import { writeScores } from './writeScores';
 
 export function actorOf({ user }: Caller): Actor {
@@ -35,11 +35,7 @@ export function roundHandlers(context: Context): Handlers<typeof roundRoutes> {
   return {
     'GET /rounds': async ({ caller }) => ({ rounds: await listRevisions(db, caller.user.id) }),
 
-    async 'GET /rounds/batch'({ query, caller: { user } }) {
-      const records = await findRecords(db, query.ids);
-      const visible = records.filter(({ players }) => findOwnCard(players, user.id));
-      return { rounds: await viewsOfRounds(db, visible, user.id) };
-    },
+    'GET /rounds/batch': async ({ query, caller }) => ({ rounds: await findRoundViews(db, query.ids, caller.user.id) }),
 
     async 'POST /rounds'({ body, caller }) {
       const players = await limitInvites(context, body.players, caller);

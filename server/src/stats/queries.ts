@@ -6,19 +6,17 @@ import { RECENT_PERIODS, type Period } from '@parlark/rules/stats/period';
 import { measure } from '@parlark/rules/stats/report';
 import { TROPHIES } from '@parlark/rules/trophies/catalogue';
 import { trophyRoom } from '@parlark/rules/trophies/standing';
-import { between, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Database } from '../database/connect';
-import { findPlayedRounds, type Wanted } from '../rounds/playedRounds';
-import { rounds } from '../rounds/tables';
+import { findPlayedRounds, type PlayedRoundOptions } from '../rounds/playedRounds';
 
 type NamedTrophy = z.infer<typeof trophy>;
 
 /** Room for rounds under way or left blank, which are no part of a career. */
 const SPARE_ROUNDS = 5;
 
-export async function findCareer(db: Database, userId: string, wanted?: Wanted): Promise<PlayedRound[]> {
-  return careerOf(await findPlayedRounds(db, userId, wanted));
+export async function findCareer(db: Database, userId: string, options?: PlayedRoundOptions): Promise<PlayedRound[]> {
+  return careerOf(await findPlayedRounds(db, userId, options));
 }
 
 /** Enough of a career to hold a period and the one before it. */
@@ -28,12 +26,9 @@ export async function findCareerAround(
   period: Period,
   { withShots = false } = {},
 ): Promise<PlayedRound[]> {
-  if (typeof period === 'number') {
-    const where = between(sql`extract(year from ${rounds.date})`, period - 1, period);
-    return findCareer(db, userId, { where, withShots });
-  }
+  if (typeof period === 'number') return findCareer(db, userId, { yearRange: [period - 1, period], withShots });
   const needed = 2 * RECENT_PERIODS[period];
-  const recent = await findCareer(db, userId, { latest: needed + SPARE_ROUNDS, withShots });
+  const recent = await findCareer(db, userId, { limit: needed + SPARE_ROUNDS, withShots });
   return recent.length >= needed ? recent : findCareer(db, userId, { withShots });
 }
 
