@@ -11,6 +11,7 @@
     <link rel="manifest" href="/app.webmanifest" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Parlark</title>
+    <script async src="/preload-intl.js"></script>
     <style>
       html,
       body,

@@ -44,7 +44,8 @@ export async function openConfirmedRounds(
 ): Promise<ConfirmedRounds> {
   const recordShelf = storage.shelf<RoundRecord>('rounds', ['round', 'players', 'scores', 'games']);
   const digestShelf = storage.shelf<RoundDigest>('digests', ['id', 'revision', 'holes', 'totals', 'group']);
-  const digests = await digestShelf.getMany(await digestShelf.ids());
+  const [digestIds, recordIds] = await Promise.all([digestShelf.ids(), recordShelf.ids()]);
+  const digests = await digestShelf.getMany(digestIds);
   const records = new Map<string, RoundRecord>();
   const wanted = new Set<string>();
 
@@ -77,7 +78,7 @@ export async function openConfirmedRounds(
     });
   }
 
-  const undigested = (await recordShelf.ids()).filter((id) => !digests.has(id));
+  const undigested = recordIds.filter((id) => !digests.has(id));
   for (const [id, record] of await recordShelf.getMany(undigested)) remember(id, record);
 
   storage.whenFull(() => {

@@ -63,13 +63,16 @@ export async function openAccount({
   const onServerTime = (serverTime: number): void => void device.observeServerTime(serverTime).catch(onError);
   const api = createApi(transport, { token, onSignedOut, onServerTime });
   const outbox = createOutbox({ queue: await openWriteQueue(storage, tab, onError), storage, api, device });
-  const rounds = await openRoundBook({ userId: user.id, api, storage, outbox, device, onError });
-  const courses = await openCourseBook({ api, storage, outbox, device, onError });
+  const marks = storage.shelf<{ at: number }>('marks', ['at']);
+  const [rounds, courses, caughtUpMark] = await Promise.all([
+    openRoundBook({ userId: user.id, api, storage, outbox, device, onError }),
+    openCourseBook({ api, storage, outbox, device, onError }),
+    marks.get('caughtUp'),
+  ]);
   const profile = createProfile(user, storage, outbox);
   const queries = createQueries(storage);
 
-  const marks = storage.shelf<{ at: number }>('marks', ['at']);
-  const hasCaughtUp = (await marks.get('caughtUp')) !== undefined;
+  const hasCaughtUp = caughtUpMark !== undefined;
   const syncState = createStore<SyncState>(() => ({ isSyncing: false, hasCaughtUp, error: null }));
 
   async function sync(): Promise<void> {
