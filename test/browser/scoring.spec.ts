@@ -143,6 +143,24 @@ test('no tap is dropped, however close together, and each can be undone', async 
   await expect(radio(page, 'Player', /^Ann/)).toBeChecked();
 });
 
+test('a score that cannot be stored is removed from the sheet, with an error', async ({ page, server, openAs }) => {
+  const golfer = await server.addGolfer();
+  const { round } = await startRoundOn(await addCourse(golfer), golfer, { others: GUESTS });
+  await openAs(golfer, `/round/${round.id}/hole`);
+  await expect(holeTitle(page, 1)).toBeVisible();
+  await mainAction(page).click();
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
+    };
+  });
+
+  await key(page, 5).click();
+
+  await expect(shown(page, /could not be saved on this device/)).toBeVisible();
+  await expect(radio(page, 'Player', /^You: blank/)).toBeChecked();
+});
+
 test('known fault: a hole is corrected from the card, and play stays where it was', async ({
   page,
   server,

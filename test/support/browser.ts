@@ -8,12 +8,16 @@ export { expect };
 
 export const webFolder = (entry) => fileURLToPath(new URL(`../../${entry}/dist`, import.meta.url));
 
-/** A refused or offline request is the browser's own remark; anything else on the console is a fault. */
+/** Chromium logs these itself for a rejected or offline request. */
+const NETWORK_MESSAGE = /Failed to load resource|WebSocket connection|net::ERR_/;
+/** Paper requests the native animation driver, which only phones have. */
+const NATIVE_DRIVER_WARNING = /`useNativeDriver` is not supported/;
+
 function collectFaults(page, faults) {
   page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    const isNetwork = /Failed to load resource|WebSocket connection|net::ERR_/.test(message.text());
-    if (message.type() === 'error' && !isNetwork) faults.push(message.text());
+    const isExpected = [NETWORK_MESSAGE, NATIVE_DRIVER_WARNING].some((pattern) => pattern.test(message.text()));
+    if (['error', 'warning'].includes(message.type()) && !isExpected) faults.push(message.text());
   });
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { TOUCH } from '../../theme/theme';
@@ -13,13 +13,13 @@ interface Props {
   disabled?: boolean;
 }
 
-export function IconAction({ icon, label, onPress, tone, disabled }: Props): ReactNode {
+export const IconAction = memo(function IconAction({ icon, label, onPress, tone, disabled }: Props): ReactNode {
   return (
     <Tap aria-label={label} onPress={onPress} disabled={disabled} style={styles.target}>
       <Icon name={icon} tone={tone} />
     </Tap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },

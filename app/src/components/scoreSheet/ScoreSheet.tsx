@@ -18,7 +18,7 @@ import { PlayerTiles } from './PlayerTiles';
 import { ScoreDetail } from './ScoreDetail';
 import { lastSitting, startSitting, type Sitting } from './sitting';
 import { onTypedScore } from './typedScore';
-import { useHoleEntries, whoseScore } from './useHoleEntries';
+import { applyUnsavedScores, useHoleEntries, whoseScore } from './useHoleEntries';
 
 interface Props {
   record: RoundRecord;
@@ -35,13 +35,14 @@ interface Props {
 /** Scores the whole group on one hole, with a tap for each player. */
 export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleScored }: Props): ReactNode {
   const { rounds, userId } = useAccount();
-  const entries = useHoleEntries(record, hole);
-  const kept = entries.filter(({ isEditable }) => isEditable);
+  const savedEntries = useHoleEntries(record, hole);
+  const kept = savedEntries.filter(({ isEditable }) => isEditable);
   const [sitting] = useState(() => {
     const first = kept.find((entry) => entry.player.status === 'in_progress' && !isEntered(entry)) ?? kept[0];
     return resumed ?? startSitting(rounds, record.round.id, hole, playerId ?? first?.player.id ?? '');
   });
-  const { turnId, detailId, steps } = useStore(sitting.state);
+  const { turnId, detailId, steps, unsavedScores } = useStore(sitting.state);
+  const entries = applyUnsavedScores(savedEntries, unsavedScores);
   useEffect(() => lastSitting.setState(null, true), []);
 
   const [turn, detail] = [turnId, detailId].map((id) => entries.find(({ player }) => player.id === id));

@@ -15,18 +15,24 @@ interface Step {
   kind: 'score' | 'detail' | 'clear';
 }
 
+/** A tapped score whose write to device storage has not completed. */
+export interface UnsavedScore extends Pick<ScoreValues, 'strokes' | 'pickedUp'> {
+  playerId: string;
+}
+
 interface SittingState {
   /** Who the next key scores. */
   turnId: string;
   /** Whose putts and fairway are shown: the player whose strokes were tapped last. */
   detailId: string;
   steps: Step[];
+  /** In tap order. */
+  unsavedScores: UnsavedScore[];
 }
 
 export interface Sitting {
   roundId: string;
   hole: number;
-  /** Moves on once a tap is stored, so that the turn and the score are drawn together. */
   state: StoreApi<SittingState>;
   choose(playerId: string): void;
   /** Scores the player whose turn it is. `completed` means that this filled the hole's last blank among `cards`. */
@@ -41,13 +47,16 @@ export interface Sitting {
 export const lastSitting = createStore<Sitting | null>(() => null);
 
 export function startSitting(rounds: RoundBook, roundId: string, hole: number, playerId: string): Sitting {
-  const tapped = createStore<SittingState>(() => ({ turnId: playerId, detailId: playerId, steps: [] }));
-  const shown = createStore(tapped.getState);
-  const show = (): void => shown.setState(tapped.getState());
+  const state = createStore<SittingState>(() => ({
+    turnId: playerId,
+    detailId: playerId,
+    steps: [],
+    unsavedScores: [],
+  }));
 
   function isScored(id: string): boolean {
     const scores = rounds.state.getState().records[roundId]?.scores ?? [];
-    const latest = tapped
+    const latest = state
       .getState()
       .steps.filter((step) => step.playerId === id && step.kind !== 'detail')
       .at(-1);
@@ -55,54 +64,57 @@ export function startSitting(rounds: RoundBook, roundId: string, hole: number, p
     return scores.some((score) => score.playerId === id && score.hole === hole && isEntered(score));
   }
 
-  function write(id: string, kind: Step['kind'], change: Change): void {
+  /** Never rejects: a failed write is reported, and the turn returns to player `id`. */
+  async function saveStep(id: string, kind: Step['kind'], change: Change): Promise<void> {
     const step: Step = { playerId: id, replaced: {}, kind };
-    tapped.setState(({ steps }) => ({ steps: [...steps, step] }));
-    function changes(current: ScoreValues): ScoreChanges {
+    state.setState(({ steps }) => ({ steps: [...steps, step] }));
+    function getChanges(current: ScoreValues): ScoreChanges {
       const next = change(current);
       const fields = (kind === 'score' ? ['strokes', 'pickedUp'] : Object.keys(next)) as ScoreField[];
       step.replaced = Object.fromEntries(fields.map((field) => [field, current[field]]));
       return next;
     }
-    rounds.score(roundId, [{ playerId: id, hole, changes }]).then(show, (error: unknown) => {
-      tapped.setState(({ steps }) => ({ turnId: id, steps: steps.filter((other) => other !== step) }));
-      show();
+    try {
+      await rounds.score(roundId, [{ playerId: id, hole, changes: getChanges }]);
+    } catch (error) {
+      state.setState(({ steps }) => ({ turnId: id, steps: steps.filter((other) => other !== step) }));
       reportFailure(error);
-    });
+    }
+  }
+
+  async function saveScore(id: string, changes: ScoreChanges): Promise<void> {
+    const unsaved = { playerId: id, strokes: changes.strokes ?? null, pickedUp: changes.pickedUp ?? false };
+    state.setState(({ unsavedScores }) => ({ unsavedScores: [...unsavedScores, unsaved] }));
+    await saveStep(id, 'score', () => changes);
+    state.setState(({ unsavedScores }) => ({ unsavedScores: unsavedScores.filter((other) => other !== unsaved) }));
   }
 
   return {
     roundId,
     hole,
-    state: shown,
-    choose(id) {
-      tapped.setState({ turnId: id, detailId: id });
-      show();
-    },
+    state,
+    choose: (id) => state.setState({ turnId: id, detailId: id }),
     score(changes, cards) {
-      const { turnId } = tapped.getState();
+      const { turnId } = state.getState();
       const wasScored = isScored(turnId);
-      write(turnId, 'score', () => changes);
+      void saveScore(turnId, changes);
       const after = cards.findIndex(({ id }) => id === turnId) + 1;
       const next = [...cards.slice(after), ...cards.slice(0, after)].find(
         ({ id, status }) => status === 'in_progress' && !isScored(id),
       );
-      tapped.setState({ turnId: next?.id ?? turnId, detailId: turnId });
+      state.setState({ turnId: next?.id ?? turnId, detailId: turnId });
       if (next) return 'more';
       return wasScored ? 'corrected' : 'completed';
     },
-    clear: () => write(tapped.getState().turnId, 'clear', () => BLANK_VALUES),
-    changeDetail: (change) => write(tapped.getState().detailId, 'detail', change),
+    clear: () => void saveStep(state.getState().turnId, 'clear', () => BLANK_VALUES),
+    changeDetail: (change) => void saveStep(state.getState().detailId, 'detail', change),
     undo() {
-      const { steps, turnId } = tapped.getState();
+      const { steps, turnId } = state.getState();
       const step = steps.at(-1);
       if (!step) return;
       const id = step.playerId;
-      tapped.setState({ steps: steps.slice(0, -1), turnId: step.kind === 'detail' ? turnId : id, detailId: id });
-      rounds
-        .score(roundId, [{ playerId: id, hole, changes: () => step.replaced }])
-        .finally(show)
-        .catch(reportFailure);
+      state.setState({ steps: steps.slice(0, -1), turnId: step.kind === 'detail' ? turnId : id, detailId: id });
+      rounds.score(roundId, [{ playerId: id, hole, changes: () => step.replaced }]).catch(reportFailure);
     },
   };
 }

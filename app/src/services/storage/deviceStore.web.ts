@@ -1,5 +1,5 @@
 // IndexedDB, because localStorage holds only 5 MB.
-import { createStore, delMany, getMany, promisifyRequest, setMany } from 'idb-keyval';
+import { createStore, delMany, getMany, promisifyRequest } from 'idb-keyval';
 import type { KeyValueStore } from './keyValueStore';
 
 export function createDeviceStore(): KeyValueStore {
@@ -8,7 +8,12 @@ export function createDeviceStore(): KeyValueStore {
   return {
     getMany: (names) => getMany<string | undefined>(names, database),
     async setMany(entries) {
-      await setMany(entries, database);
+      await database('readwrite', (table) => {
+        for (const [key, value] of entries) table.put(value, key);
+        // An explicit commit does not wait for the success events, which saves a round trip on every score.
+        table.transaction.commit();
+        return promisifyRequest(table.transaction);
+      });
       otherTabs.postMessage(entries.map(([key]) => key));
     },
     async remove(names) {
