@@ -14,6 +14,7 @@ import { proFor, startTestServer } from '../support/server';
 
 const UTM_16_NORTH = { ProjectedCSTypeGeoKey: 26916 };
 const ILLINOIS_IN_FEET = { ProjectedCSTypeGeoKey: 3435 };
+const TAG_IDS = { Orientation: 274, Predictor: 317, GDAL_METADATA: 42112, GDAL_NODATA: 42113 };
 const TILT = { x: expect.closeTo(-2, 0.6), y: expect.closeTo(-1.5, 0.6) };
 const tilted = ({ x, y }) => 200 + 0.02 * x + 0.015 * y;
 
@@ -53,6 +54,17 @@ async function surveyTile(keys, { cell = 1, west = -50, perMetre = 1, Values = F
   const placing = { ModelPixelScale: [cell, cell, 0], ModelTiepoint: [0, 0, 0, left, top, 0] };
   const file = newFile();
   await writeFile(file, new Uint8Array(writeArrayBuffer(heights, { width: 100, height: 100, ...placing, ...keys })));
+  return file;
+}
+
+/** The writer supports few tags, so `value` is written under `writableTag`, whose id is then replaced. */
+async function writeTileWithTag(tag, value, writableTag, options) {
+  const file = await surveyTile({ ...UTM_16_NORTH, [writableTag]: value }, options);
+  const bytes = await readFile(file);
+  let entryOffset = bytes.readUInt32BE(4) + 2;
+  while (bytes.readUInt16BE(entryOffset) !== TAG_IDS[writableTag]) entryOffset += 12;
+  bytes.writeUInt16BE(TAG_IDS[tag], entryOffset);
+  await writeFile(file, bytes);
   return file;
 }
 
@@ -96,8 +108,21 @@ test('heights in feet give the same slopes, and are never guessed', async () => 
   expect(await fall(0, 0)).toEqual(TILT);
 });
 
-test('a void in the survey is not read as a pit', async () => {
-  const heightAt = (spot) => (Math.hypot(spot.x, spot.y) < 2 ? -9999 : tilted(spot));
+test('heights in feet are recognised from the band’s unit', async () => {
+  const metadata = '<GDALMetadata><Item name="UNITTYPE" sample="0">ft</Item></GDALMetadata>';
+  const file = await writeTileWithTag('GDAL_METADATA', metadata, 'GDAL_NODATA', { perMetre: 1 / 0.3048 });
+  await importGreens(server.db, [file]);
+  expect(await fall(0, 0)).toEqual(TILT);
+});
+
+test('a green at sea level keeps its heights of exactly 0', async () => {
+  const heightAt = (spot) => (Math.abs(tilted(spot) - 200) < 0.002 ? 0 : tilted(spot) - 200);
+  await importGreens(server.db, [await surveyTile(UTM_16_NORTH, { heightAt })]);
+  expect(await fall(0, 0)).toEqual(TILT);
+});
+
+test.each([-9999, 0])('a void filled with %i is not read as a pit', async (fillValue) => {
+  const heightAt = (spot) => (Math.hypot(spot.x, spot.y) < 2 ? fillValue : tilted(spot));
   expect(await importGreens(server.db, [await surveyTile(UTM_16_NORTH, { heightAt })])).toMatchObject([{ mapped: [] }]);
 });
 
@@ -110,6 +135,7 @@ test('a file that cannot be used is named with its cause, and nothing is stored'
     [await surveyTile(UTM_16_NORTH, { cell: 2 }), 'it is too coarse to read a green: its cells are 2.0 m'],
     [await surveyTile(UTM_16_NORTH, { Values: Uint16Array }), 'it is too coarse to read a green: its heights go up in'],
     [await surveyTile({ ProjectedCSTypeGeoKey: 32767 }), 'its projection is missing or unknown'],
+    [await writeTileWithTag('Predictor', 2, 'Orientation'), 'its big-endian layout is not supported'],
     [text, 'it cannot be read as a GeoTIFF'],
     [cutShort, 'it is cut short'],
     [newFile(), 'it cannot be read as a GeoTIFF (ENOENT'],

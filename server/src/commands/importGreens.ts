@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { countOf } from '@parlark/rules/format';
 import { importGreens } from '../greens/importGreens';
@@ -12,7 +13,9 @@ await runCommand(async (db, args) => {
   const isUnit = heights === undefined || heights === 'metres' || heights === 'feet';
   if (files.length === 0 || !isUnit || Object.keys(unknown).length > 0) throw new OperatorError(USAGE);
 
-  const reports = await importGreens(db, files, heights);
+  // npm runs the script from the project root; INIT_CWD is the caller's directory.
+  const paths = files.map((file) => resolve(process.env.INIT_CWD ?? '', file));
+  const reports = await importGreens(db, paths, heights);
   if (reports.length === 0)
     throw new OperatorError('No green in the catalogue lies on this ground. Import the course first, with its greens.');
   for (const { name, mapped, partlyCovered } of reports) {

@@ -18,9 +18,11 @@ export interface ElevationModel {
 /** A tier or swale is two or three metres wide. The margin admits metre grids that a projection has stretched. */
 const COARSEST_CELL_METRES = 1.1;
 const COARSEST_STEP_METRES = 0.01;
+const NEAR_ZERO_METRES = 0.1;
 
 const PIXEL_IS_POINT = 2;
 const FLOATING_POINT = 3;
+const NO_PREDICTOR = 1;
 
 /** Between the globe and the image, where whole numbers are the middles of cells. */
 function gridOf(image: GeoTIFFImage, keys: GeoKeys): { toCell: (point: Point) => XY; toPoint: (cell: XY) => Point } {
@@ -47,24 +49,46 @@ function stepsOf(image: GeoTIFFImage): (number | undefined)[] {
   return matrix ? [matrix[0], matrix[5]] : image.getResolution();
 }
 
-async function metresPerValue(image: GeoTIFFImage, unit: HeightUnit): Promise<number> {
-  const metres = Number((await image.getGDALMetadata(0))?.SCALE ?? 1) * HEIGHT_UNITS[unit];
-  if (image.getSampleFormat() !== FLOATING_POINT && metres > COARSEST_STEP_METRES)
-    throw new OperatorError(`it is too coarse to read a green: its heights go up in steps of ${metres} m.`);
-  return metres;
+/** A stored value times `scale`, plus `offset`, is a height in metres. */
+async function readScaling(
+  image: GeoTIFFImage,
+  keys: GeoKeys,
+  assumedUnit?: HeightUnit,
+): Promise<{ scale: number; offset: number }> {
+  const band = await image.getGDALMetadata(0);
+  const bandUnit = typeof band?.UNITTYPE === 'string' ? band.UNITTYPE : '';
+  const metresPerUnit = HEIGHT_UNITS[heightUnitOf(keys, bandUnit, assumedUnit)];
+  const scale = Number(band?.SCALE ?? 1) * metresPerUnit;
+  if (image.getSampleFormat() !== FLOATING_POINT && scale > COARSEST_STEP_METRES)
+    throw new OperatorError(`it is too coarse to read a green: its heights go up in steps of ${scale} m.`);
+  return { scale, offset: Number(band?.OFFSET ?? 0) * metresPerUnit };
 }
 
-/** The reader fills in the missing part of an unfinished download with zeros, which would pass for sea level. */
-async function requireWhole(file: string, { fileDirectory, isTiled }: GeoTIFFImage): Promise<void> {
+/**
+ * Gaps decode as 0 in a clipped file with no nodata value, under a mask or alpha band, and in LERC or sparse tiles.
+ * Ground that really is at 0 has other values close to it.
+ */
+function isZeroNoData(values: number[], scale: number): boolean {
+  return !values.some((value) => value !== 0 && Math.abs(value * scale) < NEAR_ZERO_METRES);
+}
+
+/** Refuses the files that geotiff would misread without an error. */
+async function requireDecodable(file: string, { fileDirectory, isTiled, littleEndian }: GeoTIFFImage): Promise<void> {
   const { size } = await stat(file);
   const starts = Array.from((await fileDirectory.loadValue(isTiled ? 'TileOffsets' : 'StripOffsets')) ?? [], Number);
   const lengths = await fileDirectory.loadValue(isTiled ? 'TileByteCounts' : 'StripByteCounts');
-  if (starts.some((start, at) => start + Number(lengths?.[at]) > size))
-    throw new OperatorError('it is cut short. Download it again.');
+  const hasBlockPastEnd = starts.some((start, index) => start + Number(lengths?.[index]) > size);
+  const hasSwappedOffsets = (starts[0] ?? 0) > size;
+  const hasPredictor = ((await fileDirectory.loadValue('Predictor')) ?? NO_PREDICTOR) !== NO_PREDICTOR;
+  // geotiff assumes little-endian when it reverses a predictor or loads a long list of block offsets.
+  if (!littleEndian && (hasPredictor || hasSwappedOffsets))
+    throw new OperatorError('its big-endian layout is not supported. Convert it with gdal_translate.');
+  // geotiff pads a truncated file with zeros.
+  if (hasBlockPastEnd) throw new OperatorError('it is cut short. Download it again.');
 }
 
 async function modelOf(file: string, image: GeoTIFFImage, assumedUnit?: HeightUnit): Promise<ElevationModel> {
-  await requireWhole(file, image);
+  await requireDecodable(file, image);
   if (image.getSamplesPerPixel() > 2) throw new OperatorError('it is a picture, not an elevation model.');
   const keys: GeoKeys = image.getGeoKeys() ?? {};
   const { toCell, toPoint } = gridOf(image, keys);
@@ -75,8 +99,8 @@ async function modelOf(file: string, image: GeoTIFFImage, assumedUnit?: HeightUn
       `it is too coarse to read a green: its cells are ${cellMetres.toFixed(1)} m, not 1 m or less.`,
     );
 
-  const scale = await metresPerValue(image, heightUnitOf(keys, assumedUnit));
-  const noData = image.getGDALNoData();
+  const { scale, offset } = await readScaling(image, keys, assumedUnit);
+  const noData = image.getGDALNoData() ?? NaN;
   const [width, height] = [image.getWidth(), image.getHeight()];
   const extent = { min: { x: -0.5, y: -0.5 }, max: { x: width - 0.5, y: height - 0.5 } };
   // In the outer half of an edge cell the slope is carried on, so that neighbouring tiles meet without a step.
@@ -91,12 +115,15 @@ async function modelOf(file: string, image: GeoTIFFImage, assumedUnit?: HeightUn
     if (covered.length === 0) return points.map(() => null);
     const { min, max } = boxAround(covered.map(cornerOf));
     const window = await image.readRasters({ window: [min.x, min.y, max.x + 2, max.y + 2], samples: [0] });
+    const values = Array.from(window[0] ?? []);
+    // The nodata tag is decimal text, which a 32-bit cell holds rounded.
+    const gapValues = [noData, Math.fround(noData), ...(isZeroNoData(values, scale) ? [0] : [])];
 
     function read(column: number, row: number): number | null {
-      const value = window[0]?.[(row - min.y) * window.width + column - min.x] ?? NaN;
-      const metres = value * scale;
+      const value = values[(row - min.y) * window.width + column - min.x] ?? NaN;
+      const metres = value * scale + offset;
       // Gaps are often marked with a huge number that the file does not declare.
-      return value !== noData && metres > -500 && metres < 9000 ? metres : null;
+      return !gapValues.includes(value) && metres > -500 && metres < 9000 ? metres : null;
     }
     return cells.map((cell) =>
       isInBox(cell, extent) ? blendCells(read, cell, cornerOf(cell).x, cornerOf(cell).y) : null,
