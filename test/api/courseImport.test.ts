@@ -256,6 +256,9 @@ describe('lists', () => {
   });
 });
 
+const WAY_BEFORE_NODE_PBF =
+  'AAAADQoJT1NNSGVhZGVyGCwQIBooeJxT4vMvzg1OzkjNTdQNM9AzU+JySc0rTvXLT0ktbmJkrAAAn1AJ2AAAAAsKB09TTURhdGEYGRANGhV4nONi4mIQYpdi5WB0YmQCAAO5AJ0AAAALCgdPU01EYXRhGCMQGhofeJzjYuJiEBIREuJiZHJiabh1hNMLTAYxMgAANu0Fow==';
+
 test.each([
   ['z.geojson', '{"features": [', /not valid JSON/],
   ['z.geojson', '{"clubs": []}', /neither the "features" of GeoJSON nor/],
@@ -266,6 +269,9 @@ test.each([
   ],
   ['z.json', '{"elements": [], "remark": "runtime error: Query timed out"}', /did not finish/],
   ['z.osm', '<osm><node id="1" lat="1" lon="1">', /not valid XML/],
+  ['z.osm', '<osm><remark>runtime error: Query timed out</remark></osm>', /did not finish/],
+  ['z.osm', '<osm><way id="1"><nd ref="1"/><nd ref="2"/><tag k="golf" v="hole"/></way></osm>', /ways have no nodes/],
+  ['z.osm.pbf', Buffer.from(WAY_BEFORE_NODE_PBF, 'base64'), /node after a way.*osmium sort/],
   ['z.osm.pbf', '<html>Not found</html>', /cut short, or is not \.osm\.pbf/],
   ['z.osm.pbf', '\0\0\0\x02ab', /not valid \.osm\.pbf/],
   ['z.csv', 'name,town\nOak Hill,Ely', /headings with name, latitude, longitude/],

@@ -1,6 +1,7 @@
 // Turns OpenStreetMap's nodes, ways and relations into features. It reads the source four times, so that it holds
 // only what lies on and around golf courses, however large the file.
 import type { Point } from '@parlark/rules/distance/point';
+import { BrokenFile } from '../report';
 import { classify, tagsWorthKeeping, type FeatureKind, type Form, type MapFeature, type Tags } from './features';
 import { IdSet } from './idSet';
 import { Paths } from './paths';
@@ -16,16 +17,24 @@ export type OsmRelation = {
 };
 export type OsmElement = OsmNode | OsmWay | OsmRelation;
 
-/** Shows every element to `visit`: nodes, then ways, then relations. */
+/** Shows every element to `visit`: nodes, then ways, then relations. A tagged element comes only once. */
 export type ElementSource = (visit: (element: OsmElement) => void) => Promise<void> | void;
 
 export const READINGS = 4;
 
-const TYPE_ORDER = ['node', 'way', 'relation'];
+export const TYPE_ORDER = { node: 0, way: 1, relation: 2 };
 
+/** Overlapping extracts and queries repeat elements, and a repeated hole would lose its number. */
 export function sourceOf(elements: OsmElement[]): ElementSource {
-  elements.sort((a, b) => TYPE_ORDER.indexOf(a.type) - TYPE_ORDER.indexOf(b.type));
-  return (visit) => elements.forEach(visit);
+  const taggedIds = new Set<string>();
+  const distinct = elements.filter(({ type, id, tags }) => {
+    if (!tags) return true;
+    const isRepeat = taggedIds.has(`${type}/${id}`);
+    taggedIds.add(`${type}/${id}`);
+    return !isRepeat;
+  });
+  distinct.sort((a, b) => TYPE_ORDER[a.type] - TYPE_ORDER[b.type]);
+  return (visit) => distinct.forEach(visit);
 }
 
 /** About 110 m. Water and trees are kept from the cells that holes pass through, and those beside them. */
@@ -91,6 +100,10 @@ class OsmFeature implements MapFeature {
     this.tags = tagsWorthKeeping(kind, element.tags ?? {});
   }
 
+  hasPosition(): boolean {
+    return this.paths.read(this.handle).some(({ points }) => points.length > 0);
+  }
+
   /** Half a hole or green would give wrong yardages, so those must be whole. */
   parts(): Point[][] {
     const mustBeWhole = this.kind === 'hole' || this.kind === 'green';
@@ -101,7 +114,7 @@ class OsmFeature implements MapFeature {
   }
 }
 
-async function collect(source: ElementSource, paths: Paths): Promise<MapFeature[]> {
+async function collect(source: ElementSource, paths: Paths): Promise<OsmFeature[]> {
   const { cells, golfParts, otherParts } = await survey(source);
   const nearNodes = new IdSet();
   const parts = new Map<number, number[]>();
@@ -138,5 +151,12 @@ export async function featuresOf(source: ElementSource): Promise<MapFeature[]> {
   const paths = new Paths();
   const features = await collect(source, paths);
   await paths.locate(source);
+  const shapes = features.filter(({ form }) => form !== 'point');
+  // A file exported without its ways' nodes still has the few that carry tags of their own.
+  if (shapes.filter((shape) => !shape.hasPosition()).length > shapes.length / 2) {
+    throw new BrokenFile(
+      'Most of its ways have no nodes. Export it with them; in Overpass, end the query with "out geom".',
+    );
+  }
   return features;
 }

@@ -57,7 +57,7 @@ const KINDS = new Map<string, KindByForm>(
 const DECIDING_KEYS = ['golf', 'leisure', 'natural', 'landuse', 'waterway'];
 
 function kindsOf(tags: Tags): KindByForm | undefined {
-  if (tags.tunnel) return undefined;
+  if (tags.tunnel && tags.tunnel !== 'no') return undefined;
   for (const key of DECIDING_KEYS) {
     const kinds = tags[key] && KINDS.get(`${key}=${tags[key]}`);
     if (kinds) return kinds;

@@ -48,7 +48,7 @@ function shapeOf(given: z.output<typeof geometry> | null | undefined): Pick<GeoF
     case 'LineString':
       return { form: isLoop(given.coordinates) ? 'area' : 'line', parts: [given.coordinates] };
     case 'MultiLineString':
-      return { form: 'line', parts: given.coordinates };
+      return { form: given.coordinates.every(isLoop) ? 'area' : 'line', parts: given.coordinates };
     case 'Polygon':
       return { form: 'area', parts: given.coordinates.slice(0, 1) };
     case 'MultiPolygon':
@@ -58,6 +58,15 @@ function shapeOf(given: z.output<typeof geometry> | null | undefined): Pick<GeoF
   }
 }
 
+const HSTORE_PAIR = /"((?:[^"\\]|\\.)*)"=>"((?:[^"\\]|\\.)*)",?\s*/gy;
+
+/** GDAL and QGIS pack most tags, `golf` among them, into an `other_tags` property as "key"=>"value" pairs. */
+function parseOtherTags(otherTags: unknown): Tags {
+  if (typeof otherTags !== 'string') return {};
+  const pairs = [...otherTags.matchAll(HSTORE_PAIR)];
+  return Object.fromEntries(pairs.map(([, key = '', value = '']) => [key, value.replace(/\\(.)/g, '$1')]));
+}
+
 export function parseGeoJson(json: unknown): GeoFeature[] {
   if (typeof json !== 'object' || json === null || !('features' in json)) {
     throw new NotCourseData('It has neither the "features" of GeoJSON nor the "elements" of Overpass JSON.');
@@ -65,7 +74,7 @@ export function parseGeoJson(json: unknown): GeoFeature[] {
   return parseAs('GeoJSON', collection, json).features.map(({ id, geometry, properties }) => {
     // Some converters keep the tags one level down.
     const nested = typeof properties?.tags === 'object' ? properties.tags : null;
-    const tags = asTags({ ...properties, ...nested });
+    const tags = asTags({ ...properties, ...nested, ...parseOtherTags(properties?.other_tags) });
     const osmId = tags.osm_type && tags.osm_id ? `${tags.osm_type}/${tags.osm_id}` : tags['@id'];
     const { form, parts } = shapeOf(geometry);
     return { id: osmId ?? id?.toString(), tags, form, parts: parts.filter(({ length }) => length > 0) };

@@ -2,12 +2,14 @@ import { z } from 'zod';
 import { BrokenFile } from '../report';
 import type { Tags } from './features';
 
-export const latitude = z.number().min(-90).max(90, 'must be a latitude in degrees (WGS 84)');
-export const longitude = z.number().min(-180).max(180, 'must be a longitude in degrees (WGS 84)');
+export const latitude = z.number('must be a latitude in degrees (WGS 84)').min(-90).max(90);
+export const longitude = z.number('must be a longitude in degrees (WGS 84)').min(-180).max(180);
 
-/** Tools write numbers, nulls and nested values among the tags. */
+/** Tools write numbers, nulls, empty strings and nested values among the tags. */
 export function asTags(values: Record<string, unknown> | null | undefined): Tags {
-  const entries = Object.entries(values ?? {}).filter(([, value]) => ['string', 'number'].includes(typeof value));
+  const entries = Object.entries(values ?? {}).filter(
+    ([, value]) => value !== '' && ['string', 'number'].includes(typeof value),
+  );
   return Object.fromEntries(entries.map(([key, value]) => [key, String(value)]));
 }
 

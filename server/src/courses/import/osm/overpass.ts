@@ -25,12 +25,18 @@ const answer = z.object({
   ),
 });
 
+type OverpassAnswer = z.output<typeof answer>;
+export type OverpassElement = OverpassAnswer['elements'][number];
+
 export function isOverpassAnswer(json: unknown): boolean {
   return typeof json === 'object' && json !== null && 'elements' in json;
 }
 
 export function parseOverpass(json: unknown): ElementSource {
-  const { remark, elements: given } = parseAs('Overpass JSON', answer, json);
+  return convertAnswer(parseAs('Overpass JSON', answer, json));
+}
+
+export function convertAnswer({ remark, elements: given }: OverpassAnswer): ElementSource {
   if (remark?.includes('error')) throw new BrokenFile(`Overpass did not finish its answer: ${remark}`);
   const elements: OsmElement[] = [];
   const nodeIds = new Map<string, number>();
@@ -39,7 +45,8 @@ export function parseOverpass(json: unknown): ElementSource {
   /** Geometry given in place becomes nodes, one for each position, so that ways which meet share one. */
   function nodesAlong(line: NonNullable<z.output<typeof geometry>>): number[] {
     return line.flatMap((spot) => {
-      if (!spot) return [];
+      // A position clipped off by a bounding box gets an id with no node, so that the way is known to be incomplete.
+      if (!spot) return --lastMadeId;
       const key = `${spot.lat},${spot.lon}`;
       if (!nodeIds.has(key)) {
         nodeIds.set(key, --lastMadeId);
@@ -56,11 +63,11 @@ export function parseOverpass(json: unknown): ElementSource {
   }
 
   for (const { type, id, lat, lon, nodes = [], geometry, center, bounds, members = [], ...element } of given) {
-    const tags = asTags(element.tags);
+    const tags = element.tags ? asTags(element.tags) : undefined;
     const middle =
       center ?? (bounds && { lat: (bounds.minlat + bounds.maxlat) / 2, lon: (bounds.minlon + bounds.maxlon) / 2 });
     // With no outline, a course still has a position. Anything else would only be a made-up shape.
-    const spot = middle && tags.leisure === 'golf_course' ? [middle] : undefined;
+    const spot = middle && tags?.leisure === 'golf_course' ? [middle] : undefined;
 
     if (type === 'node' && lat !== undefined && lon !== undefined) elements.push({ type, id, lat, lon, tags });
     if (type === 'way') {
