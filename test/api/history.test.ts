@@ -142,6 +142,12 @@ describe('a spreadsheet', () => {
       '125\t6" putt\t90\t71.5\tMünster\tTuesday, March 4th, 2025',
       '120\t\t44\t35.1\tElm, West\t15-Mar-25',
     ],
+    'a column for each hole': [`${HEADINGS},Hole 1,Hole 2`, `${CLEAN[1]},5,4`, `${CLEAN[2]},6,5`],
+    'the net score before the gross': [
+      'Date,Course,Score (net),Score (gross),Rating,Slope',
+      '2025-03-04,Münster,72,90,71.5,125',
+      '2025-03-15,"Elm, West",35,44,35.1,120',
+    ],
     'serial dates': [HEADINGS, '45720,Münster,90,71.5,125', '45731,"Elm, West",44,35.1,120'],
   };
 
@@ -215,6 +221,11 @@ describe('a spreadsheet', () => {
     ['no headings', csv('a.csv', CLEAN.slice(1)), 'row of headings'],
     ['an open quotation mark', csv('a.csv', CLEAN, '2025-03-20,"Elm,90,72,113'), 'quotation mark'],
     ['another encoding', csv('a.csv', HEADINGS, '2025-03-04,M\ufffdnster,90,72,113'), 'CSV UTF-8'],
+    [
+      'two score columns',
+      csv('a.csv', 'Date,Score (out),Score (in)', '2025-03-04,44,46'),
+      '“Score (out)” or “Score (in)”',
+    ],
     ['cut-off JSON', csv('a.json', '{"rounds": ['), 'cut short'],
   ])('refuses %s, naming the cause', async (_fault, file, cause) => {
     await expect(preview(await server.addGolfer(), [file])).rejects.toMatchObject({

@@ -51,7 +51,11 @@ function estimateWith(played: readonly PlayedRound[], records: RoundRecord[]): n
 /** Works out what an import would do, and changes nothing. Throws a `Question` where the golfer must decide. */
 export async function planImport(db: Database, request: HistoryRequest, user: User): Promise<ImportPlan> {
   const brought = readFiles(request.files, { ...request, displayName: user.displayName });
-  const checked = readEach(brought.rounds, ({ where }) => where, checkRound);
+  const checked = readEach(
+    brought.rounds,
+    ({ where }) => where,
+    (round) => ({ ...checkRound(round), fileIndex: round.fileIndex }),
+  );
   const played = await findPlayedRounds(db, user.id);
   const places = await findPlaces(db, checked.rounds, { user, played, choices: request.choices });
 
@@ -61,10 +65,11 @@ export async function planImport(db: Database, request: HistoryRequest, user: Us
     ({ where }) => where,
     (round) => {
       const place = places.get(placeKeyOf(round)) as Place;
-      return { record: buildRecord(round, place, occasion), place };
+      return { record: buildRecord(round, place, occasion), place, fileIndex: round.fileIndex };
     },
   );
-  const arrivals = [...built.rounds, ...brought.records.map((record) => ({ record }))];
+  // The first copy of a round is kept, and our own export's is the most complete.
+  const arrivals = [...brought.records, ...built.rounds];
   const { fresh, unrated } = await sortOut(db, arrivals, played, user);
 
   const added = fresh.map(({ record }) => record);

@@ -17,6 +17,7 @@ const MOST_ALIKE = 10;
 export interface Arrival {
   record: RoundRecord;
   place?: Place;
+  fileIndex: number;
 }
 
 interface Sorted {
@@ -37,11 +38,28 @@ const scoreKeyOf = ({ round, players, scores }: RoundRecord): string =>
   scoreKey(round.date, players[0]?.totalOnly, scores);
 
 /** Apps spell one course differently, so on the same day and score one shared word is enough. */
-function isSameCourse(held: PlayedRound, { round }: RoundRecord): boolean {
+function isSameCourse(held: Pick<PlayedRound, 'courseName'>, { round }: RoundRecord): boolean {
   const words = nameKey(held.courseName).split(' ');
   return nameKey(round.courseName)
     .split(' ')
     .some((word) => words.includes(word));
+}
+
+/** Two equal rounds in one file were both played. In two files they are copies, and the first is kept. */
+function dropCopies(arrivals: Arrival[]): Arrival[] {
+  const keptByScore = new Map<string, { courseName: string; fileIndexes: Set<number> }[]>();
+  return arrivals.filter(({ record, fileIndex }) => {
+    const key = scoreKeyOf(record);
+    const kept = keptByScore.get(key) ?? [];
+    const original = kept.find((other) => !other.fileIndexes.has(fileIndex) && isSameCourse(other, record));
+    if (original) {
+      original.fileIndexes.add(fileIndex);
+      return false;
+    }
+    const entry = { courseName: record.round.courseName, fileIndexes: new Set([fileIndex]) };
+    keptByScore.set(key, [entry, ...kept.slice(0, MOST_ALIKE)]);
+    return true;
+  });
 }
 
 /** History is marked as posted, so that nothing invites sending it to an official record again. */
@@ -83,10 +101,10 @@ async function withOwnIds(db: Database, arrivals: Arrival[], user: User): Promis
     if (gone.size === 0) break;
     ids = ids.map((id) => (gone.has(id) ? stableId(id) : id));
   }
-  return arrivals.map(({ record, place }, position) => {
+  return arrivals.map(({ record, ...arrival }, position) => {
     // Rounds with one start time are ordered by id, so they are set a millisecond apart to keep the file's order.
     const startedAt = Date.parse(record.round.startedAt) + occurrenceOf(record.round.startedAt);
-    return { record: adopt(record, ids[position] ?? '', startedAt, user), place, formerId: record.round.id };
+    return { ...arrival, record: adopt(record, ids[position] ?? '', startedAt, user), formerId: record.round.id };
   });
 }
 
@@ -96,7 +114,7 @@ export async function sortOut(
   played: readonly PlayedRound[],
   user: User,
 ): Promise<Sorted> {
-  const arrivals = await withOwnIds(db, brought, user);
+  const arrivals = await withOwnIds(db, dropCopies(brought), user);
   const heldById = new Map(played.map((round) => [round.id, round]));
   const knownIds = new Set(arrivals.flatMap(({ record, formerId }) => [record.round.id, formerId]));
   const unclaimed = new Map<string, PlayedRound[]>();

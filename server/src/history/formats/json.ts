@@ -148,7 +148,8 @@ function parsed({ name, text }: SentFile): unknown {
   }
 }
 
-export function readJsonFiles(files: SentFile[]): Brought[] {
+export function readJsonFiles(files: SentFile[]): { parts: Brought[]; unrecognized: SentFile[] } {
+  const unrecognized: SentFile[] = [];
   const garminEntries: unknown[][] = [];
   const others = files.flatMap((file): Brought | [] => {
     const json = parsed(file);
@@ -161,7 +162,8 @@ export function readJsonFiles(files: SentFile[]): Brought[] {
     }
     if (Array.isArray(rounds)) return { source: 'Hole19', ...readEach(rounds, numbered, readHole19Round) };
     if (Array.isArray(data)) garminEntries.push(data);
+    else unrecognized.push(file);
     return [];
   });
-  return garminEntries.length > 0 ? [...others, readGarmin(garminEntries.flat())] : others;
+  return { parts: garminEntries.length > 0 ? [...others, readGarmin(garminEntries.flat())] : others, unrecognized };
 }

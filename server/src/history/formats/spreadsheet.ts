@@ -25,17 +25,18 @@ function ownRowsOnly(rows: TableRow[], { player, displayName }: Reader): (row: T
   return (row) => ['', own].includes(nameOf(row));
 }
 
-const outingOf = (row: TableRow): string => `${row.text('date')}/${row.text('course')}`;
+type GetJoinKey = (row: TableRow) => string;
 
-/** By date and course. A hole that comes round again starts that day's next card. */
-function cardsByOuting(rows: TableRow[]): Map<string, TableRow[][]> {
+/** A hole that comes round again starts that day's next card. */
+function groupCards(rows: TableRow[], getJoinKey: GetJoinKey): Map<string, TableRow[][]> {
   const outings = new Map<string, TableRow[][]>();
   for (const row of rows) {
-    const cards = outings.get(outingOf(row)) ?? [];
+    const key = getJoinKey(row);
+    const cards = outings.get(key) ?? [];
     const card = cards.at(-1);
     if (card && card.length < 18 && !card.some((other) => other.text('hole') === row.text('hole'))) card.push(row);
     else cards.push([row]);
-    outings.set(outingOf(row), cards);
+    outings.set(key, cards);
   }
   return outings;
 }
@@ -46,7 +47,7 @@ function holeIn(row: TableRow): BroughtHole {
     par: row.number('par'),
     strokeIndex: row.number('strokeIndex'),
     strokes: row.number('score'),
-    pickedUp: row.text('pickedUp') === 'yes',
+    pickedUp: /^(yes|true)$/i.test(row.text('pickedUp')),
     putts: row.number('putts'),
     penalties: row.number('penalties'),
     sand: row.number('sand'),
@@ -56,22 +57,41 @@ function holeIn(row: TableRow): BroughtHole {
 
 const MOST_ROUNDS_A_DAY = 6;
 
-/** Takes the card that adds up to the round's score, or else the day's next. */
-function takeCard(cards: TableRow[][], total: number | null): BroughtHole[] {
-  const totals = cards.slice(0, MOST_ROUNDS_A_DAY).map((card) => sum(card.map((row) => row.number('score') ?? 0)));
-  const [card = []] = cards.splice(Math.max(0, totals.indexOf(total ?? 0)), 1);
-  return card.map(holeIn);
+/** Each round takes the card that adds up to its score. Only then do the other rounds take the rest, in order. */
+function assignCards(roundRows: TableRow[], holeRows: TableRow[], getJoinKey: GetJoinKey): Map<TableRow, TableRow[]> {
+  // An invalid cell is reported later, with its own round.
+  const getScore = (row: TableRow): number => parseInt(row.text('score')) || 0;
+  const unassigned = groupCards(holeRows, getJoinKey);
+  const assigned = new Map<TableRow, TableRow[]>();
+  for (const row of roundRows) {
+    const cards = unassigned.get(getJoinKey(row)) ?? [];
+    const index = cards.slice(0, MOST_ROUNDS_A_DAY).findIndex((card) => sum(card.map(getScore)) === getScore(row));
+    if (index >= 0) assigned.set(row, cards.splice(index, 1).flat());
+  }
+  for (const row of roundRows) {
+    if (!assigned.has(row)) assigned.set(row, unassigned.get(getJoinKey(row))?.shift() ?? []);
+  }
+  return assigned;
 }
 
 export function readSpreadsheet(table: Table, holeTables: Table[], reader: Reader): Brought {
   const isOwn = ownRowsOnly(table.rows, reader);
   const rows = table.rows.filter(isOwn);
   requireFewEnough(rows.length);
+  const holeRows = holeTables.flatMap((holes) => holes.rows).filter(isOwn);
+  requireFewEnough(new Set(holeRows.map((row) => row.text('date'))).size);
+  // The tables are joined on parsed dates, since a spreadsheet program may have respelled those of one.
   const dates = readDates(
-    rows.map((row) => row.text('date')),
+    [...rows, ...holeRows].map((row) => row.text('date')),
     reader.dateOrder,
   );
-  const cards = cardsByOuting(holeTables.flatMap((holes) => holes.rows).filter(isOwn));
+  const hasRoundIds = [table, ...holeTables].every(({ has }) => has('roundId'));
+  const cards = assignCards(
+    rows,
+    holeRows,
+    (row) =>
+      (hasRoundIds && row.text('roundId')) || `${dates.get(row.text('date'))}/${row.text('course').toLowerCase()}`,
+  );
 
   function read(row: TableRow): BroughtRound {
     const date = dates.get(row.text('date'));
@@ -86,7 +106,7 @@ export function readSpreadsheet(table: Table, holeTables: Table[], reader: Reade
       slope: row.number('slope'),
       total,
       holeCount: row.number('holes'),
-      holes: takeCard(cards.get(outingOf(row)) ?? [], total),
+      holes: (cards.get(row) ?? []).map(holeIn),
     };
   }
   const source = table.has('scoringFormat') ? 'Golf Pad' : 'a spreadsheet';

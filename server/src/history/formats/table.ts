@@ -1,5 +1,6 @@
 // A CSV file as spreadsheets save it: any usual separator, rows above the headings, and headings in the golfer's words.
 import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { onlyOne } from '@parlark/rules/onlyOne';
 import { invalidField } from '@parlark/rules/refusal';
 import { Unreadable, quoted, type SentFile } from '../brought';
 
@@ -16,6 +17,7 @@ const HEADINGS = {
     'adjustedscore',
     'ags',
     'grossscore',
+    'scoregross',
     'gross',
     'totalstrokes',
     'strokes',
@@ -33,6 +35,7 @@ const HEADINGS = {
   penalties: ['penalties'],
   sand: ['sandshots', 'sand'],
   fairway: ['fairway'],
+  roundId: ['roundid'],
   scoringFormat: ['scoringformat'],
 };
 
@@ -60,10 +63,37 @@ export interface Table {
 
 type Positions = Map<string, number[]>;
 
-function positionsIn(cells: string[]): Positions {
-  const headings = cells.map((cell) => cell.toLowerCase().replace(/\(.{0,20}\)|[^a-z]/g, ''));
-  const find = (names: string[]): number[] => names.map((name) => headings.indexOf(name)).filter((at) => at >= 0);
-  return new Map(Object.entries(HEADINGS).map(([column, names]) => [column, find(names)]));
+/** "Score (front 9)" becomes "scorefront9". */
+const getHeadingKey = (heading: string): string => heading.toLowerCase().replace(/[^a-z0-9+%]/g, '');
+
+/** "Score (front 9)" becomes "score". */
+const getHeadingStem = (heading: string): string => heading.toLowerCase().replace(/\(.{0,20}\)|[^a-z]/g, '');
+
+/** A stem that several headings share, as in "Hole 1" to "Hole 18", selects none of them. */
+function positionsIn(headings: string[]): Positions {
+  const [keys, stems] = [headings.map(getHeadingKey), headings.map(getHeadingStem)];
+  function findIndex(name: string): number | null {
+    if (keys.includes(name)) return keys.indexOf(name);
+    return onlyOne(stems.flatMap((stem, index) => (stem === name ? index : [])));
+  }
+  return new Map(
+    Object.entries(HEADINGS).map(([column, names]) => [column, names.flatMap((name) => findIndex(name) ?? [])]),
+  );
+}
+
+function findCandidates(headings: string[], column: Column): string[] {
+  return headings.filter((heading) => HEADINGS[column].includes(getHeadingStem(heading)));
+}
+
+function requireUnambiguous({ name }: SentFile, headings: string[], has: Table['has']): void {
+  for (const column of ['date', 'score', 'rating', 'slope'] as const) {
+    const [first, second] = findCandidates(headings, column);
+    if (has(column) || !first || !second) continue;
+    throw invalidField(
+      'files',
+      `In ${quoted(name)}, the ${column} could be ${quoted(first)} or ${quoted(second)}. Rename the right one “${column}”.`,
+    );
+  }
 }
 
 function rowOf(cells: string[], line: number, positions: Positions, width: number): TableRow {
@@ -113,10 +143,12 @@ export function readTable(file: SentFile): Table | null {
   const top = file.text.slice(0, LONGEST_ROW).split(/\r\n?|\n/, MOST_ROWS_ABOVE_HEADINGS);
   for (const [above, line] of top.entries()) {
     for (const separator of SEPARATORS) {
-      const glimpsed = positionsIn(line.split(separator));
-      const has = (column: Column): boolean => Boolean(glimpsed.get(column)?.length);
-      if (!has('date') || !has('score')) continue;
+      const cells = line.split(separator);
+      if (findCandidates(cells, 'date').length === 0 || findCandidates(cells, 'score').length === 0) continue;
 
+      const glimpsed = positionsIn(cells);
+      const has = (column: Column): boolean => Boolean(glimpsed.get(column)?.length);
+      requireUnambiguous(file, cells, has);
       requireSmallEnough(file, separator, has('hole') ? MOST_ROWS.holes : MOST_ROWS.rounds);
       const text = file.text.slice(file.text.indexOf(line));
       const [headings = [], ...below] = cellsOf({ ...file, text }, separator);
