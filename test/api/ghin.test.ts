@@ -2,7 +2,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { readIndex } from '@parlark/server/official/ghin/replies';
+import { span } from '@parlark/rules/numbers';
+import { coursesReply, readIndex } from '@parlark/server/official/ghin/replies';
 import { createPlatforms } from '@parlark/server/official/platforms';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { startGhinServer } from '../standIns/ghinServer';
@@ -78,6 +79,11 @@ test.each([
   [999, null],
   [undefined, null],
 ])('GHIN’s index %s is %s', (shown, index) => expect(readIndex(shown)).toBe(index));
+
+test('an incomplete course does not hide the other search results', () => {
+  const { courses } = coursesReply.parse({ courses: [{ CourseID: 1 }, { CourseID: 2, FullName: 'Test Links' }] });
+  expect(courses).toMatchObject([{ CourseID: '2' }]);
+});
 
 describe('linking', () => {
   test('is pending until the golfer consents, and ends when either side says so', async () => {
@@ -163,6 +169,27 @@ describe('posting', () => {
     await settled(golfer, first);
     await settled(golfer, await post(golfer, await startRoundOn(twinLakes, golfer, { adjustedGross: 91 })));
     expect(ghin.scoresOf(golfer.number)).toMatchObject(Array(2).fill({ course_id: '22', tee_set_id: '903' }));
+  });
+
+  test('does not reuse the course that was chosen for another pair of nines', async () => {
+    const golfer = await addLinkedGolfer();
+    const groundHoles = [...span(10, 18), ...span(10, 18)];
+    const backTwice = await post(golfer, await playRound(course, golfer, [FIVES], { groundHoles }));
+    await settled(golfer, backTwice);
+    await settled(golfer, await answer(golfer, backTwice, { tee: { courseId: '22', teeId: '901:All18' } }));
+    await settled(golfer, await post(golfer, await playRound(course, golfer, [FIVES])));
+    expect(ghin.scoresOf(golfer.number)).toMatchObject([{ course_id: '22' }, { course_id: '11' }]);
+  });
+
+  test.each([
+    [9, 'accepted'],
+    [18, 'needs_tee'],
+  ])('the first nine played twice on a course of %i holes is %s', async (holeCount, state) => {
+    const golfer = await addLinkedGolfer();
+    const club = await addCourse(golfer, { pars: Array(holeCount).fill(4), strokeIndexes: span(1, holeCount) });
+    const routing = { holes: span(1, 18), groundHoles: [...span(1, 9), ...span(1, 9)] };
+    const round = await playRound(club, golfer, [FIVES], routing);
+    expect(await settled(golfer, await post(golfer, round))).toMatchObject({ state });
   });
 
   test('shows the reason for a final refusal', async () => {

@@ -2,8 +2,8 @@
 import { matchCourse, matchTee, suits, type PlayedTee } from '@parlark/rules/official/match';
 import type { Gender } from '@parlark/rules/golfer';
 import type { OfficialTee } from '@parlark/rules/official/types';
-import { nineOf, ratingFor } from '@parlark/rules/round/layout';
-import type { Player, Round } from '@parlark/rules/round/types';
+import { nineOf, ratingFor, usualGroundHoles } from '@parlark/rules/round/layout';
+import { CARD_ROWS, type Player, type Round } from '@parlark/rules/round/types';
 import { and, eq } from 'drizzle-orm';
 import { findCourse } from '../courses/queries';
 import type { Database } from '../database/connect';
@@ -55,18 +55,25 @@ export async function findOfficialTee(
     .from(officialTees)
     .where(and(eq(userId, link.userId), eq(system, link.system), eq(course, keys.course)));
   const remembered = onCourse.find(({ tee }) => tee === keys.tee);
+  const groundHoles = rows.map((row) => groundHoleOf(round, row));
 
-  async function search(): Promise<string | undefined> {
+  // A platform lists each pair of a club's nines as a course of its own, so any but the usual holes are asked about,
+  // and a course that was chosen for other holes is not reused.
+  async function inferCourseId(): Promise<string | undefined> {
     const ours = round.courseId === null ? null : await findCourse(db, round.courseId, link.userId);
+    const usualHoles = usualGroundHoles(ours?.tees[0]?.holes.length === 9 ? 9 : CARD_ROWS);
+    if (rows.some((row) => groundHoleOf(round, row) !== usualHoles[row - 1])) return undefined;
+    const chosen = onCourse.find(({ tee }) =>
+      [groundHoles, usualHoles].some((holes) => tee.endsWith(`/${holes.join()}`)),
+    );
+    if (chosen) return chosen.officialCourseId;
     return matchCourse(round.courseName, ours?.course ?? null, await platform.findCourses(link, round.courseName))?.id;
   }
 
-  // A platform lists each pair of a club's nines as a course of its own, so any but the usual holes are asked about.
-  if (!remembered && rows.some((row) => ![row, row - 9].includes(groundHoleOf(round, row)))) return null;
-  const courseId = (remembered ?? onCourse[0])?.officialCourseId ?? (await search());
+  const courseId = remembered?.officialCourseId ?? (await inferCourseId());
   if (courseId === undefined) return null;
 
-  const nine = rows.length === 9 ? (nineOf(rows.map((row) => groundHoleOf(round, row))) ?? 0) : null;
+  const nine = rows.length === 9 ? (nineOf(groundHoles) ?? 0) : null;
   const played: PlayedTee = { name: card.tee.name, gender, nine, rated: ratingFor(card.tee, rows) };
   const tees = (await platform.findTees(link, courseId, round.date)).filter((tee) => suits(tee, played));
   const tee = remembered ? tees.find(({ id }) => id === remembered.officialTeeId) : matchTee(played, tees);

@@ -5,6 +5,11 @@ const anId = z.union([z.string(), z.number()]).transform(String);
 const figure = z.union([z.number(), z.string().min(1).transform(Number).pipe(z.number())]);
 const maybeFigure = figure.nullable().catch(null);
 
+/** An array that drops its invalid rows, so that one incomplete course or tee does not hide the others. */
+function keepValidRows<Row>(row: z.ZodType<Row>): z.ZodType<Row[]> {
+  return z.array(row.nullable().catch(null)).transform((rows) => rows.filter((parsed) => parsed !== null));
+}
+
 /** "+1.2" is better than scratch and "19.1M" was set by a committee. "NH", "WD" and 999 all mean none. */
 export function readIndex(shown: string | number | null | undefined): number | null {
   const [, sign, digits] = /^([+-]?)(\d{1,2}(?:\.\d)?)[A-Z]?$/.exec(String(shown).trim()) ?? [];
@@ -33,7 +38,7 @@ export const golfersReply = z.object({
 });
 
 export const coursesReply = z.object({
-  courses: z.array(
+  courses: keepValidRows(
     z.object({
       CourseID: anId,
       FullName: z.string(),
@@ -46,7 +51,7 @@ export const coursesReply = z.object({
 });
 
 export const courseReply = z.object({
-  TeeSets: z.array(
+  TeeSets: keepValidRows(
     z.object({
       TeeSetRatingId: anId,
       TeeSetRatingName: z.string(),
