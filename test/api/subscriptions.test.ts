@@ -125,6 +125,20 @@ describe('the App Store', () => {
     expect((await verify(other, 'apple', purchase)).user.isPro).toBe(true);
   });
 
+  test('a subscription bought again from another account moves to that account', async () => {
+    const [first, second] = [await server.addGolfer(), await server.addGolfer()];
+    const purchase = await apple.sell({ transaction: { appAccountToken: first.id, expiresDate: SOON } });
+    await verify(first, 'apple', purchase);
+    Object.assign(purchase.transaction, { appAccountToken: second.id, expiresDate: LATER });
+    await verify(second, 'apple', purchase);
+    expect(await standingOf(second)).toEqual(['active', true, iso(LATER)]);
+    expect(await standingOf(first)).toEqual([undefined, false, null]);
+  });
+
+  test('an invalid reply counts as an outage', async () => {
+    await expect(subscriber('apple', await apple.sell({ status: 'unknown' }))).rejects.toMatchObject({ status: 503 });
+  });
+
   test('of golfers who send one receipt at the same moment, one gets it', async () => {
     const purchase = await apple.sell();
     const golfers = await Promise.all([1, 2, 3, 4].map(() => server.addGolfer()));
@@ -181,6 +195,21 @@ describe('Google Play', () => {
       google.sell({ linkedPurchaseToken: older.receipt, item: { expiryTime: iso(SOON) } }),
     );
     await expect(subscriber('google', older)).rejects.toMatchObject({ status: 409 });
+    expect(await standingOf(golfer)).toEqual(['active', true, iso(SOON)]);
+  });
+
+  test('a replaced token is retired even when its own check began later', async () => {
+    const older = google.sell();
+    const golfer = await subscriber('google', older);
+    await server.context.pool.query('update subscriptions set checked_at = $1 where user_id = $2', [
+      iso(SOON),
+      golfer.id,
+    ]);
+    await verify(
+      golfer,
+      'google',
+      google.sell({ linkedPurchaseToken: older.receipt, item: { expiryTime: iso(SOON) } }),
+    );
     expect(await standingOf(golfer)).toEqual(['active', true, iso(SOON)]);
   });
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { parseOrRefuse } from '../http/errors';
 import { settingFile } from '../settingFiles';
 import { parseSettings, type Environment } from '../settings';
-import { StoreFailure, askStore } from './askStore';
+import { StoreFailure, askStore, readStoreReply } from './askStore';
 import { endedBy, type Purchase, type Store } from './store';
 
 const appleSettings = z.object({
@@ -92,7 +92,7 @@ export function createAppStore(environment: Environment): Store {
       const response = await askStore(`${host}/inApps/v1/subscriptions/${providerRef}`, { headers }, [400, 401, 404]);
       isKeyRefused ||= response.status === 401;
       if (!response.ok) continue;
-      const reply = statusReply.parse(await response.json());
+      const reply = await readStoreReply(response, statusReply);
       const last = reply.data
         .flatMap(({ lastTransactions }) => lastTransactions)
         .find(({ signedTransactionInfo: { originalTransactionId, productId } }) => {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import { jsonFile } from '../settingFiles';
 import { parseSettings, type Environment } from '../settings';
-import { askStore } from './askStore';
+import { askStore, readStoreReply } from './askStore';
 
 interface GoogleAuth {
   headers(): Promise<Record<string, string>>;
@@ -39,7 +39,7 @@ export function createGoogleAuth(environment: Environment): GoogleAuth {
       .setExpirationTime('5m')
       .sign(privateKey);
     const body = new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion });
-    const reply = tokenReply.parse(await (await askStore(account.token_uri, { method: 'POST', body })).json());
+    const reply = await readStoreReply(await askStore(account.token_uri, { method: 'POST', body }), tokenReply);
     access = { token: reply.access_token, renewAt: Date.now() + (reply.expires_in - RENEW_EARLY_SECONDS) * 1000 };
   }
 

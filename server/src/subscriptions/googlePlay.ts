@@ -3,7 +3,7 @@ import { PRO_PRODUCT_ID } from '@parlark/rules/pro';
 import { z } from 'zod';
 import { parseOrRefuse } from '../http/errors';
 import { parseSettings, type Environment } from '../settings';
-import { askStore } from './askStore';
+import { askStore, readStoreReply } from './askStore';
 import { createGoogleAuth } from './googleAuth';
 import { endedBy, type Purchase, type Store } from './store';
 
@@ -70,7 +70,7 @@ export function createGooglePlay(environment: Environment): Store {
       const token = encodeURIComponent(providerRef);
       const response = await ask(`subscriptionsv2/tokens/${token}`, {}, NO_SUCH_PURCHASE);
       if (!response.ok) return null;
-      const reply = purchaseReply.parse(await response.json());
+      const reply = await readStoreReply(response, purchaseReply);
       const item = reply.lineItems.find(({ productId }) => productId === PRO_PRODUCT_ID);
       if (!item) return null;
 
@@ -104,7 +104,7 @@ export function createGooglePlay(environment: Environment): Store {
       // Without type 1 the list leaves subscriptions out.
       const query = new URLSearchParams({ type: '1' });
       for (;;) {
-        const page = refundsReply.parse(await (await ask(`voidedpurchases?${query.toString()}`)).json());
+        const page = await readStoreReply(await ask(`voidedpurchases?${query.toString()}`), refundsReply);
         refunds.push(
           ...page.voidedPurchases.map(({ purchaseToken, orderId }) => ({ providerRef: purchaseToken, orderId })),
         );

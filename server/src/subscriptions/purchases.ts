@@ -2,7 +2,7 @@
 import { hash } from 'node:crypto';
 import type { Subscription } from '@parlark/contract/subscriptions';
 import type { StoreName } from '@parlark/rules/pro';
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../account/tables';
 import type { Context } from '../context';
@@ -36,10 +36,19 @@ export async function findSubscription(db: Database, userId: string): Promise<Su
   return row.renewsAt !== null && Date.parse(row.renewsAt) > Date.now() ? row : { ...row, status: 'expired' };
 }
 
-/** Stores the row unless a later check has, or another golfer has just taken it, then brings Pro into line. */
-function saveAndGrant(db: Database, row: Row): Promise<void> {
+/**
+ * Stores the row unless a later check has, or a golfer other than `holderId` has just taken it. Then brings Pro into
+ * line for the row's golfer, and for `holderId` if the purchase has moved.
+ */
+function saveAndGrant(db: Database, row: Row, holderId = row.userId): Promise<void> {
+  const userIds = [...new Set([row.userId, holderId])];
   return db.transaction(async (tx) => {
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, row.userId)).for('no key update');
+    await tx
+      .select({ id: users.id })
+      .from(users)
+      .where(inArray(users.id, userIds))
+      .orderBy(users.id)
+      .for('no key update');
     await tx
       .insert(subscriptions)
       .values(row)
@@ -47,15 +56,17 @@ function saveAndGrant(db: Database, row: Row): Promise<void> {
         target: [subscriptions.store, subscriptions.providerRef],
         set: row,
         setWhere: and(
-          eq(subscriptions.userId, row.userId),
+          inArray(subscriptions.userId, userIds),
           eq(subscriptions.isReplaced, false),
-          lte(subscriptions.checkedAt, row.checkedAt),
+          // A purchase does not report its own replacement, so a later check of it must not prevent one.
+          row.isReplaced ? undefined : lte(subscriptions.checkedAt, row.checkedAt),
         ),
       });
-    const best = await findSubscription(tx, row.userId);
-    if (!best) return;
-    const standing = { isPro: best.status !== 'expired', proExpiresAt: best.renewsAt };
-    await tx.update(users).set(standing).where(eq(users.id, row.userId));
+    for (const userId of userIds) {
+      const best = await findSubscription(tx, userId);
+      const standing = { isPro: best !== null && best.status !== 'expired', proExpiresAt: best?.renewsAt ?? null };
+      await tx.update(users).set(standing).where(eq(users.id, userId));
+    }
   });
 }
 
@@ -63,13 +74,11 @@ async function findHolder(db: Database, name: PurchaseName): Promise<string | un
   return (await db.select({ userId: subscriptions.userId }).from(subscriptions).where(named(name)))[0]?.userId;
 }
 
-/** Whoever holds the purchase already, or else the account it was bought for, if that has not been deleted since. */
-async function findOwner(db: Database, store: StoreName, purchase: Purchase): Promise<string | undefined> {
-  const holder = await findHolder(db, { store, providerRef: purchase.providerRef });
-  if (holder) return holder;
-  const buyerId = z.guid().safeParse(purchase.accountId).data;
+/** The account named at the latest checkout, unless it has been erased since. */
+async function findBuyer(db: Database, { accountId }: Purchase): Promise<string | undefined> {
+  const buyerId = z.guid().safeParse(accountId).data;
   const [buyer] = buyerId ? await db.select({ id: users.id }).from(users).where(eq(users.id, buyerId)) : [];
-  return buyer?.id ?? (purchase.replaces && findHolder(db, { store, providerRef: purchase.replaces }));
+  return buyer?.id;
 }
 
 /**
@@ -87,17 +96,19 @@ export async function checkPurchase(
     await db.update(subscriptions).set({ checkedAt }).where(named(name));
     return null;
   }
-  const userId = (await findOwner(db, name.store, purchase)) ?? claimantId;
   const { status, proUntil, orderId = '', replaces } = purchase;
+  const older = replaces ? { store: name.store, providerRef: replaces } : undefined;
+  const holderId = await findHolder(db, name);
+  const olderHolderId = older && (await findHolder(db, older));
+  // Apple keeps a lapsed subscription's id when it is bought again from another account, so the buyer comes first.
+  const userId = (await findBuyer(db, purchase)) ?? holderId ?? olderHolderId ?? claimantId;
   if (!userId || status === 'pending') return { ownerId: userId };
 
   const isRefunded = (await db.$count(refundedOrders, eq(refundedOrders.orderId, orderId))) > 0;
   const state = isRefunded ? WITHDRAWN : { status, renewsAt: proUntil };
-  await saveAndGrant(db, { ...name, ...state, userId, checkedAt, isReplaced: false });
-  if (replaces) {
-    const older = { store: name.store, providerRef: replaces };
-    const holder = (await findHolder(db, older)) ?? userId;
-    await saveAndGrant(db, { ...older, ...WITHDRAWN, userId: holder, checkedAt, isReplaced: true });
+  await saveAndGrant(db, { ...name, ...state, userId, checkedAt, isReplaced: false }, holderId);
+  if (older) {
+    await saveAndGrant(db, { ...older, ...WITHDRAWN, userId: olderHolderId ?? userId, checkedAt, isReplaced: true });
   }
   if (state.status !== 'expired') await purchase.acknowledge?.();
   return { ownerId: await findHolder(db, name) };
