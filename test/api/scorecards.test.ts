@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+import { createReaderQueue } from '@parlark/server/scorecards/readerQueue';
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { ANN, SAM, drawCard, photograph } from '../support/drawCard';
 import { PARS } from '../support/golf';
 import { addCourse } from '../support/play';
@@ -90,6 +92,25 @@ describe('refusals', () => {
     ['over 50 megapixels', () => plainImage(7100, 7100), 413, /50 megapixels/],
   ])('%s', async (_, bytes, status, message) => {
     await expect(read(bytes())).rejects.toMatchObject({ status, message: expect.stringMatching(message) });
+  });
+
+  test('a gzipped SVG is refused before it is parsed', async () => {
+    const readHeader = vi.spyOn(sharp.prototype, 'metadata');
+    onTestFinished(() => readHeader.mockRestore());
+    const drawing = gzipSync(`<svg width="500" height="500">${'<g/>'.repeat(1000)}</svg>`);
+    await expect(read(drawing)).rejects.toMatchObject({ status: 400 });
+    expect(readHeader).not.toHaveBeenCalled();
+  });
+
+  test.each(['webp', 'gif', 'tiff'])('a %s image reaches the reader', async (format) => {
+    const image = sharp(await plainImage(800, 200)).toFormat(format);
+    await expect(read(image.toBuffer())).rejects.toMatchObject({ code: 'no_card' });
+  });
+
+  test('each queued photo is given up at the timeout', async () => {
+    const readQueued = createReaderQueue(1);
+    const photo = { bytes: await drawCard({ players: { Sam: SAM } }), pars: PARS, corners: [] };
+    expect(await Promise.all([readQueued(photo), readQueued(photo)])).toEqual(['no_card', 'no_card']);
   });
 
   test('a free or lapsed golfer, an unknown course, and corners or pars that make no sense', async () => {

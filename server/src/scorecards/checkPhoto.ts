@@ -2,7 +2,8 @@ import { Refusal } from '@parlark/rules/refusal';
 import { PHOTO_LIMITS } from '@parlark/rules/scorecard/types';
 import { HttpError } from '../http/errors';
 
-const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff'];
+/** The leading bytes, in hex, of JPEG, PNG, WebP, GIF and TIFF in both byte orders. */
+const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250|47494638|49492a00|4d4d002a)/;
 const SHORTEST_SIDE = 60;
 const LONGEST_SHAPE = 20;
 
@@ -10,12 +11,13 @@ const LONGEST_SHAPE = 20;
 export async function checkPhoto(bytes: Uint8Array): Promise<void> {
   // Loaded on first use, so that a process that reads no cards does not carry libvips.
   const { default: sharp } = await import('sharp');
+  // sharp parses a whole SVG to report its size, and 4 kB of gzipped SVG can take a gigabyte.
   const header =
-    bytes.length > 0 &&
+    SIGNATURES.test(Buffer.from(bytes.subarray(0, 12)).toString('hex')) &&
     (await sharp(bytes, { limitInputPixels: false })
       .metadata()
       .catch(() => null));
-  if (!header || !FORMATS.includes(header.format)) {
+  if (!header) {
     throw new Refusal('invalid', 'That is not an image we can read. Send a JPEG, PNG or WebP photo.');
   }
   const [short, long] = [Math.min(header.width, header.height), Math.max(header.width, header.height)];
