@@ -1,6 +1,6 @@
 import { span } from '@parlark/rules/numbers';
 import { afterAll, describe, expect, test } from 'vitest';
-import { csv } from '../support/historyFiles';
+import { csv, hole19Export } from '../support/historyFiles';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -78,4 +78,23 @@ describe('several files', () => {
     const { rounds } = await importHistory([rated], golfer);
     expect(rounds[0].players[0].tee).toMatchObject({ rating: 72, holes: Array(18).fill({ par: 4 }) });
   });
+});
+
+test('a start time with no zone keeps its date in any time zone', async () => {
+  const [file] = hole19Export('Elm');
+  const files = [{ ...file, text: file.text.replace('08:10:00 UTC', '08:10:00') }];
+  const golfer = await server.addGolfer();
+
+  const { dates } = await golfer.api('POST /history/import', { body: { files, timeZone: 'Pacific/Honolulu' } });
+
+  expect(dates.first).toBe('2025-04-05');
+});
+
+test('a file that does not list the chosen player is named in the error', async () => {
+  const createFile = (fileName, player) =>
+    csv(fileName, 'player,date,course,score', `${player},2025-07-24,Elm,90`, 'Bo,2025-07-24,Elm,80');
+  const body = { files: [createFile('old.csv', 'Sammy'), createFile('new.csv', 'Samuel')], player: 'Sammy' };
+  const golfer = await server.addGolfer();
+
+  await expect(golfer.api('POST /history/import', { body })).rejects.toThrow(/new\.csv.* has no rounds by .Sammy/);
 });

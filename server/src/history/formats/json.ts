@@ -14,9 +14,17 @@ const maybeText = z.string().nullish();
 const named = z.object({ name: maybeText }).nullish();
 /** In milliseconds this is 1973, so a smaller timestamp is in seconds. */
 const LEAST_MILLISECONDS = 1e11;
-const moment = z.union([
-  figure.positive().transform((time) => (time < LEAST_MILLISECONDS ? time * 1000 : time)),
-  z.string().transform((text) => Date.parse(text)),
+const TIME_WITHOUT_ZONE = /^(\d{4}-\d\d-\d\d)(?:[T ]([\d:.]+))?$/;
+
+/** A time with no zone is local to the course, so its date is used as written. */
+function parseStartTime(text: string): Pick<BroughtRound, 'startedAt' | 'date'> {
+  const [, date, time = '12:00'] = TIME_WITHOUT_ZONE.exec(text.trim()) ?? [];
+  return { date, startedAt: Date.parse(date ? `${date}T${time}Z` : text) };
+}
+
+const startTime = z.union([
+  figure.positive().transform((time) => ({ startedAt: time < LEAST_MILLISECONDS ? time * 1000 : time })),
+  z.string().transform(parseStartTime),
 ]);
 const holesOf = <Hole>(hole: z.ZodType<Hole>): z.ZodType<Hole[]> => list.max(36).pipe(z.array(hole)).default([]);
 
@@ -30,7 +38,7 @@ const birdiesFile = z.object({
 });
 
 const birdiesRound = z.object({
-  timestamp: moment,
+  timestamp: startTime,
   clubId: z.object({ id: z.string() }).nullish(),
   strokes: maybeNumber,
   holeStrokes: holesOf(figure),
@@ -41,7 +49,7 @@ function read18Birdies({ myData }: z.output<typeof birdiesFile>): Brought {
   function read(entry: unknown): BroughtRound {
     const { timestamp, clubId, strokes, holeStrokes } = birdiesRound.parse(entry);
     return {
-      startedAt: timestamp,
+      ...timestamp,
       courseName: clubs.get(clubId?.id ?? ''),
       total: strokes,
       holeCount: holeStrokes.length,
@@ -53,7 +61,7 @@ function read18Birdies({ myData }: z.output<typeof birdiesFile>): Brought {
 }
 
 const hole19Round = z.object({
-  started_at: moment,
+  started_at: startTime,
   course: named,
   tee: named,
   scores: holesOf(
@@ -70,7 +78,7 @@ const hole19Round = z.object({
 });
 
 function readHole19Round(entry: unknown): BroughtRound {
-  const { started_at: startedAt, course, tee, scores } = hole19Round.parse(entry);
+  const { started_at: start, course, tee, scores } = hole19Round.parse(entry);
   const holes = scores.map(({ hole, scratched, ...score }) => ({
     hole: hole.sequence,
     par: hole.par,
@@ -82,11 +90,11 @@ function readHole19Round(entry: unknown): BroughtRound {
     penalties: score.total_of_penalties,
     fairway: fairwayFrom(score.fairway_hit),
   }));
-  return { startedAt, courseName: course?.name, teeName: tee?.name, holes };
+  return { ...start, courseName: course?.name, teeName: tee?.name, holes };
 }
 
 const garminCard = z.object({
-  startTime: moment,
+  startTime,
   courseSnapshotId: z.union([z.number(), z.string()]).nullish(),
   teeBox: maybeText,
   teeBoxRating: maybeNumber,
@@ -116,7 +124,7 @@ function readGarmin(entries: unknown[]): Brought {
     const card = garminCard.parse(entry);
     if (card.excludeFromStats) throw new Unreadable('You left it out of your stats in Garmin.');
     return {
-      startedAt: card.startTime,
+      ...card.startTime,
       courseName: courses.get(String(card.courseSnapshotId))?.replace(' ~ ', ', '),
       teeName: card.teeBox,
       rating: card.teeBoxRating,

@@ -2,6 +2,7 @@
 import { Question, Unreadable, fairwayFrom, quoted, readEach, requireFewEnough } from '../brought';
 import type { Brought, BroughtHole, BroughtRound } from '../brought';
 import { sum } from '@parlark/rules/numbers';
+import { invalidField } from '@parlark/rules/refusal';
 import { readDates, type DateOrder } from './dates';
 import type { Table, TableRow } from './table';
 
@@ -14,11 +15,17 @@ export interface Reader {
 const MOST_NAMES_OFFERED = 30;
 
 /** Golf Pad lists everyone in the group. A row with no name is taken as the golfer's own. */
-function ownRowsOnly(rows: TableRow[], { player, displayName }: Reader): (row: TableRow) => boolean {
+function createOwnRowFilter({ fileName, rows }: Table, { player, displayName }: Reader): (row: TableRow) => boolean {
   const nameOf = (row: TableRow): string => row.text('player').toLowerCase();
   const names = new Map(rows.filter(nameOf).map((row) => [nameOf(row), row.text('player')]));
   const own = names.size > 1 ? (player ?? displayName).toLowerCase() : [...names.keys()][0];
   if (own !== undefined && !names.has(own)) {
+    // Asking again would replace the answer that another file needs.
+    if (player)
+      throw invalidField(
+        'files',
+        `${quoted(fileName)} has no rounds by ${quoted(player)}. Choose that file by itself.`,
+      );
     const options = [...names.values()].slice(0, MOST_NAMES_OFFERED).map((name) => ({ value: name, label: name }));
     throw new Question({ field: 'player', prompt: 'Which of these players are you?', options });
   }
@@ -75,7 +82,7 @@ function assignCards(roundRows: TableRow[], holeRows: TableRow[], getJoinKey: Ge
 }
 
 export function readSpreadsheet(table: Table, holeTables: Table[], reader: Reader): Brought {
-  const isOwn = ownRowsOnly(table.rows, reader);
+  const isOwn = createOwnRowFilter(table, reader);
   const rows = table.rows.filter(isOwn);
   requireFewEnough(rows.length);
   const holeRows = holeTables.flatMap((holes) => holes.rows).filter(isOwn);

@@ -57,6 +57,7 @@ export interface TableRow {
 }
 
 export interface Table {
+  fileName: string;
   has(column: Column): boolean;
   rows: TableRow[];
 }
@@ -158,7 +159,7 @@ export function readTable(file: SentFile): Table | null {
       const rows = below.flatMap((cells, at) =>
         isData(cells) ? rowOf(cells, above + at + 2, positions, headings.length) : [],
       );
-      return { has, rows };
+      return { fileName: file.name, has, rows };
     }
   }
   return null;
