@@ -3,7 +3,7 @@ import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/common/testLogins';
 import { seed } from '../../dev/server/seed/seed';
 import { button, expect, mainAction, shown, test } from '../support/browser';
 import { addCourse, sendScores, startRoundOn } from '../support/play';
-import { addGuest, cardRow, key, radio, sheet } from '../support/scoring';
+import { addGuest, cardRow, key, radio, scoreHole, sheet } from '../support/scoring';
 import { addGolfers, befriend, openChat, say } from '../support/together';
 import { holeHeading } from '../support/walking';
 
@@ -131,4 +131,27 @@ test('leaving setup asks before it loses the players added', async ({ page, serv
   await button(page, 'Home').click();
   await button(page, 'Keep editing').click();
   await expect(button(page, /^Bo/)).toBeVisible();
+});
+
+test('a link to a round that does not exist offers to go back, not to retry', async ({ page, server, openAs }) => {
+  await openAs(await server.addGolfer(), `/round/${crypto.randomUUID()}/card`);
+  await button(page, 'Go back').click();
+  await expect(page).toHaveTitle(screens.Home.title);
+});
+
+test('a new chat with no friends links to the friend search', async ({ page, server, openAs }) => {
+  await openAs(await server.addGolfer(), `/${screens.NewChat.path}`);
+  await button(page, 'Find friends').click();
+  await expect(page.getByLabel('Find golfers by name')).toBeVisible();
+});
+
+test('the last-score strip covers less than a fifth of a short window', async ({ page, server, openAs }) => {
+  const golfer = await server.addGolfer();
+  const { round } = await startRoundOn(await addCourse(golfer), golfer);
+  await openAs(golfer, `/round/${round.id}/hole`);
+  await scoreHole(page, [4]);
+
+  const { height } = await page.getByRole('region', { name: 'Last score' }).boundingBox();
+
+  expect(height).toBeLessThan(page.viewportSize().height / 5);
 });

@@ -49,7 +49,7 @@ test('check 7: skins carry over, and the debt reaches the ledger', async ({ page
   await button(page, 'Hole by hole').click();
   await expect(sheet(page).getByRole('listitem')).toContainText([
     'Sam & Bo tie on 4: 1 skin carried',
-    'Sam wins 2 skins with 4Sam +$2Bo −$2',
+    'Sam wins 2 skins with 4Sam+$2Bo−$2',
   ]);
   await button(page, 'Close').click();
 

@@ -168,3 +168,29 @@ test.describe('with location denied', () => {
     await expect(mainAction(page)).toHaveText('Card');
   });
 });
+
+test.describe('in a 320 by 568 window', () => {
+  test.use({ ...WITH_GPS, viewport: { width: 320, height: 568 } });
+
+  test('the Wolf prompt stays below the yardages while the last-score strip is open', async ({
+    page,
+    server,
+    openAs,
+  }) => {
+    const golfer = await server.addGolfer(proFor(30));
+    const others = ['Annabel', 'Bo', 'Christopher'].map((name) => ({ name }));
+    const view = await startRoundOn(heronPoint, golfer, {
+      others,
+      games: [{ id: crypto.randomUUID(), type: 'wolf', stakeCents: 100 }],
+    });
+    await standAt(page, second.line[0]);
+    await openAs(golfer, holePath(view));
+    await scoreHole(page, [4, 5, 3, 6]);
+    await expect(holeHeading(page, 2)).toBeVisible();
+
+    const frontBox = await yardage(page, 'front').boundingBox();
+    const promptBox = await button(page, /Annabel is the Wolf/).boundingBox();
+
+    expect(promptBox.y).toBeGreaterThan(frontBox.y + frontBox.height);
+  });
+});

@@ -91,7 +91,7 @@ test('a back nine is set up, scored, corrected, finished and noted with no signa
   await expectAccessible(page);
 
   await page.context().setOffline(false);
-  await expect(shown(page, 'Everything is synced')).toBeVisible();
+  await expect(shown(page, 'Everything is sent')).toBeVisible();
   const stored = await storedRound(golfer);
   expect(stored.round).toMatchObject({
     status: 'completed',

@@ -12,6 +12,9 @@ export const FONTS = {
   bold: family('Inter-Bold'),
 };
 
+/** The most that text grows with the system's font size setting. */
+export const MAX_FONT_SCALE = 1.6;
+
 export type Weight = keyof typeof FONTS;
 
 function words(weight: Weight, fontSize: number, lineHeight: number): TextStyle {

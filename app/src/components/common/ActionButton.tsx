@@ -30,6 +30,8 @@ export function ActionButton({ label, onPress, kind = 'primary', icon, busy, dis
       icon={icon}
       disabled={disabled || busy}
       aria-busy={busy}
+      // The label is a single line, which a larger scale would truncate.
+      maxFontSizeMultiplier={1.3}
       onPress={() => onPress()}
       textColor={kind === 'danger' ? colors.error : undefined}
       style={[styles.pill, style]}

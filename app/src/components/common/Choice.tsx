@@ -46,7 +46,12 @@ export function Choice<Value>({ label, options, value, onChange, shape = 'pill',
               isChosen && { backgroundColor: colors.selected },
             ]}
           >
-            <AppText type="label" tone={isChosen ? 'onSelected' : 'onSurface'} align="center">
+            <AppText
+              type="label"
+              tone={isChosen ? 'onSelected' : 'onSurface'}
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
               {option.label}
             </AppText>
           </Tap>

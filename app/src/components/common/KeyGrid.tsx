@@ -35,7 +35,7 @@ export function KeyGrid<Value>({ label, options, columns, value, onChange }: Pro
               style={[styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` }]}
             >
               <View style={[styles.key, { backgroundColor: isChosen ? colors.primary : colors.primaryContainer }]}>
-                <AppText type="title" tone={isChosen ? 'onPrimary' : 'onPrimaryContainer'}>
+                <AppText type="title" maxFontSizeMultiplier={1.2} tone={isChosen ? 'onPrimary' : 'onPrimaryContainer'}>
                   {option.label}
                 </AppText>
               </View>

@@ -1,3 +1,4 @@
+import { Refusal } from '@parlark/rules/refusal';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { go } from '../../navigation/go';
@@ -18,13 +19,16 @@ export function Spinner(): ReactNode {
 }
 
 export function Failure({ error, refetch }: Omit<Loadable<unknown>, 'data'>): ReactNode {
-  // A page is asked for by its link alone, so a request that the server cannot read means a link that was cut short.
-  if (error instanceof ApiError && [400, 404].includes(error.status)) {
+  const isNotFound =
+    error instanceof ApiError ? error.status === 404 : error instanceof Refusal && error.kind === 'not_found';
+  // A screen's request is built from its link alone, so a 400 means that the link was truncated.
+  const isInvalidLink = error instanceof ApiError && error.status === 400;
+  if (isNotFound || isInvalidLink) {
     return (
       <StateMessage
         icon="link-variant-off"
         title="Nothing here"
-        detail={error.status === 404 ? error.message : 'The link may be incomplete.'}
+        detail={isNotFound ? messageOf(error) : 'The link may be incomplete.'}
         action={{ label: 'Go back', onPress: go.back }}
       />
     );

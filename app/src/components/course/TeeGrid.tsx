@@ -79,7 +79,7 @@ export function TeeGrid({ form, inputs, holes }: Props): ReactNode {
   return (
     <View style={styles.grid}>
       <Row aria-hidden>
-        <AppText type="caption" tone="onSurfaceVariant" style={styles.number}>
+        <AppText type="caption" tone="onSurfaceVariant" maxFontSizeMultiplier={1.3} style={styles.number}>
           Hole
         </AppText>
         {columns.map(([column, heading]) => (

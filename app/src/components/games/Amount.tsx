@@ -1,6 +1,7 @@
 import { formatMoney, type Currency } from '@parlark/rules/games/currencies';
 import { signOf } from '@parlark/rules/games/words';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import type { TypeStyle } from '../../theme/type';
 import { AppText } from '../common/AppText';
@@ -19,7 +20,7 @@ function toneOf(value: number): Tone {
 /** Winnings in green and losses in red, each with its sign. */
 export function Amount({ value, format, type = 'figureSmall' }: Props): ReactNode {
   return (
-    <AppText type={type} tone={toneOf(value)}>
+    <AppText type={type} tone={toneOf(value)} style={styles.amount}>
       {signOf(value) + format(value)}
     </AppText>
   );
@@ -36,3 +37,7 @@ export function HeroAmount({ cents, currency }: { cents: number; currency: Curre
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { flexShrink: 0 },
+});

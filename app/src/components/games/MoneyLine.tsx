@@ -16,9 +16,13 @@ export function MoneyLine({ money, card }: { money: Money; card: GameCard }): Re
       {moved
         .sort(([, a], [, b]) => b - a)
         .map(([id, value]) => (
-          <AppText key={id} type="detail" tone="onSurfaceVariant" style={styles.player}>
-            {card.names(id)} <Amount type="label" value={value} format={card.amount} />
-          </AppText>
+          // Separate elements, because a line can break between a sign and its currency symbol.
+          <Row key={id} gap={SPACE.xs} style={styles.player}>
+            <AppText type="detail" tone="onSurfaceVariant" style={styles.name}>
+              {card.names(id)}
+            </AppText>
+            <Amount type="label" value={value} format={card.amount} />
+          </Row>
         ))}
     </Row>
   );
@@ -26,4 +30,5 @@ export function MoneyLine({ money, card }: { money: Money; card: GameCard }): Re
 
 const styles = StyleSheet.create({
   player: { maxWidth: '100%', paddingRight: SPACE.sm },
+  name: { flexShrink: 1 },
 });

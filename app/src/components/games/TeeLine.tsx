@@ -3,10 +3,10 @@ import { teeLineFor } from '@parlark/rules/games/teeLine';
 import { findOwnCard } from '@parlark/rules/round/access';
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useAccount } from '../../contexts/appContexts';
 import { useCalls } from '../../hooks/games/useCalls';
-import { SPACE, TOUCH, useColors } from '../../theme/theme';
+import { FRAME_WIDTH, SPACE, TOUCH, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Tap } from '../common/Tap';
@@ -15,8 +15,8 @@ import { PromptRows } from './PromptRows';
 /** About two lines' worth. Anything longer is set smaller, and can be folded away. */
 const SHORT_LINE = 60;
 
-/** A line longer than this would cover the hole, so it starts folded. */
-const LONG_LINE = 120;
+/** Characters per point of window width, at a font scale of 1. A longer line would cover the hole, so it starts folded. */
+const MAX_UNFOLDED_LENGTH_RATIO = 0.31;
 
 const isWolfPick = ({ answers }: GamePrompt): boolean => answers.some(({ call }) => call.kind === 'wolf');
 
@@ -29,6 +29,7 @@ const Pill = memo(function Pill({ record, hole }: Props): ReactNode {
   const { callable, make } = useCalls(record);
   const [toggledHole, setToggledHole] = useState<number | null>(null);
   const { hillFoot } = useColors();
+  const { width, fontScale } = useWindowDimensions();
   const line = teeLineFor(record, hole, findOwnCard(record.players, useAccount().userId)?.id);
   // A pick that is in shows in the line, and gives its room back to the map. The score sheet can still change it.
   const prompts = teePrompts(record, hole, callable)
@@ -37,7 +38,7 @@ const Pill = memo(function Pill({ record, hole }: Props): ReactNode {
   if (!line) return null;
 
   const isToggled = toggledHole === hole;
-  const startsFolded = line.length > LONG_LINE;
+  const startsFolded = line.length > (Math.min(width, FRAME_WIDTH) / fontScale) * MAX_UNFOLDED_LENGTH_RATIO;
   const isFolded = isToggled !== startsFolded;
   const showsPrompts = prompts.length > 0 && (startsFolded || !isFolded);
   const text = (
@@ -47,6 +48,7 @@ const Pill = memo(function Pill({ record, hole }: Props): ReactNode {
       tone="onHeader"
       align="center"
       numberOfLines={isFolded ? 1 : undefined}
+      maxFontSizeMultiplier={1.3}
       style={styles.text}
     >
       {line}
@@ -63,9 +65,9 @@ const Pill = memo(function Pill({ record, hole }: Props): ReactNode {
         <View style={styles.line}>{text}</View>
       )}
       {showsPrompts && (
-        <View style={styles.prompts}>
+        <ScrollView contentContainerStyle={styles.prompts}>
           <PromptRows prompts={prompts} make={make} tone="onHeader" isIntroduced={isFolded ? undefined : isWolfPick} />
-        </View>
+        </ScrollView>
       )}
     </View>
   );
@@ -77,7 +79,7 @@ export function TeeLine({ record, hole }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pill: { maxWidth: '100%', borderRadius: TOUCH / 2 },
+  pill: { flexShrink: 1, minHeight: TOUCH, maxWidth: '100%', overflow: 'hidden', borderRadius: TOUCH / 2 },
   wide: { alignSelf: 'stretch' },
   line: {
     flexDirection: 'row',

@@ -25,7 +25,7 @@ export function PuttReading({ putt }: { putt: Putt | null }): ReactNode {
             </Fill>
           ))}
       </Row>
-      <AppText type="caption" tone="onSurfaceVariant" align="center">
+      <AppText type="caption" tone="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.15}>
         Drag the ball and the pin to where they are
       </AppText>
     </Panel>

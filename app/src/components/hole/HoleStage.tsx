@@ -15,7 +15,7 @@ import { ActionButton } from '../common/ActionButton';
 import type { Loadable } from '../common/Loaded';
 import { Row } from '../common/Row';
 import { MapGreenButton } from '../course/MapGreenButton';
-import { controlsBottom, type Viewport } from '../holeMap/framing';
+import { controlsBottom, getPromptsMaxHeight, type Viewport } from '../holeMap/framing';
 import { MAP_BUTTON_SIZE, MapButton } from '../holeMap/MapButton';
 import { MapControls } from '../holeMap/MapControls';
 import { useShotTracking } from '../shots/useShotTracking';
@@ -86,7 +86,15 @@ export function HoleStage({ record, row, course, viewport, isPlaying, onStep, on
           {...{ plan, viewport, whereabouts, viewpoint, shots }}
           onSwipe={onStep}
         >
-          <View style={[styles.prompts, styles.overMap, { bottom: controlsBottom(viewport) }]}>{prompts}</View>
+          <View
+            style={[
+              styles.prompts,
+              styles.overMap,
+              { bottom: controlsBottom(viewport), maxHeight: getPromptsMaxHeight(viewport) },
+            ]}
+          >
+            {prompts}
+          </View>
           <MapControls side="right" viewport={viewport}>
             {buttons}
           </MapControls>
@@ -108,6 +116,6 @@ const BESIDE_BUTTONS = MAP_BUTTON_SIZE + SPACE.lg;
 
 const styles = StyleSheet.create({
   prompts: { alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' },
-  overMap: { position: 'absolute', left: BESIDE_BUTTONS, right: BESIDE_BUTTONS },
+  overMap: { position: 'absolute', left: BESIDE_BUTTONS, right: BESIDE_BUTTONS, justifyContent: 'flex-end' },
   buttons: { justifyContent: 'center' },
 });

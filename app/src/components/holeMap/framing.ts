@@ -20,6 +20,11 @@ export function controlsBottom({ height, floor }: Viewport): number {
 
 const YARDAGE_CARD: Box = { min: { x: 0, y: 0 }, max: { x: 148, y: 158 } };
 
+/** The height between the yardage card and the credits, which prompts over the map must not exceed. */
+export function getPromptsMaxHeight({ floor }: Viewport): number {
+  return floor - CREDITS_HEIGHT - YARDAGE_CARD.max.y;
+}
+
 const FARTHEST = 0.1;
 const CLOSEST_UNASKED = 4.2;
 const CLOSEST_ON_GREEN = 9;

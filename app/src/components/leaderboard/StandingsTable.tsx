@@ -2,7 +2,7 @@ import { countOf, formatToPar } from '@parlark/rules/format';
 import { formatPlace, type BoardPlayer } from '@parlark/rules/group/board';
 import type { Basis, Standing } from '@parlark/rules/round/standings';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -17,6 +17,8 @@ interface Props {
 
 const HEADINGS = { place: 'Pos', name: 'Player', gross: 'Gross', net: 'Net', toPar: 'To par' };
 const FIXED_SIZE = { maxFontSizeMultiplier: 1.15 };
+/** At a font scale of 1. In a narrower window, names would break mid-word. */
+const MIN_WIDTH_FOR_BOTH_TOTALS = 350;
 
 function progressOf({ totals: { holesPlayed, pickUps }, holes, isFinished }: BoardPlayer): string {
   if (holesPlayed === 0) return 'No scores';
@@ -25,15 +27,14 @@ function progressOf({ totals: { holesPlayed, pickUps }, holes, isFinished }: Boa
   return pickUps > 0 ? `${extent} · ${countOf(pickUps, 'pick-up')}` : extent;
 }
 
-function StandingRow({
-  standing,
-  basis,
-  isOwn,
-}: {
+interface RowProps {
   standing: Standing<BoardPlayer>;
   basis: Basis;
+  totalColumns: Basis[];
   isOwn: boolean;
-}): ReactNode {
+}
+
+function StandingRow({ standing, basis, totalColumns, isOwn }: RowProps): ReactNode {
   const colors = useColors();
   const { name, totals } = standing.entry;
   const toPar = basis === 'gross' ? totals.toPar : totals.netToPar;
@@ -48,14 +49,14 @@ function StandingRow({
         {formatPlace(standing)}
       </AppText>
       <View role="cell" style={columns.name}>
-        <AppText type="title" numberOfLines={2}>
+        <AppText type="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {isOwn ? 'You' : name}
         </AppText>
         <AppText type="caption" tone="onSurfaceVariant">
           {progressOf(standing.entry)}
         </AppText>
       </View>
-      {(['gross', 'net'] as const).map((column) => (
+      {totalColumns.map((column) => (
         <AppText
           {...FIXED_SIZE}
           key={column}
@@ -78,11 +79,13 @@ function StandingRow({
 }
 
 export function StandingsTable({ standings, basis, ownPlayerId }: Props): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const totalColumns: Basis[] = width / fontScale < MIN_WIDTH_FOR_BOTH_TOTALS ? [basis] : ['gross', 'net'];
   return (
     <Panel flush>
       <View role="table" aria-label="Leaderboard">
         <Row role="row" gap={SPACE.xs} style={[styles.head, { backgroundColor: useColors().header }]}>
-          {Object.entries(HEADINGS).map(([column, heading]) => (
+          {(['place', 'name', ...totalColumns, 'toPar'] as const).map((column) => (
             <AppText
               {...FIXED_SIZE}
               key={column}
@@ -90,9 +93,9 @@ export function StandingsTable({ standings, basis, ownPlayerId }: Props): ReactN
               type="caption"
               weight="semibold"
               tone="onHeader"
-              style={columns[column as keyof typeof HEADINGS]}
+              style={columns[column]}
             >
-              {heading}
+              {HEADINGS[column]}
             </AppText>
           ))}
         </Row>
@@ -101,6 +104,7 @@ export function StandingsTable({ standings, basis, ownPlayerId }: Props): ReactN
             key={standing.entry.id}
             standing={standing}
             basis={basis}
+            totalColumns={totalColumns}
             isOwn={standing.entry.id === ownPlayerId}
           />
         ))}

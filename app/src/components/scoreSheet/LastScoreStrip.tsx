@@ -1,7 +1,7 @@
 import type { RoundRecord } from '@parlark/rules/round/types';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, useWindowDimensions, type ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 import { RADIUS, SHADOW, SPACE, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
@@ -15,6 +15,8 @@ import { useHoleEntries, whoseScore } from './useHoleEntries';
 
 /** About the walk to the next tee, where the whole map is wanted. */
 const LINGER_MS = 30_000;
+/** In a shorter window the full strip would cover half the map, so it shows only the putts. */
+const MIN_HEIGHT_FOR_FULL_STRIP = 700;
 
 const putAway = (): void => lastSitting.setState(null, true);
 const putAwayOnLeaving = (): (() => void) => putAway;
@@ -28,6 +30,7 @@ interface StripProps {
 function Strip({ record, sitting, onReopen }: StripProps): ReactNode {
   const { detailId, steps } = useStore(sitting.state);
   const entry = useHoleEntries(record, sitting.hole).find(({ player }) => player.id === detailId);
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_STRIP;
   const look = { backgroundColor: useColors().surface };
   useEffect(() => {
     const timer = setTimeout(putAway, LINGER_MS);
@@ -50,7 +53,7 @@ function Strip({ record, sitting, onReopen }: StripProps): ReactNode {
         <IconAction icon="undo" label="Undo" tone="onSurface" onPress={undo} />
         <IconAction icon="close" label="Close" tone="onSurface" onPress={putAway} />
       </Row>
-      <ScoreDetail entry={entry} onChange={sitting.changeDetail} />
+      <ScoreDetail entry={entry} puttsOnly={isShortWindow} onChange={sitting.changeDetail} />
     </View>
   );
 }

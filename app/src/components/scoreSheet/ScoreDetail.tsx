@@ -48,25 +48,34 @@ function Line({ label, children }: { label: string; children: ReactNode }): Reac
 
 interface Props {
   entry: CardHole;
+  puttsOnly?: boolean;
   onChange: (change: Change) => void;
 }
 
-type KeysProps = Pick<CardHole, 'par' | 'putts' | 'fairway' | 'sand' | 'penalties'> & Pick<Props, 'onChange'>;
+type LineProps<Field extends keyof CardHole> = Pick<CardHole, Field> & Pick<Props, 'onChange'>;
 
-/** Most taps change only the strokes, and leave these as they are. */
-const Keys = memo(function Keys({ par, putts, fairway, sand, penalties, onChange }: KeysProps): ReactNode {
+// Both are memoized, because most taps change only the strokes.
+const PuttsLine = memo(function PuttsLine({ putts, onChange }: LineProps<'putts'>): ReactNode {
   const puttKeys = span(0, MANY_PUTTS - 1).map((value) => ({ value, label: String(value) }));
   const manyKey = { value: MANY_PUTTS, label: putts !== null && putts >= MANY_PUTTS ? String(putts) : '+' };
   return (
+    <Line label="Putts">
+      <Choice
+        label="Putts"
+        options={[...puttKeys, manyKey]}
+        value={putts === null ? null : Math.min(putts, MANY_PUTTS)}
+        onChange={(key) => onChange(tapPutts(key))}
+      />
+    </Line>
+  );
+});
+
+const FairwayAndTroubleLines = memo(function FairwayAndTroubleLines(
+  props: LineProps<'par' | 'fairway' | 'sand' | 'penalties'>,
+): ReactNode {
+  const { par, fairway, sand, penalties, onChange } = props;
+  return (
     <>
-      <Line label="Putts">
-        <Choice
-          label="Putts"
-          options={[...puttKeys, manyKey]}
-          value={putts === null ? null : Math.min(putts, MANY_PUTTS)}
-          onChange={(key) => onChange(tapPutts(key))}
-        />
-      </Line>
       <Line label="Fairway">
         <Choice
           label="Fairway"
@@ -87,11 +96,12 @@ const Keys = memo(function Keys({ par, putts, fairway, sand, penalties, onChange
 });
 
 /** A score's optional parts. Tapping what is already chosen blanks it again. */
-export function ScoreDetail({ entry, onChange }: Props): ReactNode {
+export function ScoreDetail({ entry, puttsOnly, onChange }: Props): ReactNode {
   const { par, putts, fairway, sand, penalties } = entry;
   return (
     <View style={styles.lines}>
-      <Keys {...{ par, putts, fairway, sand, penalties, onChange }} />
+      <PuttsLine putts={putts} onChange={onChange} />
+      {!puttsOnly && <FairwayAndTroubleLines {...{ par, fairway, sand, penalties, onChange }} />}
       {!isDetailPossible(entry) && (
         <ErrorText message={`With the tee shot, that is more than ${entry.strokes} strokes.`} />
       )}

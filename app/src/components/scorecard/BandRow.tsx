@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
-import { CARD_TEXT, cardStyles } from './cardStyles';
+import { CARD_FONT_SCALE, CARD_TEXT, MAX_WIDE_COLUMN_COUNT, cardStyles } from './cardStyles';
 
 export interface BandCell {
   key: string;
@@ -24,6 +24,7 @@ interface Props {
 export function BandRow({ label, par, index, usual, cells, isHead }: Props): ReactNode {
   const backgroundColor = useColors()[isHead ? 'header' : 'totals'];
   const text = { ...CARD_TEXT, type: 'label', tone: isHead ? 'onHeader' : 'onSurface' } as const;
+  const asideSeparator = cells.length > MAX_WIDE_COLUMN_COUNT ? '\n' : ' ';
   return (
     <View
       role="group"
@@ -47,7 +48,11 @@ export function BandRow({ label, par, index, usual, cells, isHead }: Props): Rea
       {cells.map(({ key, figure, aside }) => (
         <AppText key={key} {...text} numberOfLines={aside ? 2 : 1} align="center" style={cardStyles.cell}>
           {figure ?? '–'}
-          {aside && <AppText type="caption">{` ${aside}`}</AppText>}
+          {aside && (
+            <AppText {...CARD_FONT_SCALE} type="caption">
+              {asideSeparator + aside}
+            </AppText>
+          )}
         </AppText>
       ))}
     </View>

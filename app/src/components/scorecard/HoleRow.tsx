@@ -7,11 +7,9 @@ import { useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Tap } from '../common/Tap';
 import { ScoreMark, spokenScore, strokeDots } from '../round/ScoreMark';
-import { CARD_TEXT, cardStyles } from './cardStyles';
+import { CARD_FONT_SCALE, CARD_TEXT, MAX_WIDE_COLUMN_COUNT, cardStyles } from './cardStyles';
 import type { SoloColumn } from './soloColumns';
 import type { Column } from './useColumns';
-
-const ROOMY_COLUMNS = 5;
 
 interface CellProps extends Cell, Pick<CardHole, 'strokes' | 'pickedUp' | 'par' | 'received'> {
   name: string;
@@ -85,7 +83,11 @@ export function HoleRow({
           <AppText {...CARD_TEXT} type="caption" tone="onSurfaceVariant" style={cardStyles.usual}>
             {history && (
               <>
-                {history.best}·<AppText type="label">{history.usual}</AppText>·{history.worst}
+                {history.best}·
+                <AppText {...CARD_FONT_SCALE} type="label">
+                  {history.usual}
+                </AppText>
+                ·{history.worst}
               </>
             )}
           </AppText>
@@ -99,7 +101,7 @@ export function HoleRow({
             key={player.id}
             playerId={player.id}
             name={name}
-            isNarrow={columns.length > ROOMY_COLUMNS}
+            isNarrow={columns.length > MAX_WIDE_COLUMN_COUNT}
             onPress={onPressCell}
             {...score}
           />

@@ -16,5 +16,9 @@ export const cardStyles = StyleSheet.create({
   stackedDots: { top: 2, right: -1, width: 6, lineHeight: 6 },
 });
 
+/** With more player columns than this, a cell's secondary marks are stacked. */
+export const MAX_WIDE_COLUMN_COUNT = 5;
+
 /** The card's columns are fixed, so its text grows only a little. */
-export const CARD_TEXT = { maxFontSizeMultiplier: 1.15, numberOfLines: 1 };
+export const CARD_FONT_SCALE = { maxFontSizeMultiplier: 1.15 };
+export const CARD_TEXT = { ...CARD_FONT_SCALE, numberOfLines: 1 };

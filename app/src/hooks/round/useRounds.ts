@@ -30,7 +30,7 @@ export function useFinishedRounds(): Loadable<RoundDigest[]> {
   const account = useAccount();
   const finished = useStore(account.rounds.state, (state) => state.finished);
   const hasCaughtUp = useStore(account.syncState, (state) => state.hasCaughtUp);
-  const error = useStore(account.syncState, (state) => (state.hasCaughtUp ? null : state.error));
+  const error = useStore(account.syncState, (state) => (state.hasCaughtUp || state.isSyncing ? null : state.error));
   return { data: hasCaughtUp || finished.length > 0 ? finished : undefined, error, refetch: () => account.sync() };
 }
 

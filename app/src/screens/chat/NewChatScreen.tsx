@@ -6,13 +6,15 @@ import { Field } from '../../components/common/Field';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
+import { StateMessage } from '../../components/common/StateMessage';
 import { useMainAction } from '../../components/footer/mainAction';
 import { FriendChecklist } from '../../components/friends/FriendChecklist';
 import { useChatActions } from '../../hooks/chat/useChatActions';
+import { useContacts } from '../../hooks/friends/useContacts';
 import { useAction } from '../../hooks/useAction';
 import { go } from '../../navigation/go';
 
-export function NewChatScreen(): ReactNode {
+function NewChatForm(): ReactNode {
   const chat = useChatActions();
   const [memberIds, setMemberIds] = useState<string[]>([]);
   const [name, setName] = useState('');
@@ -51,6 +53,21 @@ export function NewChatScreen(): ReactNode {
       <Panel flush>
         <FriendChecklist chosenIds={memberIds} onChange={setMemberIds} />
       </Panel>
+    </Page>
+  );
+}
+
+export function NewChatScreen(): ReactNode {
+  const hasNoFriends = useContacts('friend').data?.length === 0;
+  if (!hasNoFriends) return <NewChatForm />;
+  return (
+    <Page header={<PageHeader title="New chat" />}>
+      <StateMessage
+        icon="message-outline"
+        title="No friends yet"
+        detail="Add the golfers you play with, and you can chat here."
+        action={{ label: 'Find friends', onPress: () => go.fromHome('Friends') }}
+      />
     </Page>
   );
 }

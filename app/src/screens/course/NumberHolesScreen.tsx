@@ -52,7 +52,9 @@ function Numbering({ detail }: { detail: CourseDetail }): ReactNode {
     markSaved();
     go.back();
   });
-  useMainAction({ label: 'Save', icon: 'check', onPress: () => void (save.isPending || save.mutate()) });
+  useMainAction(
+    pool.length === 0 ? null : { label: 'Save', icon: 'check', onPress: () => void (save.isPending || save.mutate()) },
+  );
 
   function markerOf({ key, label: mapName, shapes }: UnnumberedHole): Marker {
     const number = given.find((one) => one.key === key)?.number;

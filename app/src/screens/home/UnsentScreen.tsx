@@ -56,7 +56,7 @@ export function UnsentScreen(): ReactNode {
       {writes.length + damaged.length === 0 && (
         <StateMessage
           icon="cloud-check-outline"
-          title="Everything is synced"
+          title="Everything is sent"
           detail="Nothing is waiting on this device."
         />
       )}

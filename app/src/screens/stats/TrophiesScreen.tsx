@@ -38,7 +38,9 @@ function TrophyTile({ trophy, onPress }: { trophy: TrophyStanding; onPress: () =
       <AppText type="label" align="center" tone={earnedAt ? 'onSurface' : 'onSurfaceVariant'}>
         {TROPHIES[code].title}
       </AppText>
-      <Footnote>{progressOf(trophy)}</Footnote>
+      <AppText type="caption" tone="onSurfaceVariant" align="center">
+        {progressOf(trophy)}
+      </AppText>
       {!earnedAt && progress > 0 && (
         <View style={styles.progress}>
           <Bar to={progress} />
