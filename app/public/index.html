@@ -27,10 +27,17 @@
       #root {
         display: flex;
       }
+      #splash {
+        margin: auto;
+        color: #fff;
+        font:
+          bold 32px system-ui,
+          sans-serif;
+      }
     </style>
   </head>
   <body>
     <noscript style="color: #fff">Parlark needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="splash">Parlark</p></div>
   </body>
 </html>

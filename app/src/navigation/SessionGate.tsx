@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ComponentProps, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { reportFailure } from '../components/common/feedback';
@@ -47,8 +47,10 @@ export function SessionGate(): ReactNode {
   const [visitorQueries] = useState(createQueryClient);
   const { store } = useServices();
   const [waitingLink] = useState(() => createWaitingLink(store, reportFailure));
+  // After a deferred render, React paints before it runs effects such as the first requests and the socket connection.
+  const isOpening = useDeferredValue(state.status === 'opening');
 
-  if (state.status === 'opening') return null;
+  if (isOpening) return null;
   if (state.status === 'failed') return <Failure error={state.error} refetch={() => session.resume()} />;
   if (!state.account) {
     return (

@@ -5,7 +5,7 @@ import { createLocks } from './locks';
 export function createDeviceStore(): KeyValueStore {
   return {
     async getMany(keys) {
-      const found = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
+      const found = new Map(await AsyncStorage.multiGet(keys));
       return keys.map((key) => found.get(key) ?? undefined);
     },
     setMany: (entries) => AsyncStorage.multiSet(entries),

@@ -35,7 +35,7 @@ export function openShelf<Item extends object>(
   const prefix = `${FORMAT}/${name}/`;
 
   async function getMany(ids: string[]): Promise<Map<string, Item>> {
-    const texts = await store.getMany(ids.map((id) => prefix + id));
+    const texts = ids.length > 0 ? await store.getMany(ids.map((id) => prefix + id)) : [];
     const items = new Map<string, Item>();
     ids.forEach((id, position) => {
       const item = parseWhole(texts[position], required);

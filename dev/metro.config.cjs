@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../app/scripts/createMetroConfig.cjs');
+
+module.exports = createMetroConfig(__dirname);
