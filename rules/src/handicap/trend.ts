@@ -9,9 +9,11 @@ interface TrendPoint {
 
 /** The estimate at the end of each day that had a score, oldest first. */
 export function trendOf({ scores }: Pick<HandicapRecord, 'scores'>): TrendPoint[] {
-  return scores.flatMap(({ date, estimate }, position) =>
-    estimate === null || scores[position + 1]?.date === date ? [] : { date, estimate },
-  );
+  const trend: TrendPoint[] = [];
+  scores.forEach(({ date, estimate }, index) => {
+    if (estimate !== null && scores[index + 1]?.date !== date) trend.push({ date, estimate });
+  });
+  return trend;
 }
 
 /** How far the estimate has moved in the last `days`, or since it began if that is later. Null with nothing to compare. */

@@ -35,13 +35,16 @@ interface StatReport {
   lines: Record<StatId, StatLine>;
 }
 
+type PeriodRounds = ReturnType<typeof roundsIn>;
+
+export function computeStatLine(id: StatId, { current, before }: PeriodRounds): StatLine {
+  const [now, then] = [measure(STATS[id], current), measure(STATS[id], before)];
+  return { ...now, change: now.value === null || then.value === null ? null : now.value - then.value };
+}
+
 export function reportOn(career: readonly PlayedRound[], period: Period): StatReport {
-  const { current, before } = roundsIn(career, period);
-  const lines = forEachStat((id) => {
-    const [now, then] = [measure(STATS[id], current), measure(STATS[id], before)];
-    return { ...now, change: now.value === null || then.value === null ? null : now.value - then.value };
-  });
-  return { rounds: current, lines };
+  const periodRounds = roundsIn(career, period);
+  return { rounds: periodRounds.current, lines: forEachStat((id) => computeStatLine(id, periodRounds)) };
 }
 
 /** A few holes, scaled to 18, would make a wild point on a chart. */

@@ -1,6 +1,5 @@
 import type { RoundView } from '@parlark/contract/roundShapes';
 import type { roundRoutes } from '@parlark/contract/rounds';
-import { findOwnCard } from '@parlark/rules/round/access';
 import { changeCard, deleteCard, finishOwnCard, finishRound } from '@parlark/rules/round/lifecycle';
 import { editsOf } from '@parlark/rules/round/scoring';
 import type { Actor } from '@parlark/rules/round/types';

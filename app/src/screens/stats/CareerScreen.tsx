@@ -2,8 +2,8 @@ import { countOf } from '@parlark/rules/format';
 import type { PlayedRound } from '@parlark/rules/round/played';
 import { personalBests } from '@parlark/rules/stats/career';
 import { STATS, type StatId } from '@parlark/rules/stats/definitions';
-import { yearsOf } from '@parlark/rules/stats/period';
-import { measure, reportOn } from '@parlark/rules/stats/report';
+import { roundsIn, yearsOf } from '@parlark/rules/stats/period';
+import { computeStatLine, measure, statValue } from '@parlark/rules/stats/report';
 import { formatStat } from '@parlark/rules/stats/units';
 import { useMemo, type ReactNode } from 'react';
 import { AppText } from '../../components/common/AppText';
@@ -30,7 +30,7 @@ const YEAR_FIGURES: [string, StatId][] = [
 ];
 
 function Career({ career }: { career: PlayedRound[] }): ReactNode {
-  const years = useMemo(() => yearsOf(career).map((year) => ({ year, ...reportOn(career, year) })), [career]);
+  const years = useMemo(() => yearsOf(career).map((year) => ({ year, rounds: roundsIn(career, year) })), [career]);
   const bests = useMemo(() => personalBests(career), [career]);
   const { value, holes } = measure(STATS.scoringAverage, career);
   return (
@@ -43,18 +43,21 @@ function Career({ career }: { career: PlayedRound[] }): ReactNode {
         <StatTrend id="scoringAverage" rounds={career} onHero />
       </Headline>
       <Section title="Year by year">
-        {years.map(({ year, rounds, lines }) => (
+        {years.map(({ year, rounds }) => (
           <Panel key={year}>
             <Row>
               <Fill>
                 <AppText type="title">
-                  {year} · {countOf(rounds.length, 'round')}
+                  {year} · {countOf(rounds.current.length, 'round')}
                 </AppText>
               </Fill>
-              <Change id="scoringAverage" change={lines.scoringAverage.change} />
+              <Change id="scoringAverage" change={computeStatLine('scoringAverage', rounds).change} />
             </Row>
             <Figures
-              figures={YEAR_FIGURES.map(([label, id]) => [label, formatStat(lines[id].value, STATS[id].unit)])}
+              figures={YEAR_FIGURES.map(([label, id]) => [
+                label,
+                formatStat(statValue(id, rounds.current), STATS[id].unit),
+              ])}
             />
           </Panel>
         ))}

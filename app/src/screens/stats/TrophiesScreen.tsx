@@ -15,7 +15,6 @@ import { Sheet } from '../../components/common/Sheet';
 import { Tap } from '../../components/common/Tap';
 import { AdSlot } from '../../components/pro/AdSlot';
 import { Badge } from '../../components/stats/Badge';
-import { Footnote } from '../../components/stats/Footnote';
 import { Headline } from '../../components/stats/Headline';
 import { useCareer } from '../../hooks/stats/useCareer';
 import { go } from '../../navigation/go';
