@@ -1,6 +1,6 @@
 import { createSponsors } from '@parlark/server/ads/sponsors';
 import { expect, test } from 'vitest';
-import { temporaryFile } from '../support/files';
+import { writeTemporaryFile } from '../support/files';
 
 const CARD = {
   sponsor: 'Café Niblick',
@@ -9,7 +9,7 @@ const CARD = {
   url: 'https://example.com/',
 };
 
-const sponsorsIn = (content) => createSponsors({ SPONSORS_FILE: temporaryFile('sponsors.json', content) });
+const sponsorsIn = (content) => createSponsors({ SPONSORS_FILE: writeTemporaryFile('sponsors.json', content) });
 
 test('a card shows on the days booked, from a file saved with a byte order mark too', () => {
   const sponsors = sponsorsIn(`\uFEFF${JSON.stringify([{ ...CARD, from: '2026-06-01', until: '2026-06-30' }])}\r\n`);

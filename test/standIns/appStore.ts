@@ -3,7 +3,7 @@ import { generateKeyPairSync, randomInt } from 'node:crypto';
 import { PRO_PRODUCT_ID } from '@parlark/rules/pro';
 import express from 'express';
 import { SignJWT, jwtVerify } from 'jose';
-import { temporaryFile } from '../support/files';
+import { writeTemporaryFile } from '../support/files';
 import { DAY_MS } from '../support/server';
 import { serveLocally } from './localServer';
 
@@ -41,7 +41,7 @@ export async function startAppStore() {
     state,
     close,
     settings: {
-      APPLE_KEY_FILE: temporaryFile('apple.p8', ours.privateKey.export({ type: 'pkcs8', format: 'pem' })),
+      APPLE_KEY_FILE: writeTemporaryFile('apple.p8', ours.privateKey.export({ type: 'pkcs8', format: 'pem' })),
       APPLE_KEY_ID: 'KEY1',
       APPLE_ISSUER_ID: 'issuer',
       APPLE_API_URL: `${url}/Production`,

@@ -3,7 +3,7 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { PRO_PRODUCT_ID } from '@parlark/rules/pro';
 import express from 'express';
 import { SignJWT, jwtVerify } from 'jose';
-import { temporaryFile } from '../support/files';
+import { writeTemporaryFile } from '../support/files';
 import { DAY_MS } from '../support/server';
 import { serveLocally } from './localServer';
 
@@ -58,7 +58,7 @@ export async function startGooglePlay() {
   return {
     close,
     settings: {
-      PLAY_KEY_FILE: temporaryFile('play.json', JSON.stringify(key)),
+      PLAY_KEY_FILE: writeTemporaryFile('play.json', JSON.stringify(key)),
       PLAY_API_URL: url,
       PLAY_PUSH_EMAIL: PUSH.email,
       PLAY_PUSH_AUDIENCE: PUSH.aud,

@@ -1,13 +1,15 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { afterAll } from 'vitest';
+import { fileURLToPath } from 'node:url';
 
-const folder = mkdtempSync(path.join(tmpdir(), 'parlark-'));
-afterAll(() => rmSync(folder, { recursive: true }));
+// Git ignores it and Playwright empties it. An `afterAll` here would run for only the first test file of a process.
+const OUTPUT_DIRECTORY = fileURLToPath(new URL('../test-results', import.meta.url));
 
-/** Writes a file that lasts as long as the test file, and returns its path. */
-export function temporaryFile(name, content) {
-  writeFileSync(path.join(folder, name), content);
-  return path.join(folder, name);
+/** Returns the path of the new file. */
+export function writeTemporaryFile(name, content) {
+  const filePath = path.join(OUTPUT_DIRECTORY, randomUUID(), name);
+  mkdirSync(path.dirname(filePath), { recursive: true });
+  writeFileSync(filePath, content);
+  return filePath;
 }
