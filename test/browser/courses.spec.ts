@@ -106,8 +106,10 @@ test.describe('with GPS', () => {
     await page.context().setOffline(false);
     await expect.poll(async () => (await golfer.api('GET /rounds')).rounds).toHaveLength(1);
     const [{ id }] = (await golfer.api('GET /courses', { query: { q: 'windy hollow' } })).courses;
-    const { course, tees, holes } = await golfer.api('GET /courses/:id', { params: { id } });
-    expect(course).toMatchObject({ ...at(0, 0), holes: 9, confirmed: false });
+    const getCourse = () => golfer.api('GET /courses/:id', { params: { id } });
+    // The green, which sets the course's position, is queued after the round.
+    await expect.poll(getCourse).toMatchObject({ course: { ...at(0, 0), holes: 9, confirmed: false } });
+    const { tees, holes } = await getCourse();
     expect(tees).toMatchObject([{ name: 'Yellow', rating: 35.2, slope: 118, par: 36 }]);
     expect(holes.map(({ strokeIndex }) => strokeIndex)).toEqual([7, 3, 15, 11, 1, null, null, null, null]);
     expect(holes[0].greenCentre).toEqual(at(0, 0));
