@@ -3,8 +3,9 @@ import { useDeferredValue, useState, type ComponentProps, type ReactNode } from 
 import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { reportFailure } from '../components/common/feedback';
-import { NoticeBar, QuestionDialog } from '../components/common/FeedbackHost';
 import { Failure } from '../components/common/Loaded';
+import { NoticeBar } from '../components/common/NoticeBar';
+import { QuestionDialog } from '../components/common/QuestionDialog';
 import { AccountContext, useAccount, useServices, useSession } from '../contexts/appContexts';
 import { useKeepInSync } from '../hooks/upkeep/useKeepInSync';
 import { useLiveUpdates } from '../hooks/upkeep/useLiveUpdates';

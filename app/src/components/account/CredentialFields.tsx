@@ -3,11 +3,10 @@ import { LIMITS } from '@parlark/rules/limits';
 import { useState, type ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { TextInput } from 'react-native-paper';
-import { TOUCH } from '../../theme/theme';
 import { TYPE } from '../../theme/type';
 import type { FieldProps } from '../common/Field';
 import { FormField } from '../common/FormField';
+import { IconAction } from '../common/IconAction';
 
 interface Props<Values extends FieldValues> extends Partial<FieldProps> {
   control: Control<Values>;
@@ -41,12 +40,12 @@ export function PasswordField<Values extends FieldValues>({
       autoComplete={isNew ? 'new-password' : 'current-password'}
       hint={isNew ? `At least ${LIMITS.passwordLength.min} characters. A few words work well.` : undefined}
       rules={{ validate: isNew ? problemWith.newPassword : problemWith.password }}
-      right={
-        <TextInput.Icon
+      trailing={
+        <IconAction
           icon={isShown ? 'eye-off' : 'eye'}
-          accessibilityLabel={isShown ? 'Hide what you typed' : 'Show what you typed'}
+          label={isShown ? 'Hide what you typed' : 'Show what you typed'}
+          tone="onSurfaceVariant"
           onPress={() => setIsShown(!isShown)}
-          style={styles.eye}
         />
       }
       {...AS_TYPED}
@@ -61,7 +60,7 @@ export function CodeField<Values extends FieldValues>(props: Props<Values>): Rea
       label="Code"
       inputMode="numeric"
       autoComplete="one-time-code"
-      contentStyle={styles.digits}
+      style={styles.digits}
       rules={{ validate: problemWith.code }}
       {...props}
     />
@@ -69,6 +68,5 @@ export function CodeField<Values extends FieldValues>(props: Props<Values>): Rea
 }
 
 const styles = StyleSheet.create({
-  eye: { width: TOUCH, height: TOUCH },
   digits: { ...TYPE.figure, letterSpacing: 6 },
 });

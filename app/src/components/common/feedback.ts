@@ -1,4 +1,4 @@
-// Messages and questions that any code can raise. `FeedbackHost` draws them.
+// Messages and questions that any code can raise. `NoticeBar` and `QuestionDialog` draw them.
 import { createStore } from 'zustand/vanilla';
 import { go } from '../../navigation/go';
 import { ApiError } from '../../services/api/errors';

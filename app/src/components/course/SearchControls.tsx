@@ -45,6 +45,5 @@ export function SearchControls({ search }: { search: CourseSearch }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  // A field keeps room above itself for its label.
-  nearMe: { flexShrink: 0, marginTop: 6 },
+  nearMe: { flexShrink: 0 },
 });

@@ -35,7 +35,7 @@ export function RoundListScreen(): ReactNode {
       empty={search ? NO_MATCH : NO_ROUNDS}
     >
       {(finished?.length ?? 0) >= SEARCHABLE_FROM && (
-        <Field dense label="Search your rounds" inputMode="search" value={search} onChangeText={setSearch} />
+        <Field label="Search your rounds" inputMode="search" value={search} onChangeText={setSearch} />
       )}
     </ListPage>
   );

@@ -64,5 +64,5 @@ export function StakeEditor({ unit, text, problem, currency, onType, onCurrency 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', marginTop: SPACE.xs },
-  currency: { marginTop: SPACE.sm },
+  currency: { marginTop: SPACE.xs },
 });

@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
-import { useFooterClearance } from '../footer/footerSize';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { feedback } from './feedback';
-import { Overlay, useHasOverlay } from './Overlay';
+import { Overlay } from './Overlay';
 import { Row } from './Row';
 
 export function QuestionDialog(): ReactNode {
@@ -29,25 +26,6 @@ export function QuestionDialog(): ReactNode {
         </Row>
       </View>
     </Overlay>
-  );
-}
-
-/** Sits above the footer, or at the top while a sheet's keys are down there. */
-export function NoticeBar(): ReactNode {
-  const notice = useStore(feedback, (state) => state.notice);
-  const [{ top }, bottom, hasOverlay] = [useSafeAreaInsets(), useFooterClearance(), useHasOverlay()];
-  if (!notice) return null;
-  return (
-    <Snackbar
-      key={notice.message}
-      visible
-      duration={notice.action ? 8000 : 4000}
-      action={notice.action}
-      onDismiss={() => feedback.setState({ notice: null })}
-      wrapperStyle={hasOverlay ? { top } : { bottom, paddingBottom: 0 }}
-    >
-      {notice.message}
-    </Snackbar>
   );
 }
 
