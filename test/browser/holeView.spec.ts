@@ -35,6 +35,23 @@ const setHidden = (page, isHidden) =>
 test.describe('with GPS', () => {
   test.use(WITH_GPS);
 
+  test('the Wolf prompt covers neither the golfer nor the distance to the target', async ({ page, server, openAs }) => {
+    const golfer = await server.addGolfer(proFor(30));
+    const others = ['Ann', 'Bo', 'Cy'].map((name) => ({ name }));
+    const games = [{ id: crypto.randomUUID(), type: 'wolf', stakeCents: 100 }];
+    await standAt(page, first.line[0]);
+    await openAs(golfer, holePath(await startRoundOn(heronPoint, golfer, { others, games })));
+    const prompt = page.getByRole('button', { name: /Wolf/, expanded: true });
+
+    await expect(async () => {
+      const promptTop = (await prompt.boundingBox()).y;
+      for (const mark of [page.getByTestId('golfer'), onMap(page, /^To the target/)]) {
+        const { y, height } = await mark.boundingBox();
+        expect(y + height).toBeLessThanOrEqual(promptTop);
+      }
+    }).toPass({ timeout: 15_000 });
+  });
+
   test('check 2: a downloaded course gives distances, and a Pro golfer its green maps, with no signal', async ({
     page,
     server,

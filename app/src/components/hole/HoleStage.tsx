@@ -6,7 +6,7 @@ import { holeOnGround, otherTeeUnderfoot } from '@parlark/rules/distance/whereab
 import { requireOwnCard } from '@parlark/rules/round/access';
 import { teeHole } from '@parlark/rules/round/layout';
 import type { RoundRecord } from '@parlark/rules/round/types';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useViewpoint, useWhereabouts } from '../../hooks/location/useWhereabouts';
 import { useMe } from '../../hooks/useMe';
@@ -15,7 +15,7 @@ import { ActionButton } from '../common/ActionButton';
 import type { Loadable } from '../common/Loaded';
 import { Row } from '../common/Row';
 import { MapGreenButton } from '../course/MapGreenButton';
-import { controlsBottom, getPromptsMaxHeight, type Viewport } from '../holeMap/framing';
+import { MIN_PROMPTS_HEIGHT, controlsBottom, getPromptsMaxHeight, type Viewport } from '../holeMap/framing';
 import { MAP_BUTTON_SIZE, MapButton } from '../holeMap/MapButton';
 import { MapControls } from '../holeMap/MapControls';
 import { useShotTracking } from '../shots/useShotTracking';
@@ -57,6 +57,8 @@ export function HoleStage({ record, row, course, viewport, isPlaying, onStep, on
   const standInTee = hole?.line.length === 0 ? viewpoint : null;
   const plan = useMemo(() => hole && planHole(hole, standInTee), [hole, standInTee]);
   const offered = fix && !isRough(fix) ? otherTeeUnderfoot(fix, holes, round, row) : null;
+  const [promptsHeight, setPromptsHeight] = useState(MIN_PROMPTS_HEIGHT);
+  const mapViewport = useMemo(() => ({ ...viewport, promptsHeight }), [viewport, promptsHeight]);
 
   const prompts = (
     <>
@@ -83,10 +85,12 @@ export function HoleStage({ record, row, course, viewport, isPlaying, onStep, on
         <MappedHole
           key={row}
           course={course.data}
-          {...{ plan, viewport, whereabouts, viewpoint, shots }}
+          viewport={mapViewport}
+          {...{ plan, whereabouts, viewpoint, shots }}
           onSwipe={onStep}
         >
           <View
+            onLayout={({ nativeEvent }) => setPromptsHeight(Math.max(MIN_PROMPTS_HEIGHT, nativeEvent.layout.height))}
             style={[
               styles.prompts,
               styles.overMap,

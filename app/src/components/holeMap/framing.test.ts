@@ -9,6 +9,8 @@ import { controlAreas, framingHole } from './framing';
 const PHONES = [
   { width: 320, height: 504, floor: 412 },
   { width: 390, height: 780, floor: 688 },
+  { width: 320, height: 504, floor: 412, promptsHeight: 150 },
+  { width: 390, height: 780, floor: 688, promptsHeight: 220 },
 ];
 
 test('round any dogleg, the golfer and the flag are on the screen and under no control', () => {
