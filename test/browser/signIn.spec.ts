@@ -148,3 +148,14 @@ test.describe('in Germany', () => {
     await expect(page.getByTestId('ad')).toContainText('Parlark Pro');
   });
 });
+
+test('a half-typed code shows no error before it is submitted', async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'Use a code').click();
+  await page.getByLabel('E-mail').filter({ visible: true }).fill('half-typed@parlark.test');
+  await button(page, 'Send code').click();
+
+  await page.getByLabel('Code').pressSequentially('123');
+
+  await expect(page.getByLabel('Code')).toHaveAttribute('aria-invalid', 'false');
+});

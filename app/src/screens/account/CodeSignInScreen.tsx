@@ -1,5 +1,5 @@
 import { CODE } from '@parlark/rules/credentials';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { CodeField, EmailField, PasswordField } from '../../components/account/CredentialFields';
 import { EntrancePage } from '../../components/account/EntrancePage';
 import { LegalLinks } from '../../components/account/LegalLinks';
@@ -30,6 +30,12 @@ function MailedCodeSteps({ title, isReset }: { title: string; isReset: boolean }
     });
     await session.signIn(signedIn);
   });
+
+  // A submitted form validates on every change, which would mark the code as invalid from its first digit.
+  const { reset, getValues } = form;
+  useEffect(() => {
+    if (sentTo !== null) reset({ ...getValues(), code: '' });
+  }, [sentTo, reset, getValues]);
 
   if (sentTo === null) {
     return (
