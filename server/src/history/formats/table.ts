@@ -2,6 +2,7 @@
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { onlyOne } from '@parlark/rules/onlyOne';
 import { invalidField } from '@parlark/rules/refusal';
+import { findHeadingRow } from '../../csvHeadings';
 import { Unreadable, quoted, type SentFile } from '../brought';
 
 /** Each column's headings, with spaces and case left out. Where a file has several, the earlier is preferred. */
@@ -39,8 +40,6 @@ const HEADINGS = {
   scoringFormat: ['scoringformat'],
 };
 
-const SEPARATORS = [',', ';', '\t', '|'];
-const MOST_ROWS_ABOVE_HEADINGS = 30;
 /** Room for the most rounds an import takes, with partners' rows and blank ones among them. */
 const MOST_ROWS = { rounds: 25_000, holes: 200_000 };
 const MOST_CELLS = 2_500_000;
@@ -141,26 +140,24 @@ function requireSmallEnough({ name, text }: SentFile, separator: string, mostRow
 
 /** Null when no row near the top has headings for a date and a score. */
 export function readTable(file: SentFile): Table | null {
-  const top = file.text.slice(0, LONGEST_ROW).split(/\r\n?|\n/, MOST_ROWS_ABOVE_HEADINGS);
-  for (const [above, line] of top.entries()) {
-    for (const separator of SEPARATORS) {
-      const cells = line.split(separator);
-      if (findCandidates(cells, 'date').length === 0 || findCandidates(cells, 'score').length === 0) continue;
+  const headingRow = findHeadingRow(
+    file.text,
+    (cells) => findCandidates(cells, 'date').length > 0 && findCandidates(cells, 'score').length > 0,
+  );
+  if (!headingRow) return null;
 
-      const glimpsed = positionsIn(cells);
-      const has = (column: Column): boolean => Boolean(glimpsed.get(column)?.length);
-      requireUnambiguous(file, cells, has);
-      requireSmallEnough(file, separator, has('hole') ? MOST_ROWS.holes : MOST_ROWS.rounds);
-      const text = file.text.slice(file.text.indexOf(line));
-      const [headings = [], ...below] = cellsOf({ ...file, text }, separator);
-      const positions = positionsIn(headings);
-      const isData = (cells: string[]): boolean =>
-        cells.some((cell) => cell.trim()) && cells.join() !== headings.join();
-      const rows = below.flatMap((cells, at) =>
-        isData(cells) ? rowOf(cells, above + at + 2, positions, headings.length) : [],
-      );
-      return { fileName: file.name, has, rows };
-    }
-  }
-  return null;
+  const { line, lineIndex, delimiter } = headingRow;
+  const unquotedPositions = positionsIn(headingRow.cells);
+  const has = (column: Column): boolean => Boolean(unquotedPositions.get(column)?.length);
+  requireUnambiguous(file, headingRow.cells, has);
+  requireSmallEnough(file, delimiter, has('hole') ? MOST_ROWS.holes : MOST_ROWS.rounds);
+
+  const text = file.text.slice(file.text.indexOf(line));
+  const [headings = [], ...records] = cellsOf({ ...file, text }, delimiter);
+  const positions = positionsIn(headings);
+  const isData = (cells: string[]): boolean => cells.some((cell) => cell.trim()) && cells.join() !== headings.join();
+  const rows = records.flatMap((cells, index) =>
+    isData(cells) ? rowOf(cells, lineIndex + index + 2, positions, headings.length) : [],
+  );
+  return { fileName: file.name, has, rows };
 }

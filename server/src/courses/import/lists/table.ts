@@ -1,9 +1,8 @@
 // Reads a CSV file as spreadsheets really save it: any separator, headings in any case, a title above them.
 import { parse, type Info } from 'csv-parse/sync';
+import { findHeadingRow } from '../../../csvHeadings';
 import { BrokenFile, reading } from '../report';
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const MOST_TITLE_LINES = 20;
 const NO_VALUE = /^(|-|n\/a|#n\/a|null|none|nan)$/i;
 
 const plainHeading = (heading: string): string => heading.toLowerCase().replace(/[^a-z0-9]/g, '');
@@ -46,15 +45,13 @@ export class Row {
 /** `required` lists the columns that must be there, each with the headings it may go by. */
 export function readTable(text: string, required: readonly (readonly string[])[], file?: string): Row[] {
   const options = { relax_column_count: true, relax_quotes: true, trim: true, skip_records_with_empty_values: true };
-  const lines = text.split(/\r\n|\n|\r/, MOST_TITLE_LINES);
-  const heads = lines.flatMap((line, at) => DELIMITERS.map((delimiter) => ({ delimiter, from_line: at + 1, line })));
-  const head = heads.find(({ line, delimiter }) => {
-    const headings = line.split(delimiter).map(plainHeading);
+  const head = findHeadingRow(text, (cells) => {
+    const headings = cells.map(plainHeading);
     return required.every((names) => names.some((name) => headings.includes(plainHeading(name))));
   });
   if (!head) throw new BrokenFile(`It needs a row of headings with ${required.map(([name]) => name).join(', ')}.`);
 
-  const { line, ...start } = head;
+  const start = { delimiter: head.delimiter, from_line: head.lineIndex + 1 };
   const [header, ...records] = reading('CSV', () =>
     parse(text, { ...options, ...start, record_delimiter: ['\r\n', '\n', '\r'], info: true }),
   ) as unknown as { record: string[]; info: Info }[];
