@@ -115,6 +115,15 @@ test('heights in feet are recognised from the band’s unit', async () => {
   expect(await fall(0, 0)).toEqual(TILT);
 });
 
+test('scaled and offset heights give the same slopes', async () => {
+  const items = '<Item name="SCALE" sample="0">0.001</Item><Item name="OFFSET" sample="0">-20000</Item>';
+  // Without the offset these heights are above any ground, and are rejected as nodata.
+  const options = { Values: Uint32Array, perMetre: 1000, heightAt: (spot) => tilted(spot) + 20_000 };
+  const file = await writeTileWithTag('GDAL_METADATA', `<GDALMetadata>${items}</GDALMetadata>`, 'GDAL_NODATA', options);
+  await importGreens(server.db, [file]);
+  expect(await fall(0, 0)).toEqual(TILT);
+});
+
 test('a green at sea level keeps its heights of exactly 0', async () => {
   const heightAt = (spot) => (Math.abs(tilted(spot) - 200) < 0.002 ? 0 : tilted(spot) - 200);
   await importGreens(server.db, [await surveyTile(UTM_16_NORTH, { heightAt })]);
