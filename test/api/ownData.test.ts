@@ -130,7 +130,7 @@ test('a deleted account leaves no row that names or points to it, and its partne
 
   await golfer.api('DELETE /me');
   await socket.closed;
-  await expect(golfer.api('GET /me')).rejects.toMatchObject({ status: 401 });
+  await expect(golfer.api('GET /me')).rejects.toMatchObject({ status: 401, code: 'account_deleted' });
   await expect(server.signedOut('POST /auth/login', { body: { email, password: PASSWORD } })).rejects.toMatchObject({
     status: 401,
   });

@@ -100,3 +100,15 @@ test('a golfer exports their data, then deletes the account from the server and 
   expect(await storedKeys(page)).not.toContain(golfer.id);
   await expect.poll(() => tablesMentioning(server.context, [golfer.id, golfer.user.email])).toEqual([]);
 });
+
+test('a device erases its copy of an account that was deleted elsewhere', async ({ page, server, openAs }) => {
+  const golfer = await server.addGolfer();
+  await playRound(await addCourse(golfer, { name: 'Elm Park' }), golfer, [PARS]);
+  await openAs(golfer);
+  await expect(shown(page, 'Elm Park').first()).toBeVisible();
+
+  await golfer.api('DELETE /me');
+
+  await expect(shown(page, /That account was deleted/)).toBeVisible();
+  await expect.poll(() => storedKeys(page)).not.toContain(golfer.id);
+});

@@ -1,4 +1,5 @@
 import { lt } from 'drizzle-orm';
+import { deleteExpiredTokens } from '../auth/deletedAccounts';
 import { endSessions, isAbandoned } from '../auth/sessions';
 import { mailedCodes } from '../auth/tables';
 import type { Background, Context } from '../context';
@@ -14,6 +15,7 @@ export function accountBackground(context: Context): Background {
       async tidyAccounts() {
         await db.delete(mailedCodes).where(lt(mailedCodes.expiresAt, new Date().toISOString()));
         await endSessions(db, isAbandoned);
+        await deleteExpiredTokens(db);
         // An erasure whose process was killed, or that has used up its retries, starts afresh.
         for (const { userId } of await db.select().from(erasures)) await queueErasure(db, userId);
       },

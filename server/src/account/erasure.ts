@@ -2,6 +2,7 @@ import { FORMER_GOLFER, type User } from '@parlark/rules/golfer';
 import { forgetGuestName, leaveNameless } from '@parlark/rules/round/nameless';
 import { eq, sql } from 'drizzle-orm';
 import { codesSentTo } from '../auth/codes';
+import { recordDeletedAccountTokens } from '../auth/deletedAccounts';
 import { endSessions } from '../auth/sessions';
 import { mailedCodes, sessions } from '../auth/tables';
 import { leaveThread } from '../chat/members';
@@ -25,6 +26,7 @@ export function closeAccount(db: Database, { id, email }: User): Promise<void> {
   return db.transaction(async (tx) => {
     await tx.delete(mailedCodes).where(codesSentTo(email));
     await tx.update(users).set({ email: id, passwordHash: null, displayName: FORMER_GOLFER }).where(eq(users.id, id));
+    await recordDeletedAccountTokens(tx, id);
     await endSessions(tx, eq(sessions.userId, id));
     await tx.insert(erasures).values({ userId: id }).onConflictDoNothing();
     await queueErasure(tx, id);

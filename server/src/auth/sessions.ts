@@ -18,13 +18,17 @@ export interface Caller {
   user: User;
 }
 
+export function hashToken(token: string): string {
+  return hash('sha256', token);
+}
+
 /** Returns the bearer token, of which only a hash is kept. */
 export async function openSession(
   db: Database,
   session: Pick<Session, 'userId' | 'scope' | 'deviceName'> & { id?: string },
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await db.insert(sessions).values({ ...session, tokenHash: hash('sha256', token) });
+  await db.insert(sessions).values({ ...session, tokenHash: hashToken(token) });
   return token;
 }
 
@@ -57,7 +61,7 @@ export function createAuthenticator({ db }: Context): (token: string) => Promise
   });
 
   return async (token) => {
-    const found = await findByHash(hash('sha256', token));
+    const found = await findByHash(hashToken(token));
     if (!found) return null;
     const { sessionId, scope, lastSeenAt, user } = found;
     if (Date.now() - Date.parse(lastSeenAt) > LAST_SEEN_PRECISION_MS) {

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../account/tables';
 import { moment } from '../database/columns';
 
@@ -23,6 +23,12 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+/** The sign-ins of deleted accounts. Nothing links a row to a golfer. */
+export const deletedAccountTokens = pgTable('deleted_account_tokens', {
+  tokenHash: text().primaryKey(),
+  expiresOn: date().notNull(),
+});
 
 /** Kept by a hash of the address, since a code may be sent to someone who has no account. */
 export const mailedCodes = pgTable(

@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { DEFAULT_MAX_BODY_BYTES, type RouteSpec } from '@parlark/contract/route';
 import { routes, type RouteName } from '@parlark/contract/routes';
 import express, { type Request, type RequestHandler, type Router } from 'express';
+import { refuseDeletedAccountToken } from '../auth/deletedAccounts';
 import { requireCaller } from '../auth/requireCaller';
 import { createAuthenticator, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
@@ -41,7 +42,9 @@ export function createApiRouter(context: Context, handlers: Handlers<typeof rout
   async function admit(spec: RouteSpec, request: Request): Promise<Caller | undefined> {
     if (spec.access === 'public') return undefined;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = requireCaller(token ? await authenticate(token) : null, { isPlay: spec.access === 'play' });
+    const authenticated = token ? await authenticate(token) : null;
+    if (token && !authenticated) await refuseDeletedAccountToken(context.db, token);
+    const caller = requireCaller(authenticated, { isPlay: spec.access === 'play' });
     if (spec.paid) requirePro(caller.user, spec.paid);
     return caller;
   }

@@ -10,19 +10,23 @@ import { useSession } from '../../contexts/appContexts';
 import { useEntranceForm } from '../../hooks/account/useEntranceForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { go } from '../../navigation/go';
+import type { SignOutReason } from '../../services/api/client';
 import { deviceName } from '../../services/session/deviceName';
 
-const CUT_OFF = 'This device was signed out. Any scores not yet sent are safe, and go once you sign in.';
+const SIGN_OUT_MESSAGES: Record<SignOutReason, string> = {
+  signed_out: 'This device was signed out. Any scores not yet sent are safe, and go once you sign in.',
+  account_deleted: 'That account was deleted, and its data is gone from this device.',
+};
 
 export function SignInScreen(): ReactNode {
   const session = useSession();
-  const wasCutOff = useStore(session.state, (state) => state.status === 'signedOut' && state.wasEndedByServer);
+  const reason = useStore(session.state, (state) => (state.status === 'signedOut' ? state.reason : undefined));
   const form = useEntranceForm();
   const signIn = useSubmit(form, async ({ email, password }) =>
     session.signIn(await session.publicApi('POST /auth/login', { body: { email, password, deviceName } })),
   );
   return (
-    <EntrancePage title="Sign in" detail={wasCutOff ? CUT_OFF : undefined}>
+    <EntrancePage title="Sign in" detail={reason && SIGN_OUT_MESSAGES[reason]}>
       <EmailField control={form.control} name="email" onSubmitEditing={signIn.submit} />
       <PasswordField control={form.control} name="password" onSubmitEditing={signIn.submit} />
       <SubmitButton label="Sign in" of={signIn} />

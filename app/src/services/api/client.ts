@@ -10,10 +10,13 @@ export type Api = <Name extends RouteName>(
   options?: { timeoutMs?: number },
 ) => Promise<RouteReply<Name>>;
 
+/** The error codes by which the server ends a sign-in. */
+export type SignOutReason = 'signed_out' | 'account_deleted';
+
 interface ApiOptions {
   token?: string;
   onServerTime?: (serverTime: number) => void;
-  onSignedOut?: () => void;
+  onSignedOut?: (reason: SignOutReason) => void;
 }
 
 interface AnyInput {
@@ -49,7 +52,7 @@ export function createApi(transport: Transport, { token, onServerTime, onSignedO
     // An answer in any other form came from a proxy or a Wi-Fi sign-in page, and settles nothing.
     const error = (reply.body as Partial<ErrorReply> | null)?.error;
     if (typeof error?.code !== 'string') throw new OfflineError();
-    if (error.code === 'signed_out') onSignedOut?.();
+    if (error.code === 'signed_out' || error.code === 'account_deleted') onSignedOut?.(error.code);
     throw new ApiError(reply.status, error.code, error.message, error.fields);
   };
 }

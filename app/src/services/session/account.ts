@@ -1,6 +1,6 @@
 import type { User } from '@parlark/rules/golfer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createApi, type Api } from '../api/client';
+import { createApi, type Api, type SignOutReason } from '../api/client';
 import { createQueries, type Queries } from '../api/queryClient';
 import type { Transport } from '../api/transport';
 import { openCourseBook, type CourseBook } from '../courses/courseBook';
@@ -45,7 +45,7 @@ interface AccountParts {
   device: Device;
   /** Tells this run of the app from any other on the same storage. */
   tab: string;
-  onSignedOut: () => void;
+  onSignedOut: (reason: SignOutReason) => void;
   /** Hears of failures in work that no screen is waiting on. */
   onError: (error: unknown) => void;
 }

@@ -1,6 +1,6 @@
 import type { User } from '@parlark/rules/golfer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createApi, type Api } from '../api/client';
+import { createApi, type Api, type SignOutReason } from '../api/client';
 import { ApiError } from '../api/errors';
 import { openAccountStorage } from '../storage/accountStorage';
 import { openShelf } from '../storage/shelf';
@@ -11,7 +11,7 @@ import { profileShelf } from './profile';
 
 export type SessionState =
   | { status: 'opening'; account?: undefined }
-  | { status: 'signedOut'; wasEndedByServer?: boolean; account?: undefined }
+  | { status: 'signedOut'; reason?: SignOutReason; account?: undefined }
   | { status: 'failed'; error: unknown; account?: undefined }
   | { status: 'signedIn'; account: Account };
 
@@ -42,8 +42,9 @@ export function createSession(
   }
 
   async function enter(token: string, user: User): Promise<void> {
-    const onSignedOut = (): void => {
-      if (state.getState().account?.token === token) end('keep', true).catch(onError);
+    const onSignedOut = (reason: SignOutReason): void => {
+      if (state.getState().account?.token !== token) return;
+      end(reason === 'account_deleted' ? 'erase' : 'keep', reason).catch(onError);
     };
     const [storage, device] = [openAccountStorage(store, user.id), await openDevice(store, newId)];
     const tab = newId().slice(0, 8);
@@ -62,11 +63,11 @@ export function createSession(
     await enter(token, user);
   }
 
-  async function end(data: 'keep' | 'erase', wasEndedByServer?: true): Promise<void> {
+  async function end(data: 'keep' | 'erase', reason?: SignOutReason): Promise<void> {
     const { account } = state.getState();
     await vault.clear();
     await signIns.remove('current');
-    become({ status: 'signedOut', wasEndedByServer });
+    become({ status: 'signedOut', reason });
     if (data === 'erase') await account?.storage.erase();
   }
 

@@ -1,0 +1,4 @@
+CREATE TABLE "deleted_account_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"expires_on" date NOT NULL
+);
