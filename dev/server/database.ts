@@ -1,8 +1,9 @@
 import { unreachableDatabase } from '@parlark/server/database/connect';
+import { OperatorError } from '@parlark/server/operatorError';
 import { loadEnvironment, readSettings } from '@parlark/server/settings';
 import pg from 'pg';
 
-const USUAL_URL = 'postgres://postgres:postgres@localhost:5432/parlark';
+const USUAL_URL = 'postgres://postgres:postgres@localhost:5432/parlark_dev';
 
 export function devDatabaseUrl(): string {
   return readSettings({ DATABASE_URL: USUAL_URL, ...loadEnvironment() }).DATABASE_URL;
@@ -34,6 +35,27 @@ export function createDatabaseIfMissing(url: string): Promise<void> {
     if (rowCount === 0)
       await client.query(`create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`);
   });
+}
+
+/**
+ * Marks the database as one for development, or throws if a production server has used it. Any server creates the
+ * `graphile_worker` schema, and only the dev server creates `parlark_dev`.
+ */
+export async function claimForDevelopment(url: string): Promise<void> {
+  const client = new pg.Client(url);
+  await client.connect();
+  try {
+    const { rows } = await client.query<{ nspname: string }>('select nspname from pg_namespace');
+    const schemas = rows.map(({ nspname }) => nspname);
+    if (schemas.includes('graphile_worker') && !schemas.includes('parlark_dev')) {
+      throw new OperatorError(
+        'DATABASE_URL names a database that `npm start` has served, which must not get test logins. Give it another name.',
+      );
+    }
+    await client.query('create schema if not exists parlark_dev');
+  } finally {
+    await client.end();
+  }
 }
 
 export function dropDatabase(url: string): Promise<void> {

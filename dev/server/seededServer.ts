@@ -1,7 +1,7 @@
 import { closeOnSignal, type RunningServer } from '@parlark/server/server';
 import { loadEnvironment, type Environment } from '@parlark/server/settings';
 import { TEST_LOGINS, TEST_PASSWORD } from '../common/testLogins';
-import { createDatabaseIfMissing, devDatabaseUrl } from './database';
+import { claimForDevelopment, createDatabaseIfMissing, devDatabaseUrl } from './database';
 import { startDevServer, type DevServerOptions } from './devServer';
 import { seed } from './seed/seed';
 
@@ -11,6 +11,7 @@ export async function startSeededServer(
 ): Promise<RunningServer> {
   const DATABASE_URL = devDatabaseUrl();
   await createDatabaseIfMissing(DATABASE_URL);
+  await claimForDevelopment(DATABASE_URL);
   await seed(DATABASE_URL);
   const server = await startDevServer({ LOG_LEVEL: 'warn', ...defaults, ...loadEnvironment(), DATABASE_URL }, options);
   closeOnSignal(server);

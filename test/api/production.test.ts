@@ -9,7 +9,7 @@ import { serverPath } from '@parlark/server/paths';
 import { readSettings } from '@parlark/server/settings';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/common/testLogins';
-import { withDatabaseName } from '../../dev/server/database';
+import { claimForDevelopment, withDatabaseName } from '../../dev/server/database';
 import { createThrowAwayDatabase } from '../support/server';
 import { openSocket } from '../support/together';
 
@@ -70,6 +70,10 @@ test('no test login, dev route or test receipt works', async () => {
     direct.ask('/subscription/verify', { store: 'apple', receipt: 'test-1' }),
   ]);
   expect(replies.map(({ status }) => status)).toEqual([401, 404, 503]);
+});
+
+test('the dev server refuses a database that production has served', async () => {
+  await expect(claimForDevelopment(database.url)).rejects.toThrow('must not get test logins');
 });
 
 test('security headers are sent, and leave plain http working', async () => {
