@@ -6,5 +6,8 @@ exports.createMetroConfig = function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { inlineRequires: true, experimentalImportSupport: false },
   });
+  // Babel inlines these variables, and Metro's cache key does not include them.
+  const publicVariables = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  config.cacheVersion = JSON.stringify(publicVariables.sort());
   return config;
 };
