@@ -223,3 +223,8 @@ test('what cannot be right is refused by name', async () => {
   await expect(bo.api('POST /courses', { body })).rejects.toMatchObject({ status: 409 });
   expect(await entriesOn(links)).toEqual([]);
 });
+
+test('a new 18-hole course is refused a nine-hole rating', async () => {
+  const added = addCourse(await server.addGolfer(), { tees: [{ rating: 35, slope: 113 }] });
+  await expect(added).rejects.toMatchObject({ status: 400, fields: { 'tees.0.rating': 'A number from 45 to 90.' } });
+});

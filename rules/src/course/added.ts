@@ -3,7 +3,7 @@ import type { Point } from '../distance/point';
 import type { Gender } from '../golfer';
 import { invalidField } from '../refusal';
 import { teeIdentity, withChanges, type ChangeOf } from './changes';
-import { holeProblems, refuseAny } from './checks';
+import { holeProblems, refuseAny, teeProblems, under } from './checks';
 import { NO_LAYOUT, blankHole } from './detail';
 import type { CourseDetail, TeeHole } from './types';
 
@@ -33,6 +33,7 @@ export function checkNewCourse(request: NewCourse): void {
     throw invalidField('tees', 'Each tee needs its own id, and its own name for its gender.');
   }
   refuseAny(holeProblems(cardOf(request)));
+  teeChangesOf(request).forEach(({ figures }, index) => refuseAny(under(`tees.${index}`, teeProblems(figures))));
 }
 
 export function teeChangesOf(request: NewCourse): ChangeOf<'tee'>[] {
