@@ -23,9 +23,9 @@ const read = async (bytes, query = {}, { api } = golfer) =>
 const valuesOf = (rows) => rows.map(({ cells }) => cells.map(({ value }) => value));
 const flaggedIn = (rows) =>
   rows.flatMap(({ cells }) => cells.filter(({ unreadable }) => unreadable).map(({ hole }) => hole));
-const plainImage = (width, height) =>
+const plainImage = (width, height, options) =>
   sharp({ create: { width, height, channels: 3, background: 'green' } })
-    .jpeg()
+    .jpeg(options)
     .toBuffer();
 
 describe('reading', () => {
@@ -90,6 +90,7 @@ describe('refusals', () => {
     ['a photo cut short', async () => (await drawCard({ players: {} })).subarray(0, 4000), 422, /damaged/],
     ['over 15 MB', () => Buffer.alloc(15 * 1024 * 1024 + 1), 413, /15 MB/],
     ['over 50 megapixels', () => plainImage(7100, 7100), 413, /50 megapixels/],
+    ['over 16 megapixels, progressive', () => plainImage(4100, 4100, { progressive: true }), 413, /16 megapixels/],
   ])('%s', async (_, bytes, status, message) => {
     await expect(read(bytes())).rejects.toMatchObject({ status, message: expect.stringMatching(message) });
   });

@@ -3,7 +3,7 @@ export const NOTATIONS = ['strokes', 'toPar'] as const;
 
 export type Notation = (typeof NOTATIONS)[number];
 
-export const PHOTO_LIMITS = { megabytes: 15, megapixels: 50 } as const;
+export const PHOTO_LIMITS = { megabytes: 15, megapixels: 50, progressiveMegapixels: 16 } as const;
 
 /** A place on a picture, from its top left corner. */
 export interface Spot {

@@ -21,8 +21,11 @@ export async function checkPhoto(bytes: Uint8Array): Promise<void> {
     throw new Refusal('invalid', 'That is not an image we can read. Send a JPEG, PNG or WebP photo.');
   }
   const [short, long] = [Math.min(header.width, header.height), Math.max(header.width, header.height)];
-  if (short * long > PHOTO_LIMITS.megapixels * 1e6) {
-    throw new HttpError(413, 'too_large', `The photo is over the limit of ${PHOTO_LIMITS.megapixels} megapixels.`);
+  // A progressive JPEG or interlaced PNG is decoded whole, at up to 8 bytes a pixel. Other images are streamed.
+  const maxMegapixels = header.isProgressive ? PHOTO_LIMITS.progressiveMegapixels : PHOTO_LIMITS.megapixels;
+  if (short * long > maxMegapixels * 1e6) {
+    const format = header.isProgressive ? ' for a progressive or interlaced image' : '';
+    throw new HttpError(413, 'too_large', `The photo is over the limit of ${maxMegapixels} megapixels${format}.`);
   }
   if (short < Math.max(SHORTEST_SIDE, long / LONGEST_SHAPE)) {
     throw new Refusal('invalid', 'That image is too small to hold a scorecard.');
