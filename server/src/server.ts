@@ -22,6 +22,8 @@ export interface RunningServer {
 }
 
 const SHUTDOWN_GRACE_MS = 5000;
+/** A job, or a database that has stopped answering, could otherwise block the exit indefinitely. */
+const SHUTDOWN_TIMEOUT_MS = 30_000;
 /** Longer than a proxy keeps an idle connection, or it would now and then send a request down one that is closing. */
 const KEEP_ALIVE_MS = 125_000;
 
@@ -50,7 +52,11 @@ export async function startServer(
   const stops = backgrounds.flatMap((background) => background.start?.(server) ?? []);
 
   await once(server.listen(settings.PORT, settings.LISTEN_ON), 'listening').catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`Cannot listen on port ${settings.PORT} (${error.code}). Set PORT to a free one.`);
+    const isPortError = error.code === 'EADDRINUSE' || error.code === 'EACCES';
+    const advice = isPortError
+      ? 'Set PORT to a free one.'
+      : 'Set LISTEN_ON to an address of this machine, with no port.';
+    throw new OperatorError(`Cannot listen on port ${settings.PORT} (${error.code}). ${advice}`);
   });
 
   return {
@@ -71,6 +77,7 @@ export function closeOnSignal(server: RunningServer): void {
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
+      setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS);
       closing ??= server.close().then(() => process.exit(0));
     });
   }

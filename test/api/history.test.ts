@@ -218,6 +218,7 @@ describe('a spreadsheet', () => {
     ['too many rounds', csv('a.csv', HEADINGS, Array(5001).fill(CLEAN[1])), 'at most 5,000 rounds'],
     ['too much data', csv('a.csv', 'x'.repeat(21 * 1024 * 1024)), 'over 20 MB'],
     ['too many cells', csv('a.csv', HEADINGS, ','.repeat(3_000_000)), 'too many rows or columns'],
+    ['a long row', csv('a.csv', CLEAN, 'x'.repeat(21_000)), 'over 20,000 characters'],
     ['no headings', csv('a.csv', CLEAN.slice(1)), 'row of headings'],
     ['an open quotation mark', csv('a.csv', CLEAN, '2025-03-20,"Elm,90,72,113'), 'quotation mark'],
     ['another encoding', csv('a.csv', HEADINGS, '2025-03-04,M\ufffdnster,90,72,113'), 'CSV UTF-8'],

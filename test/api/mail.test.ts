@@ -58,3 +58,9 @@ test('with no settings the mailer says so, and with half of them the server does
   await expect(createMailer({}).send({})).rejects.toThrow('not set up to send e-mail');
   expect(() => createMailer({ SMTP_URL: 'mail.example.com' })).toThrow(/SMTP_URL.*\nMAIL_FROM/);
 });
+
+test('a connection failure names its cause', async () => {
+  const SMTP_URL = `smtps://127.0.0.1:${smtp.server.address().port}`;
+  const mailer = createMailer({ SMTP_URL, MAIL_FROM: 'hello@parlark.test' });
+  await expect(mailer.send({ to: 'ann@parlark.test', subject: 'Hi', text: 'Hi' })).rejects.toThrow(/ESOCKET .*SSL/);
+});

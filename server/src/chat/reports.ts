@@ -7,7 +7,7 @@ import type { Database } from '../database/connect';
 import { OperatorError } from '../operatorError';
 import { messageReports, messages } from './tables';
 
-const USAGE = `npm run chat:reports                        lists reported messages
+export const USAGE = `npm run chat:reports                        lists reported messages
 npm run chat:reports -- dismiss MESSAGE_ID  keeps the message and closes its reports
 npm run chat:reports -- remove MESSAGE_ID   deletes the message`;
 

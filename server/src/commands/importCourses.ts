@@ -6,9 +6,10 @@ import { courses } from '../courses/tables';
 import { OperatorError } from '../operatorError';
 import { runCommand } from './runCommand';
 
-await runCommand(async (db, args) => {
-  if (args.length === 0 || args.includes('--help'))
-    throw new OperatorError('Usage: npm run courses:import -- FILE_OR_FOLDER…');
+const USAGE = 'Usage: npm run courses:import -- FILE_OR_FOLDER…';
+
+await runCommand(USAGE, async (db, args) => {
+  if (args.length === 0) throw new OperatorError(USAGE);
   // npm runs a script from the project's root, and notes where it was called from.
   const paths = args.map((path) => resolve(process.env.INIT_CWD ?? '', path));
   const { report } = await importCourses(db, paths, console.error);

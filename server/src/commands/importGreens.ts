@@ -7,7 +7,7 @@ import { runCommand } from './runCommand';
 
 const USAGE = 'Usage: npm run greens:import -- [--heights metres|feet] FILE.tif…';
 
-await runCommand(async (db, args) => {
+await runCommand(USAGE, async (db, args) => {
   const { positionals: files, values } = parseArgs({ args, options: { heights: { type: 'string' } }, strict: false });
   const { heights, ...unknown } = values;
   const isUnit = heights === undefined || heights === 'metres' || heights === 'feet';

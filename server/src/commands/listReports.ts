@@ -1,4 +1,4 @@
-import { reviewReports } from '../chat/reports';
+import { USAGE, reviewReports } from '../chat/reports';
 import { runCommand } from './runCommand';
 
-await runCommand(async (db, args) => console.log(await reviewReports(db, args)));
+await runCommand(USAGE, async (db, args) => console.log(await reviewReports(db, args)));

@@ -12,7 +12,7 @@ const USAGE = `Usage: npm run courses:review -- COMMAND
   approve ID…           make it hold for everyone
   revert ID…            undo it for everyone, its own golfer included`;
 
-await runCommand(async (db, [command = 'waiting', ...ids]) => {
+await runCommand(USAGE, async (db, [command = 'waiting', ...ids]) => {
   if ((command === 'waiting' || command === 'decided') && id.optional().safeParse(ids[0]).success) {
     return console.log(
       await listEntries(db, command === 'waiting' ? [command] : ['approved', 'agreed', 'reverted'], ids[0]),

@@ -18,11 +18,18 @@ export function unreachableDatabase(cause: unknown): OperatorError {
   );
 }
 
+async function connectClient(pool: pg.Pool): Promise<pg.PoolClient> {
+  try {
+    // `connect` throws synchronously when a certificate file in the URL is missing.
+    return await pool.connect();
+  } catch (error) {
+    throw unreachableDatabase(error);
+  }
+}
+
 /** Processes that start together take turns; closing the connection releases the lock. */
 async function migrateOnce(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect().catch((error: unknown) => {
-    throw unreachableDatabase(error);
-  });
+  const client = await connectClient(pool);
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle(client), { migrationsFolder: serverPath('migrations') });

@@ -12,9 +12,13 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+type SmtpError = Error & { code?: string; responseCode?: number };
+
+const SENDER_ADVICE = 'set it to the sender, such as Parlark <hello@example.com>';
+
 const mailSettings = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be like smtps://user:password@mail.example.com:465' }),
-  MAIL_FROM: z.string('set it to the sender, such as Parlark <hello@example.com>'),
+  MAIL_FROM: z.string(SENDER_ADVICE).includes('@', SENDER_ADVICE),
 });
 
 /** Short, so that the golfer hears of a dead mail server before the app gives up on the request. */
@@ -34,9 +38,9 @@ export function createMailer(environment: Environment): Mailer {
     async send(mail) {
       const { createTransport } = await import('nodemailer');
       const transport = createTransport({ url, requireTLS, ...TIMEOUTS }, { from });
-      // A mail server's refusal quotes the address, which must not reach the log.
-      await transport.sendMail(mail).catch(({ code, responseCode }: { code?: string; responseCode?: number }) => {
-        throw new Error(`SMTP failed: ${code} ${responseCode ?? ''}`);
+      await transport.sendMail(mail).catch(({ code, responseCode, message }: SmtpError) => {
+        // Only a socket error's message is safe to log. A mail server's refusal quotes the address.
+        throw new Error(`SMTP failed: ${code} ${code === 'ESOCKET' ? message : (responseCode ?? '')}`);
       });
     },
   };

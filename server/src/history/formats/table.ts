@@ -127,6 +127,10 @@ function cellsOf({ name, text }: SentFile, delimiter: string): string[][] {
     return parse(text, { ...DIALECT, delimiter, ltrim: delimiter !== '\t' });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
+    if (error.code === 'CSV_MAX_RECORD_SIZE') {
+      const limit = LONGEST_ROW.toLocaleString('en');
+      throw invalidField('files', `${quoted(name)} has a row of over ${limit} characters, or a stray quotation mark.`);
+    }
     throw invalidField('files', `${quoted(name)} cannot be read as CSV. Look for a stray quotation mark.`);
   }
 }
