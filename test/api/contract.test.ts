@@ -52,7 +52,7 @@ test.each(['real', 'in-memory'])('the %s server takes a golfer from sign-up to a
   await expect(api('GET /rounds/:id', { params })).rejects.toMatchObject({ status: 404 });
   expect(await api('GET /rounds')).toEqual({ rounds: [] });
   await api('DELETE /me');
-  await expect(api('GET /me')).rejects.toMatchObject({ status: 401, code: 'signed_out' });
+  await expect(api('GET /me')).rejects.toMatchObject({ status: 401, code: 'account_deleted' });
 });
 
 test('the in-memory server delays, fails and refuses when told to', async () => {

@@ -59,6 +59,17 @@ test('a whole round arrives in one request, and sending it again changes nothing
   expect(await sam.round(make.roundId)).toEqual(stored);
 });
 
+test('known fault: a revived watch overwrites nothing newer from the phone', async () => {
+  const sam = await withWatch();
+  const view = await startRoundOn(heronPoint, sam);
+  const staleEdit = editsOn(view.round.id).score(1, 6);
+  await sendScores(sam, view, [[4]]);
+
+  await sam.sync([staleEdit]);
+
+  expect(strokesIn(await sam.round(view.round.id))).toEqual([4]);
+});
+
 test('shots keep the order they were marked in, whichever arrives first', async () => {
   const [sam, make] = [await withWatch(), editsOn()];
   const [start, ...shots] = [make.start(offer), ...['driver', '7i', 'sw'].map((club) => make.shot(1, firstTee, club))];

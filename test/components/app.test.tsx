@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchCameraAsync } from 'expo-image-picker';
 import { watchPositionAsync } from 'expo-location';
 import { setItemAsync } from 'expo-secure-store';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { go, navigationRef } from '../../app/src/navigation/go';
 import { screens } from '../../app/src/navigation/screens';
 import { createApi } from '../../app/src/services/api/client';
@@ -84,6 +84,18 @@ test("every screen draws a Pro golfer's season", async () => {
     const hasFailed = screen.queryAllByText(/^(That didn’t load|Nothing here)$/).length > 0;
     expect([navigationRef.getCurrentRoute().name, hasFailed, looseText()]).toEqual([name, false, []]);
   }
+});
+
+test('known fault: the app syncs when it returns to the foreground', async () => {
+  const account = await signIn(login, { transport: seededTransport });
+  await act(account.sync);
+  const flush = jest.spyOn(account.outbox, 'flush');
+
+  act(() =>
+    AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener('active')),
+  );
+
+  await waitFor(() => expect(flush).toHaveBeenCalled());
 });
 
 test('a denied camera offers manual entry', async () => {

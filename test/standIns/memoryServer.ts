@@ -18,6 +18,8 @@ export function createMemoryServer({ courses = [] } = {}) {
 
     const spec = routes[name];
     const user = state.users.get(state.sessions.get(token))?.user;
+    if (!user && state.sessions.has(token))
+      throw new HttpError(401, 'account_deleted', 'This account has been deleted.');
     if (!user && spec.access !== 'public') throw new HttpError(401, 'signed_out', 'Sign in to continue.');
     const params = patternOf(name).exec(`${method} ${pathname}`).groups;
     const given = Object.entries({ params, query: Object.fromEntries(new URLSearchParams(search)), body });
