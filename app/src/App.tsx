@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DesktopFrame } from './components/common/DesktopFrame';
+import { DoubleTapGuard } from './components/common/DoubleTapGuard';
 import { reportFailure } from './components/common/feedback';
 import { Icon, type IconName } from './components/common/Icon';
 import { ServicesContext, SessionContext } from './contexts/appContexts';
@@ -26,9 +27,11 @@ function Themed({ children }: { children: ReactNode }): ReactNode {
   return (
     <PaperProvider theme={THEMES[scheme]} settings={PAPER_SETTINGS}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <DesktopFrame>
-        <SessionGate />
-      </DesktopFrame>
+      <DoubleTapGuard>
+        <DesktopFrame>
+          <SessionGate />
+        </DesktopFrame>
+      </DoubleTapGuard>
       {children}
     </PaperProvider>
   );

@@ -141,3 +141,18 @@ test('a golfer declines a card, then joins late by typing the code', async ({ pa
   await ann.api('DELETE /rounds/:id/players/:playerId', { params: { ...params, playerId: (await players())[2].id } });
   await expect(shown(page, 'This round was deleted, or you are not in it.')).toBeVisible();
 });
+
+test('following a notice to the card closes the score sheet', async ({ page, server, openAs }) => {
+  const [sam, bo] = [await server.addGolfer(), await server.addGolfer({ displayName: 'Bo' })];
+  const view = await startRoundOn(await addCourse(sam), sam, { others: [{ userId: bo.id }] });
+  await bo.api('POST /rounds/:id/accept', { params: { id: view.round.id } });
+  await sendScores(bo, view, [[], [5]]);
+  await openAs(bo, `/round/${view.round.id}/hole`);
+  await mainAction(page).click();
+  await sendScores(sam, view, [[], [6]]);
+
+  await button(page, 'See card').click();
+
+  await expect(page).toHaveURL(/card$/);
+  await expect(sheet(page)).toBeHidden();
+});

@@ -1,11 +1,13 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
+import { useOnScreenChange } from '../../hooks/useOnScreenChange';
 import { useModalKeys } from '../../hooks/useModalKeys';
 import { SPACE, useColors } from '../../theme/theme';
+import { blockDoubleTap } from './DoubleTapGuard';
 
 interface Props {
   label: string;
@@ -26,9 +28,15 @@ function Layer({ label, place, onClose, onKey, children }: Props): ReactNode {
   const backgroundColor = useColors().backdrop;
   const paddingTop = useSafeAreaInsets().top + SPACE.sm;
   useModalKeys(dialog, onClose, onKey);
+  // A notice or a notification can open another screen, which this would go on covering.
+  useOnScreenChange(onClose);
   useEffect(() => {
     openOverlays.setState((count) => count + 1);
     return () => openOverlays.setState((count) => count - 1);
+  }, []);
+  useLayoutEffect(() => {
+    blockDoubleTap();
+    return blockDoubleTap;
   }, []);
 
   return (

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { usePlayAction } from '../../hooks/round/usePlayAction';
 import { SHADOW, useColors } from '../../theme/theme';
 import { AppText } from '../common/AppText';
+import { blockDoubleTap } from '../common/DoubleTapGuard';
 import { Icon } from '../common/Icon';
 import { Tap } from '../common/Tap';
 import { OVAL } from './footerSize';
@@ -16,7 +17,10 @@ export function MainButton(): ReactNode {
   return (
     <Tap
       testID="main-action"
-      onPress={onPress}
+      onPress={() => {
+        blockDoubleTap();
+        onPress();
+      }}
       style={[styles.oval, { backgroundColor: colors.surface, borderColor: colors.rim }]}
     >
       <Icon name={icon} size={28} />
