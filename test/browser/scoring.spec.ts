@@ -208,3 +208,37 @@ test('a finished round is shared as an image, and played again in two taps', asy
     .poll(() => storedRound(golfer))
     .toMatchObject({ round: { status: 'in_progress' }, players: [{ userId: golfer.id }, ...GUESTS] });
 });
+
+test('closing the sheet before a guest is scored leaves play on that hole', async ({ page, server, openAs }) => {
+  const golfer = await server.addGolfer();
+  const { round } = await startRoundOn(await addCourse(golfer), golfer, { others: GUESTS });
+  await openAs(golfer, `/round/${round.id}/hole`);
+  await scoreHole(page, [4]);
+  await button(sheet(page), 'Close').click();
+
+  await scoreHole(page, [5, 6, 7]);
+
+  await expect.poll(() => storedHole(golfer, 1)).toMatchObject([4, 5, 6, 7].map((strokes) => ({ strokes })));
+});
+
+test('a correction closes the sheet although a latecomer is blank on that hole', async ({ page, server, openAs }) => {
+  const golfer = await server.addGolfer();
+  const view = await startRoundOn(await addCourse(golfer), golfer, { others: GUESTS.slice(0, 1) });
+  await sendScores(golfer, view, [[4, 4]]);
+  await openAs(golfer, `/round/${view.round.id}/card`);
+  await button(page, /^You, hole 1: 4/).click();
+
+  await key(page, 5).click();
+
+  await expect(sheet(page)).toBeHidden();
+});
+
+test('the name of a new guest has the focus', async ({ page, server, openAs }) => {
+  const golfer = await server.addGolfer();
+  await openAs(golfer, `/play?courseId=${(await addCourse(golfer)).course.id}`);
+  await button(page, 'Add a player').click();
+
+  await button(page, /^New guest/).click();
+
+  await expect(sheet(page).getByLabel('Name')).toBeFocused();
+});

@@ -44,7 +44,8 @@ export function useModalKeys(
     return () => {
       window.navigation?.removeEventListener('navigate', onNavigate);
       document.removeEventListener('keydown', onKeyDown, true);
-      opener?.focus();
+      // The next overlay may already have focused one of its fields.
+      if (!document.activeElement?.closest('[aria-modal]')) opener?.focus();
     };
   }, [dialogRef]);
 }

@@ -2,16 +2,39 @@ import { mayEditCard, requireOwnCard } from './access';
 import { isEntered } from './card';
 import type { HoleScore, Player, RoundRecord } from './types';
 
+/** False once the card is finished, or its player is marked as having left the games. */
+export function isStillPlaying({ games }: RoundRecord, card: Player): boolean {
+  const hasLeft = games.some(({ calls = [] }) =>
+    calls.some(({ kind, playerId, isOn }) => kind === 'left' && isOn && playerId === card.id),
+  );
+  return card.status === 'in_progress' && !hasLeft;
+}
+
+/** Whether a player with no phone in the round is blank at `holeIndex`, having scored the hole before it. */
+function isAwaitingGuest(record: RoundRecord, holeIndex: number): boolean {
+  const { round, players, scores } = record;
+  const hasScore = ({ id }: Player, index: number): boolean =>
+    scores.some((score) => score.playerId === id && score.hole === round.holes[index] && isEntered(score));
+  return players
+    .filter((card) => (card.userId === null || !card.accepted) && isStillPlaying(record, card))
+    .some((card) => !hasScore(card, holeIndex) && (holeIndex === 0 || hasScore(card, holeIndex - 1)));
+}
+
 /**
  * The row after the furthest that the golfer has scored, so correcting an earlier one does not move play back. A golfer
- * with no score yet is where the group is. Null once the last hole is scored.
+ * with no score yet is where the group is, and a scorer waits for the guests' scores. Null once the last hole is scored.
  */
-export function holeInPlay({ round, players, scores }: RoundRecord, userId: string): number | null {
+export function holeInPlay(record: RoundRecord, userId: string): number | null {
+  const { round, players, scores } = record;
   const own = requireOwnCard(players, userId);
   const furthest = (cells: HoleScore[]): number => Math.max(0, ...cells.map(({ hole }) => round.holes.indexOf(hole)));
   const entered = scores.filter(isEntered);
   const ownEntered = entered.filter(({ playerId }) => playerId === own.id);
-  return round.holes[ownEntered.length > 0 ? furthest(ownEntered) + 1 : furthest(entered)] ?? null;
+  if (ownEntered.length === 0) return round.holes[furthest(entered)] ?? null;
+
+  const lastIndex = furthest(ownEntered);
+  const isWaiting = own.isScorer && isAwaitingGuest(record, lastIndex);
+  return round.holes[isWaiting ? lastIndex : lastIndex + 1] ?? null;
 }
 
 /** The row asked for if the round has it; otherwise the hole in play, or the last once all are scored. */

@@ -1,6 +1,7 @@
 import { officialRecordNote } from '@parlark/rules/official/notes';
 import { isEntered } from '@parlark/rules/round/card';
 import { COMMONEST_PAR } from '@parlark/rules/round/layout';
+import { isStillPlaying } from '@parlark/rules/round/progress';
 import type { RoundRecord, ScoreChanges } from '@parlark/rules/round/types';
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -37,8 +38,9 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
   const { rounds, userId } = useAccount();
   const savedEntries = useHoleEntries(record, hole);
   const kept = savedEntries.filter(({ isEditable }) => isEditable);
+  const playing = kept.filter(({ player }) => isStillPlaying(record, player));
   const [sitting] = useState(() => {
-    const first = kept.find((entry) => entry.player.status === 'in_progress' && !isEntered(entry)) ?? kept[0];
+    const first = playing.find((entry) => !isEntered(entry)) ?? kept[0];
     return resumed ?? startSitting(rounds, record.round.id, hole, playerId ?? first?.player.id ?? '');
   });
   const { turnId, detailId, steps, unsavedScores } = useStore(sitting.state);
@@ -53,7 +55,7 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
     void selectionAsync();
     const outcome = sitting.score(
       changes,
-      kept.map(({ player }) => player),
+      playing.map(({ player }) => player),
     );
     if (outcome === 'completed') {
       lastSitting.setState(sitting, true);

@@ -99,12 +99,10 @@ export function startSitting(rounds: RoundBook, roundId: string, hole: number, p
       const wasScored = isScored(turnId);
       void saveScore(turnId, changes);
       const after = cards.findIndex(({ id }) => id === turnId) + 1;
-      const next = [...cards.slice(after), ...cards.slice(0, after)].find(
-        ({ id, status }) => status === 'in_progress' && !isScored(id),
-      );
+      const next = [...cards.slice(after), ...cards.slice(0, after)].find(({ id }) => !isScored(id));
       state.setState({ turnId: next?.id ?? turnId, detailId: turnId });
-      if (next) return 'more';
-      return wasScored ? 'corrected' : 'completed';
+      if (wasScored) return 'corrected';
+      return next ? 'more' : 'completed';
     },
     clear: () => void saveStep(state.getState().turnId, 'clear', () => BLANK_VALUES),
     changeDetail: (change) => void saveStep(state.getState().detailId, 'detail', change),
