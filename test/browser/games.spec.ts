@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { button, expect, expectAccessible, goOffline, mainAction, shown, test } from '../support/browser';
-import { addCourse, playRound, startRoundOn } from '../support/play';
+import { addCourse, playRound, sendScores, startRoundOn } from '../support/play';
 import { addGuest, key, radio, scoreHole, sheet } from '../support/scoring';
 import { proFor } from '../support/server';
 
@@ -172,4 +172,55 @@ test('a press and an animal, called with no signal, reach the other phone', asyn
     'Match press from 2All square, 17 to play',
   ]);
   await expect(gamePanel(page, 'Animals')).toContainText('Bo has the frog');
+});
+
+test.describe('with a Wolf pick made', () => {
+  let sam, params;
+
+  test.beforeEach(async ({ page, server, openAs }) => {
+    sam = await server.addGolfer(proFor(30));
+    const others = ['Ann', 'Bo', 'Cy'].map((name) => ({ name }));
+    const games = [{ id: randomUUID(), type: 'wolf', stakeCents: 500 }];
+    params = { id: (await startRoundOn(await addCourse(sam), sam, { others, games })).round.id };
+    await openAs(sam, `/round/${params.id}/hole`);
+    await answer(page, 'Wolf: Sam picks', 'Lone').click();
+    await button(page, 'Games').click();
+    await button(page, 'Change games').click();
+  });
+
+  test('unticking and re-ticking the game keeps its stake and its picks', async ({ page }) => {
+    await checkbox(page, 'Wolf').click();
+    await checkbox(page, 'Wolf').click();
+    await checkbox(page, 'Skins').click();
+    await tapMain(page, 'Save');
+
+    await expect
+      .poll(async () => (await sam.api('GET /rounds/:id', { params })).games)
+      .toMatchObject([{ type: 'wolf', stakeCents: 500, calls: [{ pick: 'lone' }] }, { type: 'skins' }]);
+  });
+
+  test('removing the game asks first', async ({ page }) => {
+    await checkbox(page, 'Wolf').click();
+    await tapMain(page, 'Save');
+
+    await expect(page.getByRole('dialog', { name: 'Remove Wolf?' })).toBeVisible();
+  });
+});
+
+test('the score sheet skips a player who has left', async ({ page, server, openAs }) => {
+  const sam = await server.addGolfer();
+  const others = ['Ann', 'Bo'].map((name) => ({ name }));
+  const games = [{ id: randomUUID(), type: 'skins', stakeCents: 100 }];
+  const view = await startRoundOn(await addCourse(sam), sam, { others, games });
+  await sendScores(sam, view, [
+    [4, 4],
+    [5, 5],
+  ]);
+  await openAs(sam, `/round/${view.round.id}/games`);
+  await button(page, 'Bo has left').click();
+  await tapMain(page, 'Hole 3');
+
+  await scoreHole(page, [4, 5]);
+
+  await onHole(page, 4);
 });

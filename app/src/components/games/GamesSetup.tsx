@@ -27,7 +27,7 @@ import { offerPro } from './setup/offerPro';
 
 interface Props {
   record: RoundRecord;
-  /** The games that a round under way already has, which stay after Pro lapses. */
+  /** The games that a round under way already has, which stay after Pro lapses and come back when re-ticked. */
   existing?: GameTerms[];
   onChange: (games: GameTerms[]) => void;
 }
@@ -49,6 +49,19 @@ export function GamesSetup({ record, existing = [], onChange }: Props): ReactNod
     onChange([...(isPro ? games : []), newGame(type, id, { settings: { currency } })]);
   }
 
+  /** A game keeps its calls only under its id, so re-ticking one restores it instead of creating another. */
+  function toggle(type: GameType): void {
+    const restored = existing.filter((game) => game.type === type);
+    if (isOn(type)) onChange(games.filter((game) => game.type !== type));
+    else if (restored.length === 0) add(type);
+    else onChange([...games, ...restored.map((game) => inCurrency(game, currencyOf([...games, game])))]);
+  }
+
+  function getTileState(type: GameType): 'on' | 'off' | 'locked' {
+    if (isOn(type)) return 'on';
+    return isPro || isFreeType(type) || existing.some((game) => game.type === type) ? 'off' : 'locked';
+  }
+
   function addMatch(): void {
     const id = newId();
     add('match', id);
@@ -64,12 +77,7 @@ export function GamesSetup({ record, existing = [], onChange }: Props): ReactNod
     <Section title="Games">
       <Row wrap>
         {GAME_TYPES.map((type) => (
-          <GameTile
-            key={type}
-            type={type}
-            state={isOn(type) ? 'on' : isPro || isFreeType(type) ? 'off' : 'locked'}
-            onToggle={() => (isOn(type) ? onChange(games.filter((game) => game.type !== type)) : add(type))}
-          />
+          <GameTile key={type} type={type} state={getTileState(type)} onToggle={() => toggle(type)} />
         ))}
       </Row>
       {!isPro && addsPaidParts(existing, games) && (
