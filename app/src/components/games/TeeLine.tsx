@@ -18,14 +18,18 @@ const SHORT_LINE = 60;
 /** Characters per point of window width, at a font scale of 1. A longer line would cover the hole, so it starts folded. */
 const MAX_UNFOLDED_LENGTH_RATIO = 0.31;
 
+/** Less than this cannot hold the line and a row of answers. The score sheet has the same prompts. */
+const MIN_HEIGHT_FOR_PROMPTS = 140;
+
 const isWolfPick = ({ answers }: GamePrompt): boolean => answers.some(({ call }) => call.kind === 'wolf');
 
 interface Props {
   record: RoundRecord;
   hole: number;
+  maxHeight: number;
 }
 
-const Pill = memo(function Pill({ record, hole }: Props): ReactNode {
+const Pill = memo(function Pill({ record, hole, maxHeight }: Props): ReactNode {
   const { callable, make } = useCalls(record);
   const [toggledHole, setToggledHole] = useState<number | null>(null);
   const { hillFoot } = useColors();
@@ -38,9 +42,10 @@ const Pill = memo(function Pill({ record, hole }: Props): ReactNode {
   if (!line) return null;
 
   const isToggled = toggledHole === hole;
-  const startsFolded = line.length > (Math.min(width, FRAME_WIDTH) / fontScale) * MAX_UNFOLDED_LENGTH_RATIO;
-  const isFolded = isToggled !== startsFolded;
-  const showsPrompts = prompts.length > 0 && (startsFolded || !isFolded);
+  const isLong = line.length > (Math.min(width, FRAME_WIDTH) / fontScale) * MAX_UNFOLDED_LENGTH_RATIO;
+  const isCramped = prompts.length > 0 && maxHeight < MIN_HEIGHT_FOR_PROMPTS;
+  const isFolded = isToggled !== (isLong || isCramped);
+  const showsPrompts = prompts.length > 0 && (!isFolded || (isLong && !isCramped));
   const text = (
     <AppText
       type={line.length > SHORT_LINE ? 'caption' : 'label'}
@@ -74,8 +79,8 @@ const Pill = memo(function Pill({ record, hole }: Props): ReactNode {
 });
 
 /** Over the map: who gets a stroke, what is riding, and the calls of the tee. It never holds up the drawing of a score. */
-export function TeeLine({ record, hole }: Props): ReactNode {
-  return <Pill record={useDeferredValue(record)} hole={useDeferredValue(hole)} />;
+export function TeeLine({ record, hole, maxHeight }: Props): ReactNode {
+  return <Pill record={useDeferredValue(record)} hole={useDeferredValue(hole)} maxHeight={maxHeight} />;
 }
 
 const styles = StyleSheet.create({

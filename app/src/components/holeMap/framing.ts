@@ -25,9 +25,11 @@ export function controlsBottom({ height, floor }: Viewport): number {
 
 const YARDAGE_CARD: Box = { min: { x: 0, y: 0 }, max: { x: 148, y: 158 } };
 
-/** The height between the yardage card and the credits, which prompts over the map must not exceed. */
+/** Prompts stay below this, which leaves room for the golfer under the yardage card. */
+const MIN_PROMPTS_TOP = YARDAGE_CARD.max.y + 44;
+
 export function getPromptsMaxHeight({ floor }: Viewport): number {
-  return floor - CREDITS_HEIGHT - YARDAGE_CARD.max.y;
+  return Math.max(MIN_PROMPTS_HEIGHT, floor - CREDITS_HEIGHT - MIN_PROMPTS_TOP);
 }
 
 function getPromptsTop({ floor, promptsHeight = MIN_PROMPTS_HEIGHT }: Viewport): number {
@@ -49,7 +51,7 @@ export function framingHole(plan: HolePlan, start: XY, viewport: Viewport): Came
     .filter((spot) => gap(spot, plan.flag) < GREENSIDE_METRES);
   const surrounds = boxAround([...green, ...greenside], 2);
   const ahead = boxAround([start, ...routeAhead(plan, start), ...green], 6);
-  const bottom = Math.max(getPromptsTop(viewport), YARDAGE_CARD.max.y + MIN_PROMPTS_HEIGHT) - GOLFER_MARGIN;
+  const bottom = getPromptsTop(viewport) - GOLFER_MARGIN;
   const frame = { min: { x: 80, y: 52 }, max: { x: width - 70, y: bottom } };
 
   // The green may have to move right, out from under the card, and what lies to its right must still fit.
@@ -68,8 +70,8 @@ export function framingHole(plan: HolePlan, start: XY, viewport: Viewport): Came
   return fitting(ahead, besideCardFrame, camera.scale);
 }
 
-export function framingGreen({ flag, green }: HolePlan, { width, floor }: Viewport): Camera {
-  const frame = { min: { x: 0, y: YARDAGE_CARD.max.y / 2 }, max: { x: width, y: floor } };
+export function framingGreen({ flag, green }: HolePlan, viewport: Viewport): Camera {
+  const frame = { min: { x: 0, y: YARDAGE_CARD.max.y / 2 }, max: { x: viewport.width, y: getPromptsTop(viewport) } };
   return fitting(boxAround([flag, ...green], 16), frame, CLOSEST_ON_GREEN);
 }
 

@@ -12,6 +12,7 @@ import { useMainAction } from '../../components/footer/mainAction';
 import { TeeLine } from '../../components/games/TeeLine';
 import { HoleHeader } from '../../components/hole/HoleHeader';
 import { HoleStage } from '../../components/hole/HoleStage';
+import { getPromptsMaxHeight } from '../../components/holeMap/framing';
 import { useViewport } from '../../components/holeMap/useViewport';
 import { WithRound } from '../../components/round/WithRound';
 import { LastScoreStrip } from '../../components/scoreSheet/LastScoreStrip';
@@ -71,7 +72,7 @@ function HoleView({ record }: { record: RoundRecord }): ReactNode {
         <View style={styles.fill} onLayout={onLayout}>
           {viewport && (
             <HoleStage {...{ record, row, course, viewport, isPlaying }} onStep={step} onOpen={open}>
-              <TeeLine record={record} hole={row} />
+              <TeeLine record={record} hole={row} maxHeight={getPromptsMaxHeight(viewport)} />
             </HoleStage>
           )}
         </View>
