@@ -6,6 +6,7 @@ import { garminExport } from '../support/historyFiles';
 import { FIVES } from '../support/official';
 import { addCourse, playRound, startRoundOn } from '../support/play';
 import { key, radio, sheet } from '../support/scoring';
+import { proFor } from '../support/server';
 
 const figure = (page) => page.getByTestId('handicap-figure').filter({ visible: true });
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
@@ -103,7 +104,7 @@ test('a nine is posted hole by hole with no signal, and bad input is refused', a
   await goOffline(page);
   await page.getByLabel('Date played').fill('2999-01-01');
   await mainAction(page).click();
-  await expect(shown(page, 'A total for 18 holes is a whole number from 54 to 270.')).toBeVisible();
+  await expect(shown(page, 'A total for 18 holes is a whole number from 54 to 270.').first()).toBeVisible();
   await expect(shown(page, 'A round cannot be dated in the future.').first()).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
@@ -212,4 +213,47 @@ test('history comes from a spreadsheet and from Garmin’s archive', async ({ pa
   const golf = Object.fromEntries(garminExport('Far Dunes').map(({ name, text }) => [name, Buffer.from(text)]));
   await choose('garmin.zip', zipSync({ DI_CONNECT: { 'DI-GOLF': golf } }));
   await expect(shown(page, '2 new rounds')).toBeVisible();
+});
+
+test('a round on an unrated tee counts once the tee is rated', async ({ page, server, openAs }) => {
+  const { golfer, course } = await addGolferAtHome(server, { tees: [{ rating: null, slope: null }] });
+  const { round } = await playRound(course, golfer, [FIVES]);
+  await openAs(golfer, `/round/${round.id}`);
+  await button(page, 'Choose a rated tee').click();
+  await button(page, 'Type the rating of White').click();
+  await page.getByLabel('Rating', { exact: true }).fill('70');
+  await page.getByLabel('Slope').fill('113');
+  await mainAction(page).click();
+
+  await button(page, 'Choose a rated tee').click();
+  await sheet(page)
+    .getByRole('radio', { name: /^White/ })
+    .click();
+
+  await expect(shown(page, 'Differential 20.0')).toBeVisible();
+});
+
+test('a tee typed from Post score is the one selected', async ({ page, server, openAs }) => {
+  const { golfer } = await addGolferAtHome(server);
+  await openAs(golfer, '/post-score');
+  await button(page, /^White/).click();
+  await button(page, 'Type a tee from the card').click();
+  await page.getByLabel('Tee name').fill('Yellow');
+
+  await mainAction(page).click();
+
+  await expect(button(page, /^Yellow/)).toBeVisible();
+});
+
+test('the date and holes chosen on Post score carry over to Scorecard photo', async ({ page, server, openAs }) => {
+  const golfer = await server.addGolfer(proFor(30));
+  await openAs(golfer, `/post-score?courseId=${(await addCourse(golfer)).course.id}`);
+  await page.getByLabel('Date').fill('2026-05-20');
+  await page.getByRole('radio', { name: 'Back 9' }).click();
+
+  await button(page, /^Scorecard photo/).click();
+
+  await expect(page).toHaveURL(/post-score\/photo/);
+  await expect(page.getByLabel('Date').filter({ visible: true })).toHaveValue('2026-05-20');
+  await expect(page.getByRole('radio', { name: 'Back 9' })).toBeChecked();
 });

@@ -8,6 +8,7 @@ import { MenuRow } from '../common/MenuRow';
 import { Panel } from '../common/Panel';
 import { PostingStatus } from '../official/PostingStatus';
 import { describeCounting } from './describeCounting';
+import { RateTeeRow } from './RateTeeRow';
 import { WorkingSheet } from './WorkingSheet';
 
 /** A finished round's posting status, and its differential or why it has none. */
@@ -30,6 +31,7 @@ export function PostingPanel({ record }: { record: RoundRecord }): ReactNode {
           {...describeCounting(handicap, round.id)}
           onPress={score && (() => setIsOpen(true))}
         />
+        {working === 'unrated' && round.courseId && <RateTeeRow record={record} courseId={round.courseId} />}
       </Panel>
       {isOpen && score && <WorkingSheet {...score} onClose={() => setIsOpen(false)} />}
     </>

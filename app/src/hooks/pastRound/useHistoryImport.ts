@@ -12,6 +12,7 @@ import { isFinalRefusal } from '../../services/api/errors';
 import { bytesOf } from '../../services/files/bytesOf';
 import { golfFilesIn, type GolfFile } from '../../services/history/golfFiles';
 import { useAction } from '../useAction';
+import { useConfirmLeaving } from '../useConfirmLeaving';
 
 type Answers = Pick<HistoryRequest, 'dateOrder' | 'player' | 'choices'>;
 
@@ -34,6 +35,7 @@ export function useHistoryImport(): HistoryImport {
   const { newId } = useServices();
   const [picked, setPicked] = useState<{ id: string; files: GolfFile[] } | null>(null);
   const [answers, setAnswers] = useState<Answers>({ choices: [] });
+  const markSaved = useConfirmLeaving(answers.choices.length > 0, 'The courses and ratings you entered will be lost.');
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const body = { files: picked?.files ?? [], timeZone, ...answers };
 
@@ -60,6 +62,7 @@ export function useHistoryImport(): HistoryImport {
     const { added, rerated } = await account.api('POST /history/import', { body }, SLOW);
     await account.sync();
     notify(added > 0 ? `${countOf(added, 'round')} brought in.` : `${countOf(rerated, 'round')} given a rating.`);
+    markSaved();
     go.fromHome('Handicap');
   });
 

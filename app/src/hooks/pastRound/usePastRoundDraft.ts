@@ -3,9 +3,11 @@ import { teeForCard } from '@parlark/rules/round/layout';
 import { pastDateProblem } from '@parlark/rules/round/past';
 import { likelyTee } from '@parlark/rules/round/plan';
 import { routingOn, type Routing } from '@parlark/rules/round/routing';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { createStore } from 'zustand/vanilla';
 import type { Loadable } from '../../components/common/Loaded';
 import { useCourse } from '../course/useCourse';
+import { useOnTeeSaved } from '../course/useOnTeeSaved';
 import { useFinishedRounds } from '../round/useRounds';
 import { useMe } from '../useMe';
 import { useToday } from '../useToday';
@@ -28,7 +30,12 @@ export interface PastRoundDraft {
   /** Null until there is a course with a tee. Check `dateProblem` before saving it. */
   outing: PastOuting | null;
   change: (changes: Chosen) => void;
+  /** Makes these choices the initial state of the next draft. Call it just before opening that draft's screen. */
+  handOff: () => void;
 }
+
+/** Not passed as a link's params, which can hold only strings. */
+const handedOffChoices = createStore<Chosen | null>(() => null);
 
 function outingOn({ course }: CourseDetail, tee: Tee, date: string, routing: Chosen['routing']): PastOuting {
   const { holes, groundHoles } = routingOn(tee.holes.length, routing);
@@ -40,7 +47,10 @@ function outingOn({ course }: CourseDetail, tee: Tee, date: string, routing: Cho
 export function usePastRoundDraft(startCourseId?: string): PastRoundDraft {
   const me = useMe();
   const finished = useFinishedRounds().data ?? [];
-  const [chosen, setChosen] = useState<Chosen>({ courseId: startCourseId });
+  const [chosen, setChosen] = useState<Chosen>(() => handedOffChoices.getState() ?? { courseId: startCourseId });
+  useEffect(() => handedOffChoices.setState(null, true), []);
+  const change = (changes: Chosen): void => setChosen((before) => ({ ...before, ...changes }));
+  useOnTeeSaved(change);
   const courseId = chosen.courseId ?? finished.find((round) => round.courseId)?.courseId ?? me.homeCourseId;
   const course = useCourse(courseId, { download: true });
   const today = useToday(course.data?.course.timeZone);
@@ -57,6 +67,7 @@ export function usePastRoundDraft(startCourseId?: string): PastRoundDraft {
     today,
     dateProblem: pastDateProblem(date, today),
     outing: course.data && tee ? outingOn(course.data, tee, date, chosen.routing) : null,
-    change: (changes) => setChosen((before) => ({ ...before, ...changes })),
+    change,
+    handOff: () => handedOffChoices.setState(chosen, true),
   };
 }

@@ -31,6 +31,7 @@ import { WithCourse } from '../../components/course/WithCourse';
 import { useMainAction } from '../../components/footer/mainAction';
 import { useServices } from '../../contexts/appContexts';
 import { useCorrectCourse } from '../../hooks/course/useCourse';
+import { announceSavedTee } from '../../hooks/course/useOnTeeSaved';
 import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
 import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
@@ -83,7 +84,9 @@ function TeeEditor({ detail, teeId }: { detail: CourseDetail; teeId?: string }):
   const save = form.handleSubmit(
     async (values) => {
       const figures = teeFiguresOf(values, units);
-      await correct({ kind: 'tee', teeId: isSameTee(original, figures) ? original.id : newId(), figures });
+      const savedTeeId = isSameTee(original, figures) ? original.id : newId();
+      await correct({ kind: 'tee', teeId: savedTeeId, figures });
+      announceSavedTee({ courseId: detail.course.id, teeId: savedTeeId });
       notify(`${figures.name} tee saved.`);
       markSaved();
       go.back();

@@ -92,7 +92,7 @@ export function PostScoreScreen({ courseId }: { courseId?: string }): ReactNode 
   const post = useAction(async () => {
     const { round, card } = entry;
     if (!draft.outing) return notify('Choose the course and tee first.');
-    if (entry.mode === 'holes' && entry.problem) return notify(entry.problem);
+    if (entry.problem) return notify(entry.problem);
     if (draft.dateProblem || !round || !card) return;
     const blanks = card.holes.length - card.totals.holesPlayed;
     if (blanks > 0 && !(await confirmGaps(blanks))) return;
@@ -125,7 +125,10 @@ export function PostScoreScreen({ courseId }: { courseId?: string }): ReactNode 
           title="Scorecard photo"
           detail="Have a paper card read for you"
           end={isPro ? undefined : <Tag label="Pro" icon="lock" />}
-          onPress={() => go.to('ScorecardPhoto', { courseId: draft.courseId ?? undefined })}
+          onPress={() => {
+            draft.handOff();
+            go.to('ScorecardPhoto', { courseId: draft.courseId ?? undefined });
+          }}
         />
       </Panel>
     </Page>
