@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { abbreviatedName } from './names';
+import { abbreviatedName, validateGuestName } from './names';
 
 test.each([
   [
@@ -17,4 +17,9 @@ test.each([
 ])('abbreviations tell %j apart', (names, abbreviations) => {
   const group = names.map((name) => ({ name }));
   expect(names.map((name) => abbreviatedName(name, group))).toEqual(abbreviations);
+});
+
+test('a guest’s name must differ from the others by more than case', () => {
+  expect(validateGuestName(' bo ', ['Ann', 'Bo'])).toMatch(/has that name/);
+  expect(validateGuestName('Bo K', ['Ann', 'Bo'])).toBeUndefined();
 });

@@ -45,3 +45,11 @@ export function abbreviatedName(name: string, group: readonly { name: string }[]
   const place = group.findIndex((other) => other.name === name) + 1;
   return abbreviationsOf(name).find((form) => !others.includes(form)) ?? `${initialsOf(name)}${place}`;
 }
+
+/** The error for a guest's name, or undefined. The ledger identifies a guest by name, so no two may share one. */
+export function validateGuestName(name: string, otherNames: readonly string[]): string | undefined {
+  const key = name.trim().toLowerCase();
+  if (key === '') return 'Enter a name.';
+  const isTaken = otherNames.some((other) => other.trim().toLowerCase() === key);
+  return isTaken ? 'Someone in the group has that name. Add an initial.' : undefined;
+}

@@ -1,6 +1,7 @@
 import type { Tee } from '@parlark/rules/course/types';
 import { HANDICAP_PROBLEM, formatHandicap, parseHandicap } from '@parlark/rules/format';
 import { LIMITS } from '@parlark/rules/limits';
+import { validateGuestName } from '@parlark/rules/names';
 import type { PlannedPlayer } from '@parlark/rules/round/plan';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -15,6 +16,8 @@ import { TeeChoice } from '../course/TeeChoice';
 interface Props {
   /** A guest with an empty name is a new one. */
   player: PlannedPlayer;
+  /** Everyone in the round, with or without `player`. */
+  group: readonly Pick<PlannedPlayer, 'id' | 'name'>[];
   tees: readonly Tee[];
   onSave: (player: PlannedPlayer) => void;
   onRemove?: () => void;
@@ -22,10 +25,11 @@ interface Props {
 }
 
 /** A sheet for one player's name, handicap and tee. Only a guest can be named. */
-export function PlayerForm({ player, tees, onSave, onRemove, onClose }: Props): ReactNode {
+export function PlayerForm({ player, group, tees, onSave, onRemove, onClose }: Props): ReactNode {
   const [teeId, setTeeId] = useState(player.teeId);
   const handicap = player.handicapIndex === null ? '' : formatHandicap(player.handicapIndex);
   const { control, handleSubmit, formState } = useForm({ defaultValues: { name: player.name, handicap } });
+  const otherNames = group.filter(({ id }) => id !== player.id).map(({ name }) => name);
   const isChanged = formState.isDirty || teeId !== player.teeId;
   const submit = handleSubmit((typed) =>
     onSave({ ...player, teeId, name: typed.name.trim(), handicapIndex: parseHandicap(typed.handicap) ?? null }),
@@ -46,7 +50,7 @@ export function PlayerForm({ player, tees, onSave, onRemove, onClose }: Props): 
           autoFocus={player.name === ''}
           autoCapitalize="words"
           maxLength={LIMITS.nameLength.max}
-          rules={{ validate: (name) => name.trim() !== '' || 'Enter a name.' }}
+          rules={{ validate: (name) => validateGuestName(name, otherNames) }}
           onSubmitEditing={save}
         />
       )}

@@ -14,6 +14,8 @@ export function RoundMenu({ record }: { record: RoundRecord }): ReactNode {
   const ending = useRoundEnding(record);
   const [isOpen, setIsOpen] = useState(false);
   const playing = record.players.filter(({ status }) => status === 'in_progress');
+  // Guests cannot play on by themselves.
+  const hasPartnerInPlay = playing.some((card) => card !== own && card.userId !== null);
   const closing = (action: () => void) => (): void => {
     setIsOpen(false);
     action();
@@ -33,7 +35,7 @@ export function RoundMenu({ record }: { record: RoundRecord }): ReactNode {
           {own.isScorer && playing.length > 0 && (
             <MenuRow icon="flag-checkered" title="Finish the round" onPress={closing(ending.finish)} />
           )}
-          {playing.includes(own) && (playing.length > 1 || !own.isScorer) && (
+          {playing.includes(own) && (hasPartnerInPlay || !own.isScorer) && (
             <MenuRow
               icon="logout"
               title="Finish my card"

@@ -70,6 +70,7 @@ export function GroupSetup({ planned, cards, tees, onChange }: Props): ReactNode
       {open !== null && open !== 'adding' && (
         <PlayerForm
           player={open}
+          group={cards}
           tees={tees}
           onSave={save}
           onRemove={

@@ -24,9 +24,15 @@ export function useRoundEnding(record: RoundRecord): RoundEnding {
   async function finish(isForAll: boolean): Promise<void> {
     const cards = isForAll ? record.players.filter(({ status }) => status === 'in_progress') : [own];
     const blanks = blankHoleCount(record, cards);
+    const partners = cards.filter((card) => card !== own && card.userId !== null);
+    const sentences = [
+      `${countOf(blanks, 'hole is', 'holes are')} missing a score.`,
+      ...partners.map(({ name }) => `${name}’s card is finished too.`),
+      'You can still correct your card afterwards.',
+    ];
     const question = {
       title: isForAll ? 'Finish the round?' : 'Finish your card?',
-      message: `${countOf(blanks, 'hole is', 'holes are')} missing a score. You can still correct your card afterwards.`,
+      message: sentences.join(' '),
       confirmLabel: 'Finish',
       cancelLabel: 'Keep playing',
     };

@@ -99,6 +99,7 @@ function Group({ record }: { record: RoundRecord }): ReactNode {
       {sheet?.kind === 'form' && (
         <PlayerForm
           player={sheet.player}
+          group={players}
           tees={tees}
           onSave={(player) => actions.save(player, close)}
           onClose={close}
