@@ -128,3 +128,20 @@ test('a group chat notifies, counts unread, pages back, and can be reported, blo
   await button(page, 'Unblock').click();
   await expect(shown(page, 'You have blocked nobody')).toBeVisible();
 });
+
+test('retrying a new group after a lost reply creates it once', async ({ page, server, openAs }) => {
+  const [ann, bo, cy] = await addGolfers(server, 'Ann', 'Bo', 'Cy');
+  await befriend(ann, bo, cy);
+  await openAs(ann, '/my/chats/new');
+  for (const name of ['Bo', 'Cy']) await page.getByRole('checkbox', { name }).click();
+  await page.getByRole('textbox', { name: 'Group name' }).fill('Saturday');
+  await page.route('/threads', (route) => route.fetch().then(() => route.abort()));
+  await mainAction(page).click();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+
+  await mainAction(page).click();
+
+  await expect(composer(page)).toBeVisible();
+  expect((await ann.api('GET /threads')).threads).toHaveLength(1);
+});

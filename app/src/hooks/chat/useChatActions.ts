@@ -1,4 +1,5 @@
 import type { NewMessage, ThreadDetail } from '@parlark/contract/chat';
+import { useState } from 'react';
 import { useAccount, useServices } from '../../contexts/appContexts';
 
 interface ChatActions {
@@ -11,8 +12,15 @@ interface ChatActions {
 export function useChatActions(): ChatActions {
   const { api, outbox } = useAccount();
   const { newId } = useServices();
+  // A retry after a lost reply must reuse its id, or the server would create a second group.
+  const [threadIdsByRequest] = useState(() => new Map<string, string>());
   return {
-    open: (memberIds, name) => api('POST /threads', { body: { id: newId(), memberIds, name } }),
+    open(memberIds, name) {
+      const requestKey = JSON.stringify([memberIds, name]);
+      const id = threadIdsByRequest.get(requestKey) ?? newId();
+      threadIdsByRequest.set(requestKey, id);
+      return api('POST /threads', { body: { id, memberIds, name } });
+    },
     send: (threadId, { text, roundId }) =>
       outbox.add({
         route: 'POST /threads/:id/messages',
