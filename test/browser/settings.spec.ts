@@ -112,3 +112,13 @@ test('a device erases its copy of an account that was deleted elsewhere', async 
   await expect(shown(page, /That account was deleted/)).toBeVisible();
   await expect.poll(() => storedKeys(page)).not.toContain(golfer.id);
 });
+
+test('discarding a change goes on to the tab that was tapped', async ({ page, server, openAs }) => {
+  await openAs(await server.addGolfer(), '/my/profile');
+  await page.getByLabel('Name').fill('Samuel');
+  await button(page, 'Stats').click();
+
+  await answer(page, 'Discard');
+
+  await expect(page).toHaveTitle('Stats');
+});

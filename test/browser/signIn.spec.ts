@@ -149,6 +149,20 @@ test.describe('in Germany', () => {
   });
 });
 
+test('a password typed for one address is not set on the next', async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'Forgot password?').click();
+  await field(page, 'E-mail').fill(`${randomUUID()}@parlark.test`);
+  await button(page, 'Send code').click();
+  await field(page, 'New password').fill(PASSWORD);
+
+  await button(page, 'Use another address').click();
+  await field(page, 'E-mail').fill(`${randomUUID()}@parlark.test`);
+  await button(page, 'Send code').click();
+
+  await expect(field(page, 'New password')).toHaveValue('');
+});
+
 test('a half-typed code shows no error before it is submitted', async ({ page }) => {
   await page.goto('/');
   await button(page, 'Use a code').click();

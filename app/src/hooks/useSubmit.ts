@@ -1,4 +1,4 @@
-import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import { useFormState, type FieldErrors, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { messageOf } from '../components/common/feedback';
 import { ApiError } from '../services/api/errors';
 
@@ -13,6 +13,7 @@ export interface Submission {
 export function useSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   send: (values: Values) => Promise<unknown>,
+  onInvalid?: (errors: FieldErrors<Values>) => void,
 ): Submission {
   const { isSubmitting, errors } = useFormState({ control: form.control });
 
@@ -24,7 +25,7 @@ export function useSubmit<Values extends FieldValues>(
   }
 
   function submit(): void {
-    if (!isSubmitting) void form.handleSubmit((values) => send(values).catch(showFailure))();
+    if (!isSubmitting) void form.handleSubmit((values) => send(values).catch(showFailure), onInvalid)();
   }
 
   return { submit, isBusy: isSubmitting, problem: errors.root?.message };

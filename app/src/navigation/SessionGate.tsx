@@ -32,7 +32,7 @@ function Screens(props: ComponentProps<typeof Navigator>): ReactNode {
         <Navigator {...props} />
         <QuestionDialog />
       </Portal.Host>
-      <NoticeBar />
+      <NoticeBar hasFooter={props.audience === 'golfer'} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { StackActions, createNavigationContainerRef } from '@react-navigation/native';
+import { CommonActions, StackActions, createNavigationContainerRef } from '@react-navigation/native';
 import type { ScreenName, ScreenParams } from './screens';
 
 export const navigationRef = createNavigationContainerRef<Record<string, object | undefined>>();
@@ -8,10 +8,14 @@ type Move = <Name extends ScreenName>(
   ...params: undefined extends ScreenParams[Name] ? [params?: ScreenParams[Name]] : [params: ScreenParams[Name]]
 ) => void;
 
+/** One action, so that a screen with unsaved work can hold all of it back, and dispatch all of it once confirmed. */
 function fromHome(name: string, params?: object): void {
-  navigationRef.dispatch(StackActions.popTo('Home'));
-  // A screen with unsaved work stays, and asks first.
-  if (name !== 'Home' && navigationRef.getCurrentRoute()?.name === 'Home') navigationRef.navigate(name, params);
+  navigationRef.dispatch((state) => {
+    const home = state.routes.find((route) => route.name === 'Home') ?? { name: 'Home' };
+    const routes = name === 'Home' ? [home] : [home, { name, params }];
+    // The rest of `state` is kept, because a browser's history is only extended under the same navigator key.
+    return CommonActions.reset({ ...state, index: routes.length - 1, routes });
+  });
 }
 
 /** Moves between screens, from anywhere in the app. */

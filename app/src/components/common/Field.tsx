@@ -1,5 +1,5 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
 import { MAX_FONT_SCALE, TYPE } from '../../theme/type';
@@ -11,6 +11,7 @@ export interface FieldProps extends TextInputProps {
   hint?: string;
   /** A control at the end of the input, such as a button that shows a password. */
   trailing?: ReactNode;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
 function getAccentTone(hasError: boolean, isFocused: boolean): Tone | undefined {
@@ -22,10 +23,12 @@ function getAccentTone(hasError: boolean, isFocused: boolean): Tone | undefined 
  * A labelled text input with its error, or a hint, beneath it. Paper's `TextInput` truncates its label under large
  * text and logs a warning on the web.
  */
-export function Field({ label, error, hint, trailing, ...inputProps }: FieldProps): ReactNode {
+export function Field({ label, error, hint, trailing, ref, ...inputProps }: FieldProps): ReactNode {
   const { value, placeholder, style, onFocus, onBlur } = inputProps;
   const colors = useColors();
   const input = useRef<TextInput>(null);
+  const focusInput = (): void => input.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }), []);
   const [isFocused, setIsFocused] = useState(false);
   const isLabelRaised = isFocused || Boolean(value);
   const accentTone = getAccentTone(Boolean(error), isFocused);
@@ -35,7 +38,7 @@ export function Field({ label, error, hint, trailing, ...inputProps }: FieldProp
     <View>
       <View style={[styles.box, { backgroundColor: colors.surface }]}>
         <View style={[styles.border, { borderColor, borderWidth: accentTone ? 2 : 1 }]} />
-        <Pressable accessible={false} tabIndex={-1} onPress={() => input.current?.focus()} style={styles.content}>
+        <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.content}>
           {isLabelRaised && (
             <AppText aria-hidden type="caption" tone={accentTone ?? 'onSurfaceVariant'}>
               {label}
@@ -49,6 +52,7 @@ export function Field({ label, error, hint, trailing, ...inputProps }: FieldProp
             placeholder={isLabelRaised ? placeholder : label}
             placeholderTextColor={colors.onSurfaceVariant}
             cursorColor={colors.primary}
+            selectionColor={Platform.select({ ios: colors.primary })}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             onFocus={(event) => {
               setIsFocused(true);
@@ -58,7 +62,7 @@ export function Field({ label, error, hint, trailing, ...inputProps }: FieldProp
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, { color: colors.onSurface }, style]}
+            style={[styles.input, { color: colors.onSurface }, isLabelRaised && style]}
           />
         </Pressable>
         {trailing}

@@ -4,11 +4,20 @@ import { Field, type FieldProps } from './Field';
 
 type Props<Values extends FieldValues> = Pick<UseControllerProps<Values>, 'control' | 'name' | 'rules'> & FieldProps;
 
-/** A `Field` that belongs to a react-hook-form form. */
+/** A `Field` that belongs to a react-hook-form form, which focuses it when it is the first invalid one. */
 export function FormField<Values extends FieldValues>({ control, name, rules, ...rest }: Props<Values>): ReactNode {
   const {
-    field: { value, onChange, onBlur },
+    field: { value, onChange, onBlur, ref },
     fieldState,
   } = useController({ control, name, rules });
-  return <Field {...rest} value={value} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} />;
+  return (
+    <Field
+      {...rest}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
 }

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Button, Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../theme/theme';
 import { useFooterClearance } from '../footer/footerSize';
 import { AppText } from './AppText';
@@ -16,13 +17,17 @@ function dismissNotice(): void {
   feedback.setState({ notice: null });
 }
 
-/** Sits above the footer, or at the top while a sheet's keys are down there. Paper's `Snackbar` logs a warning on the web. */
-export function NoticeBar(): ReactNode {
+/**
+ * Sits at the bottom, or at the top while a sheet or the keyboard is down there. A tap dismisses it. Paper's `Snackbar`
+ * logs a warning on the web.
+ */
+export function NoticeBar({ hasFooter }: { hasFooter: boolean }): ReactNode {
   const notice = useStore(feedback, (state) => state.notice);
   const { inverseSurface, inversePrimary } = useColors();
-  const { top } = useSafeAreaInsets();
-  const bottom = useFooterClearance();
+  const insets = useSafeAreaInsets();
+  const footerClearance = useFooterClearance();
   const hasOverlay = useHasOverlay();
+  const isKeyboardOpen = useIsKeyboardOpen();
 
   useEffect(() => {
     if (!notice) return;
@@ -34,12 +39,15 @@ export function NoticeBar(): ReactNode {
 
   if (!notice) return null;
   const { message, action } = notice;
+  const bottom = hasFooter ? footerClearance : insets.bottom;
   return (
-    <View style={[styles.position, hasOverlay ? { top } : { bottom }]}>
+    <View style={[styles.position, hasOverlay || isKeyboardOpen ? { top: insets.top } : { bottom }]}>
       <Surface role="alert" aria-live="polite" elevation={2} style={[styles.bar, { backgroundColor: inverseSurface }]}>
-        <AppText type="detail" tone="inverseOnSurface" style={styles.message}>
-          {message}
-        </AppText>
+        <Pressable accessible={false} tabIndex={-1} onPress={dismissNotice} style={styles.message}>
+          <AppText type="detail" tone="inverseOnSurface">
+            {message}
+          </AppText>
+        </Pressable>
         {action && (
           <Button
             textColor={inversePrimary}

@@ -19,7 +19,12 @@ export function ChangePasswordScreen(): ReactNode {
   const [isByCode, setIsByCode] = useState(false);
   const form = useForm({ defaultValues: { currentPassword: '', code: '', password: '' } });
   const sendCode = (): Promise<unknown> => api('POST /auth/code/request', { body: { email } });
-  const switchToCode = useAction(() => sendCode().then(() => setIsByCode(true)));
+  const switchToCode = useAction(async () => {
+    await sendCode();
+    // Clears the errors and the submitted state of an attempt by password.
+    form.reset(form.getValues());
+    setIsByCode(true);
+  });
 
   const change = useSubmit(form, async ({ currentPassword, code, password }) => {
     if (isByCode) await profile.adopt((await api('POST /me/password/reset', { body: { code, password } })).user);

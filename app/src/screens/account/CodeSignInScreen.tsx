@@ -34,8 +34,13 @@ function MailedCodeSteps({ title, isReset }: { title: string; isReset: boolean }
   // A submitted form validates on every change, which would mark the code as invalid from its first digit.
   const { reset, getValues } = form;
   useEffect(() => {
-    if (sentTo !== null) reset({ ...getValues(), code: '' });
+    if (sentTo !== null) reset({ email: getValues('email'), code: '', password: '' });
   }, [sentTo, reset, getValues]);
+
+  function changeAddress(): void {
+    setSentTo(null);
+    setNeedsPassword(isReset);
+  }
 
   if (sentTo === null) {
     return (
@@ -64,7 +69,7 @@ function MailedCodeSteps({ title, isReset }: { title: string; isReset: boolean }
       )}
       <SubmitButton label={needsPassword ? 'Set password and sign in' : 'Sign in'} of={verify} />
       <ResendCode send={() => sendCode(sentTo)} />
-      <ActionButton kind="quiet" label="Use another address" onPress={() => setSentTo(null)} />
+      <ActionButton kind="quiet" label="Use another address" onPress={changeAddress} />
     </EntrancePage>
   );
 }

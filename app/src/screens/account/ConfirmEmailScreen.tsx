@@ -1,5 +1,5 @@
 import { CODE } from '@parlark/rules/credentials';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { CorrectAddressSheet } from '../../components/account/CorrectAddressSheet';
 import { CodeField } from '../../components/account/CredentialFields';
@@ -19,6 +19,9 @@ export function ConfirmEmailScreen(): ReactNode {
   const [{ api, profile }, { email, emailConfirmed }] = [useAccount(), useMe()];
   const [isCorrecting, setIsCorrecting] = useState(false);
   const form = useForm({ defaultValues: { code: '' } });
+  const { reset } = form;
+  // A code, and its error, belong to the address that it was sent to.
+  useEffect(() => reset(), [email, reset]);
   const confirm = useSubmit(form, async (body) => {
     await profile.adopt((await api('POST /me/email/confirm', { body })).user);
     notify('Your e-mail is confirmed.');
