@@ -4,7 +4,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_LINE_COUNT = 30;
 const MAX_CHARACTER_COUNT = 20_000;
 
-export interface HeadingRow {
+interface HeadingRow {
   line: string;
   lineIndex: number;
   delimiter: string;
