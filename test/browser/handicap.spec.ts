@@ -219,16 +219,14 @@ test('a round on an unrated tee counts once the tee is rated', async ({ page, se
   const { golfer, course } = await addGolferAtHome(server, { tees: [{ rating: null, slope: null }] });
   const { round } = await playRound(course, golfer, [FIVES]);
   await openAs(golfer, `/round/${round.id}`);
-  await button(page, 'Choose a rated tee').click();
-  await button(page, 'Type the rating of White').click();
-  await page.getByLabel('Rating', { exact: true }).fill('70');
-  await page.getByLabel('Slope').fill('113');
-  await mainAction(page).click();
-
-  await button(page, 'Choose a rated tee').click();
+  await button(page, /^Add the rating/).click();
   await sheet(page)
     .getByRole('radio', { name: /^White/ })
     .click();
+  await page.getByLabel('Rating', { exact: true }).fill('70');
+  await page.getByLabel('Slope').fill('113');
+
+  await mainAction(page).click();
 
   await expect(shown(page, 'Differential 20.0')).toBeVisible();
 });

@@ -1,15 +1,17 @@
+import type { TeeFigures } from '@parlark/rules/course/types';
 import type { ReactNode } from 'react';
 import { useCourse } from '../../hooks/course/useCourse';
-import { go } from '../../navigation/go';
 import { Loaded } from '../common/Loaded';
 import { MenuRow } from '../common/MenuRow';
 import { Sheet } from '../common/Sheet';
+import { openTeeEditor } from './openTeeEditor';
 import { TeeChoice } from './TeeChoice';
 
 interface Props {
   courseId: string;
   teeId: string | undefined;
-  onChoose: (teeId: string) => void;
+  /** `typedFigures` comes with a tee that was just saved in the tee editor. */
+  onChoose: (teeId: string, typedFigures?: TeeFigures) => void;
 }
 
 export function TeeOptions({ courseId, teeId, onChoose }: Props): ReactNode {
@@ -41,7 +43,7 @@ export function TeeSheet({
         title="Type a tee from the card"
         onPress={() => {
           onClose();
-          go.to('TeeEditor', { courseId: shown.courseId });
+          openTeeEditor({ courseId: shown.courseId }, onChoose);
         }}
       />
       {children}

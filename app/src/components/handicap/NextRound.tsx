@@ -11,7 +11,6 @@ import { ALL_ROWS, FRONT_ROWS } from '@parlark/rules/round/rows';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCourse } from '../../hooks/course/useCourse';
-import { useOnTeeSaved } from '../../hooks/course/useOnTeeSaved';
 import { usePlayingIndex } from '../../hooks/handicap/usePlayingIndex';
 import { useMe } from '../../hooks/useMe';
 import { RADIUS, SPACE, useColors } from '../../theme/theme';
@@ -87,7 +86,6 @@ export function NextRound({ record }: { record: HandicapRecord }): ReactNode {
   const [usual] = usualTees(record, homeCourseId);
   const [chosen, setChosen] = useState<{ courseId: string; teeId?: string }>();
   const [choosing, setChoosing] = useState<'course' | 'tee' | null>(null);
-  useOnTeeSaved(setChosen);
   const detail = useCourse(chosen?.courseId).data;
   const chosenTee = detail && (detail.tees.find(({ id }) => id === chosen?.teeId) ?? likelyTee(detail.tees, gender));
   const shown = chosenTee

@@ -7,7 +7,6 @@ import { useEffect, useState } from 'react';
 import { createStore } from 'zustand/vanilla';
 import type { Loadable } from '../../components/common/Loaded';
 import { useCourse } from '../course/useCourse';
-import { useOnTeeSaved } from '../course/useOnTeeSaved';
 import { useFinishedRounds } from '../round/useRounds';
 import { useMe } from '../useMe';
 import { useToday } from '../useToday';
@@ -49,8 +48,6 @@ export function usePastRoundDraft(startCourseId?: string): PastRoundDraft {
   const finished = useFinishedRounds().data ?? [];
   const [chosen, setChosen] = useState<Chosen>(() => handedOffChoices.getState() ?? { courseId: startCourseId });
   useEffect(() => handedOffChoices.setState(null, true), []);
-  const change = (changes: Chosen): void => setChosen((before) => ({ ...before, ...changes }));
-  useOnTeeSaved(change);
   const courseId = chosen.courseId ?? finished.find((round) => round.courseId)?.courseId ?? me.homeCourseId;
   const course = useCourse(courseId, { download: true });
   const today = useToday(course.data?.course.timeZone);
@@ -67,7 +64,7 @@ export function usePastRoundDraft(startCourseId?: string): PastRoundDraft {
     today,
     dateProblem: pastDateProblem(date, today),
     outing: course.data && tee ? outingOn(course.data, tee, date, chosen.routing) : null,
-    change,
+    change: (changes) => setChosen((before) => ({ ...before, ...changes })),
     handOff: () => handedOffChoices.setState(chosen, true),
   };
 }

@@ -1,7 +1,7 @@
 import type { Tee } from '@parlark/rules/course/types';
 import { hasScores, isInGame } from '@parlark/rules/group/players';
 import { requireOwnCard } from '@parlark/rules/round/access';
-import { ratingFor, teeForCard } from '@parlark/rules/round/layout';
+import { teeForCard } from '@parlark/rules/round/layout';
 import type { PlannedPlayer } from '@parlark/rules/round/plan';
 import type { Player, RoundRecord } from '@parlark/rules/round/types';
 import { askToConfirm } from '../../components/common/feedback';
@@ -25,7 +25,7 @@ interface Change {
 /** Changes to a round's players. They go through the outbox, so they work with no signal. */
 export function useGroupActions(record: RoundRecord, tees: readonly Tee[]): GroupActions {
   const { rounds, userId } = useAccount();
-  const { id, holes, groundHoles } = record.round;
+  const { id, groundHoles } = record.round;
   const paramsFor = (card: Player): { id: string; playerId: string } => ({ id, playerId: card.id });
   const { mutate } = useAction(async ({ write, question }: Change) => {
     if (!question || (await askToConfirm(question))) await rounds.change({ ...write, roundId: id });
@@ -34,13 +34,10 @@ export function useGroupActions(record: RoundRecord, tees: readonly Tee[]): Grou
   function writeFor(player: PlannedPlayer): Write {
     const { name, teeId, handicapIndex } = player;
     const courseTee = tees.find((tee) => tee.id === teeId);
-    const currentTee = courseTee && teeForCard(courseTee, groundHoles);
     const inPlay = record.players.find((other) => other.teeId === teeId);
-    // A card keeps its own copy of the tee, unless that is unrated and the course has a rating by now.
-    const isNewlyRated = inPlay && currentTee && !ratingFor(inPlay.tee, holes) && ratingFor(currentTee, holes);
     const placed =
-      currentTee && (!inPlay || isNewlyRated)
-        ? { teeId, tee: currentTee }
+      !inPlay && courseTee
+        ? { teeId, tee: teeForCard(courseTee, groundHoles) }
         : (inPlay ?? requireOwnCard(record.players, userId));
     const tee = { teeId: placed.teeId, tee: placed.tee };
     const card = record.players.find((other) => other.id === player.id);
@@ -48,10 +45,9 @@ export function useGroupActions(record: RoundRecord, tees: readonly Tee[]): Grou
       const input = { params: { id }, body: { ...player, ...tee } };
       return { route: 'POST /rounds/:id/players', input, label: `Adding ${name}` };
     }
-    const gainsRating = teeId !== null && !ratingFor(card.tee, holes) && ratingFor(tee.tee, holes) !== null;
     const body = {
       ...(name !== card.name && { name }),
-      ...((teeId !== card.teeId || gainsRating) && tee),
+      ...(teeId !== card.teeId && tee),
       ...(handicapIndex !== card.handicapIndex && { handicapIndex }),
     };
     const input = { params: paramsFor(card), body };

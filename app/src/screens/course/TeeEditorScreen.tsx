@@ -5,7 +5,7 @@ import type { CourseDetail } from '@parlark/rules/course/types';
 import { GENDERS } from '@parlark/rules/golfer';
 import { LIMITS } from '@parlark/rules/limits';
 import { span } from '@parlark/rules/numbers';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { set, useController, useForm, type Control, type FieldErrors } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
 import { ActionButton } from '../../components/common/ActionButton';
@@ -18,6 +18,7 @@ import { PageHeader } from '../../components/common/PageHeader';
 import { Panel } from '../../components/common/Panel';
 import { Fill, Row } from '../../components/common/Row';
 import { Section } from '../../components/common/Section';
+import { clearSaveListener, reportSavedTee } from '../../components/course/openTeeEditor';
 import {
   HOLE_COUNTS,
   isSameTee,
@@ -31,7 +32,6 @@ import { WithCourse } from '../../components/course/WithCourse';
 import { useMainAction } from '../../components/footer/mainAction';
 import { useServices } from '../../contexts/appContexts';
 import { useCorrectCourse } from '../../hooks/course/useCourse';
-import { announceSavedTee } from '../../hooks/course/useOnTeeSaved';
 import { useConfirmLeaving } from '../../hooks/useConfirmLeaving';
 import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
@@ -86,8 +86,8 @@ function TeeEditor({ detail, teeId }: { detail: CourseDetail; teeId?: string }):
       const figures = teeFiguresOf(values, units);
       const savedTeeId = isSameTee(original, figures) ? original.id : newId();
       await correct({ kind: 'tee', teeId: savedTeeId, figures });
-      announceSavedTee({ courseId: detail.course.id, teeId: savedTeeId });
       notify(`${figures.name} tee saved.`);
+      reportSavedTee(savedTeeId, figures);
       markSaved();
       go.back();
     },
@@ -128,6 +128,7 @@ function TeeEditor({ detail, teeId }: { detail: CourseDetail; teeId?: string }):
 }
 
 export function TeeEditorScreen({ courseId, teeId }: { courseId: string; teeId?: string }): ReactNode {
+  useEffect(() => clearSaveListener, []);
   return (
     <WithCourse courseId={courseId} title="Tee">
       {(detail) => <TeeEditor detail={detail} teeId={teeId} />}
