@@ -242,3 +242,21 @@ test('the name of a new guest has the focus', async ({ page, server, openAs }) =
 
   await expect(sheet(page).getByLabel('Name')).toBeFocused();
 });
+
+test('play moves on without a guest who has gone home', async ({ page, server, openAs }) => {
+  const golfer = await server.addGolfer();
+  const { round } = await startRoundOn(await addCourse(golfer), golfer, { others: GUESTS.slice(0, 1) });
+  await openAs(golfer, `/round/${round.id}/hole`);
+  async function scoreOnlyOwnCard() {
+    await scoreHole(page, [4]);
+    await expect(page.locator('[aria-label^="You: 4"]:not([aria-busy=true])')).toBeVisible();
+    await button(sheet(page), 'Close').click();
+  }
+
+  await scoreOnlyOwnCard();
+  await button(page.getByRole('alert'), 'Next hole').click();
+  await expect(holeTitle(page, 2)).toBeVisible();
+  await scoreOnlyOwnCard();
+
+  await expect(holeTitle(page, 3)).toBeVisible();
+});

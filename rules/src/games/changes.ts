@@ -8,12 +8,18 @@ import type { Actor, RoundRecord } from '../round/types';
 import { lineUpOf, withLineUp, wolfInTurn } from './lineUp';
 import type { Call, Game, GameTerms, GameType, StampedCall } from './types';
 
-/** Replaces the round's games. One that stays keeps the calls made in it. */
+/** Replaces the round's games. One that stays keeps the calls made in it, and a new one learns who has left. */
 export function setGames(record: RoundRecord, terms: readonly GameTerms[], { userId }: Actor): RoundRecord {
   requireOwner(record, userId);
+  const leftCalls = record.games.flatMap(({ calls = [] }) => calls.filter(({ kind, isOn }) => kind === 'left' && isOn));
+  const inheritedCalls = [...new Map(leftCalls.map((call) => [keyOf(call), call])).values()];
   const games = terms.map((game) => {
     const before = record.games.find(({ id, type }) => id === game.id && type === game.type);
-    return { ...withLineUp(game, record.players), calls: before?.calls ?? [], held: before?.held ?? [] };
+    return {
+      ...withLineUp(game, record.players),
+      calls: before ? (before.calls ?? []) : inheritedCalls,
+      held: before?.held ?? [],
+    };
   });
   return { ...record, games };
 }

@@ -6,6 +6,7 @@ import { changeCard } from '../round/lifecycle';
 import { applyEdits } from '../round/scoring';
 import { balancesOf, isSettled } from './balances';
 import { seatingOf } from './catalogue';
+import { setGames } from './changes';
 import { holdUpsOf } from './holdUps';
 import { holesLackingCall } from './prompts';
 import { resultsOf } from './results';
@@ -86,6 +87,12 @@ describe('blank holes', () => {
     const without = withCalls(record, { kind: 'left', hole: 2, playerId: 'C' });
     expect(balancesOf(without)).toEqual({ A: 300, B: -200, C: -100 });
     expect(isSettled(without)).toBe(false);
+  });
+
+  test('a game added later does not wait for a player who has left', () => {
+    const record = aRoundOf(aGame('stableford'), { A: [4, 4, 3], B: [4, 5, 3], C: [4] });
+    const without = withCalls(record, { kind: 'left', hole: 2, playerId: 'C' });
+    expect(balancesOf(setGames(without, [aGame('skins')], ACTOR))).toEqual({ A: 300, B: -200, C: -100 });
   });
 
   test('the last player on the course wins nothing alone', () => {

@@ -12,9 +12,18 @@ function completed(card: Player, at: string): Player {
   return card.status === 'in_progress' ? { ...card, status: 'completed', completedAt: at } : card;
 }
 
+/** Guests cannot score themselves, so when no scorer is playing with them the first golfer who is becomes one. */
+function ensureScorerForGuests(record: RoundRecord): RoundRecord {
+  const playing = record.players.filter(({ status }) => status === 'in_progress');
+  const needsScorer = playing.some(({ userId }) => userId === null) && !playing.some(({ isScorer }) => isScorer);
+  const successor = playing.find(({ userId, accepted }) => userId !== null && accepted);
+  return needsScorer && successor ? withPlayer(record, { ...successor, isScorer: true }) : record;
+}
+
 /** Completes the golfer's own card while the others play on. */
 export function finishOwnCard(record: RoundRecord, { userId, at }: Actor): RoundRecord {
-  return withPlayer(record, { ...completed(requireOwnCard(record.players, userId), at), accepted: true });
+  const card = { ...completed(requireOwnCard(record.players, userId), at), accepted: true };
+  return ensureScorerForGuests(withPlayer(record, card));
 }
 
 /** A scorer finishes the round for everyone; any other player finishes only their own card. */

@@ -2,6 +2,10 @@ import { mayEditCard, requireOwnCard } from './access';
 import { isEntered } from './card';
 import type { HoleScore, Player, RoundRecord } from './types';
 
+export function hasScoreOn({ scores }: RoundRecord, { id }: Player, hole: number | undefined): boolean {
+  return scores.some((score) => score.playerId === id && score.hole === hole && isEntered(score));
+}
+
 /** False once the card is finished, or its player is marked as having left the games. */
 export function isStillPlaying({ games }: RoundRecord, card: Player): boolean {
   const hasLeft = games.some(({ calls = [] }) =>
@@ -12,10 +16,8 @@ export function isStillPlaying({ games }: RoundRecord, card: Player): boolean {
 
 /** Whether a player with no phone in the round is blank at `holeIndex`, having scored the hole before it. */
 function isAwaitingGuest(record: RoundRecord, holeIndex: number): boolean {
-  const { round, players, scores } = record;
-  const hasScore = ({ id }: Player, index: number): boolean =>
-    scores.some((score) => score.playerId === id && score.hole === round.holes[index] && isEntered(score));
-  return players
+  const hasScore = (card: Player, index: number): boolean => hasScoreOn(record, card, record.round.holes[index]);
+  return record.players
     .filter((card) => (card.userId === null || !card.accepted) && isStillPlaying(record, card))
     .some((card) => !hasScore(card, holeIndex) && (holeIndex === 0 || hasScore(card, holeIndex - 1)));
 }
@@ -50,8 +52,6 @@ export function cardsKeptBy({ players }: RoundRecord, userId: string, now: numbe
 }
 
 /** How many holes still lack a score on any of these cards. */
-export function blankHoleCount({ round, scores }: RoundRecord, cards: readonly Player[]): number {
-  const isBlank = (hole: number, { id }: Player): boolean =>
-    !scores.some((score) => score.hole === hole && score.playerId === id && isEntered(score));
-  return round.holes.filter((hole) => cards.some((card) => isBlank(hole, card))).length;
+export function blankHoleCount(record: RoundRecord, cards: readonly Player[]): number {
+  return record.round.holes.filter((hole) => cards.some((card) => !hasScoreOn(record, card, hole))).length;
 }

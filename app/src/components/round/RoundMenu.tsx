@@ -15,7 +15,7 @@ export function RoundMenu({ record }: { record: RoundRecord }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const playing = record.players.filter(({ status }) => status === 'in_progress');
   // Guests cannot play on by themselves.
-  const hasPartnerInPlay = playing.some((card) => card !== own && card.userId !== null);
+  const hasPartnerInPlay = playing.some((card) => card !== own && card.userId !== null && card.accepted);
   const closing = (action: () => void) => (): void => {
     setIsOpen(false);
     action();

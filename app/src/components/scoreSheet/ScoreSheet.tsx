@@ -31,10 +31,13 @@ interface Props {
   onClose: () => void;
   /** Called just before `onClose` when the hole's last blank is filled. */
   onHoleScored?: () => void;
+  /** Called just before `onClose` when the golfer closes the sheet, rather than a score closing it. */
+  onDismissed?: () => void;
 }
 
 /** Scores the whole group on one hole, with a tap for each player. */
-export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleScored }: Props): ReactNode {
+export function ScoreSheet(props: Props): ReactNode {
+  const { record, hole, playerId, resumed, onClose, onHoleScored, onDismissed } = props;
   const { rounds, userId } = useAccount();
   const savedEntries = useHoleEntries(record, hole);
   const kept = savedEntries.filter(({ isEditable }) => isEditable);
@@ -77,7 +80,10 @@ export function ScoreSheet({ record, hole, playerId, resumed, onClose, onHoleSco
       title={par === null ? `Hole ${hole}` : `Hole ${hole} · Par ${par}`}
       actions={actions}
       foot={<Keypad centre={par ?? COMMONEST_PAR} par={turn?.par ?? null} onScore={score} />}
-      onClose={onClose}
+      onClose={() => {
+        onDismissed?.();
+        onClose();
+      }}
       onKey={onTypedScore(score)}
     >
       {caution && <AppText type="detail">{caution}</AppText>}

@@ -1,13 +1,14 @@
 import { holeOnGround } from '@parlark/rules/distance/whereabouts';
 import { requireOwnCard } from '@parlark/rules/round/access';
-import { holeInPlay, rowToShow } from '@parlark/rules/round/progress';
+import { hasScoreOn } from '@parlark/rules/round/progress';
 import type { RoundRecord } from '@parlark/rules/round/types';
-import { useIsFocused, useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Backstage } from '../../components/common/Backstage';
+import { dismissNotice, notify } from '../../components/common/feedback';
 import { useMainAction } from '../../components/footer/mainAction';
 import { TeeLine } from '../../components/games/TeeLine';
 import { HoleHeader } from '../../components/hole/HoleHeader';
@@ -19,11 +20,10 @@ import { LastScoreStrip } from '../../components/scoreSheet/LastScoreStrip';
 import { ScoreSheet } from '../../components/scoreSheet/ScoreSheet';
 import { useCourse } from '../../hooks/course/useCourse';
 import { useGpsKeptOn } from '../../hooks/location/useGps';
+import { useShownHole } from '../../hooks/round/useShownHole';
 import { useMe } from '../../hooks/useMe';
 import { go } from '../../navigation/go';
 import type { HoleParams } from './screens';
-
-type Routes = Pick<HoleParams, 'Hole'>;
 
 function HoleView({ record }: { record: RoundRecord }): ReactNode {
   const { id: roundId, holes: rows, courseId } = record.round;
@@ -37,24 +37,29 @@ function HoleView({ record }: { record: RoundRecord }): ReactNode {
   // The card, leaderboard and games open over this screen, so the fix stays warm behind them.
   useGpsKeptOn(isPlaying);
 
-  const navigation = useNavigation<NavigationProp<Routes>>();
-  const asked = Number(useRoute<RouteProp<Routes>>().params.hole);
+  const { shownRow, inPlay, open } = useShownHole(record, userId);
   const [sheetRow, setSheetRow] = useState<number | null>(null);
-  const inPlay = holeInPlay(record, userId);
-  const row = sheetRow ?? rowToShow(record, userId, asked);
-  const open = (other: number): void => navigation.setParams({ hole: String(other) });
+  const row = sheetRow ?? shownRow;
   const step = (by: number): void => open(rows.at((rows.indexOf(row) + by) % rows.length) ?? row);
   const isLast = row === rows.at(-1);
 
-  // Once back on the hole in play, the screen follows play again, whoever enters the scores.
-  useEffect(() => {
-    if (asked === inPlay) navigation.setParams({ hole: undefined });
-  }, [asked, inPlay, navigation]);
+  function openSheet(): void {
+    dismissNotice();
+    setSheetRow(row);
+  }
+
+  function notifyIfWaiting(): void {
+    if (row !== inPlay || !hasScoreOn(record, own, row)) return;
+    notify(
+      `Hole ${row} is waiting for the other scores.`,
+      isLast ? undefined : { label: 'Next hole', onPress: () => step(1) },
+    );
+  }
 
   useMainAction(
     inPlay === null && isLast
       ? { label: 'Card', icon: 'table', onPress: () => go.to('Card', { roundId }) }
-      : { label: 'Score', icon: 'pencil', onPress: () => setSheetRow(row) },
+      : { label: 'Score', icon: 'pencil', onPress: openSheet },
   );
 
   return (
@@ -82,6 +87,7 @@ function HoleView({ record }: { record: RoundRecord }): ReactNode {
           record={record}
           hole={sheetRow}
           onClose={() => setSheetRow(null)}
+          onDismissed={notifyIfWaiting}
           onHoleScored={isLast ? undefined : () => step(1)}
         />
       )}
