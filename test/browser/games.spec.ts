@@ -131,6 +131,7 @@ test('an 18-hole four-ball settles a Nassau with automatic presses, Skins and Wo
   await tapMain(page, 'Finish');
 
   await expect(rowsOf(page, 'Who pays whom')).toHaveText(['Di pays you$14', 'Di pays Bo$10', 'Di pays Cy$6']);
+  await expect(rowsOf(page, 'Bets')).toHaveCount(8);
   await page.context().setOffline(false);
   await expect.poll(() => storedBalances(page, sam), { timeout: 60_000 }).toEqual([1400, 1000, 600, -3000]);
 });
@@ -223,4 +224,17 @@ test('the score sheet skips a player who has left', async ({ page, server, openA
   await scoreHole(page, [4, 5]);
 
   await onHole(page, 4);
+});
+
+test('a free golfer who switches games and back has only the first', async ({ page, server, openAs }) => {
+  const sam = await server.addGolfer();
+  const games = [{ id: randomUUID(), type: 'skins', stakeCents: 100 }];
+  const { round } = await startRoundOn(await addCourse(sam), sam, { others: [{ name: 'Ann' }], games });
+  await openAs(sam, `/round/${round.id}/games`);
+  await button(page, 'Change games').click();
+
+  await checkbox(page, 'Stableford').click();
+  await checkbox(page, 'Skins').click();
+
+  await expect(checkbox(page, 'Stableford')).not.toBeChecked();
 });

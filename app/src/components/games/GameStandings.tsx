@@ -1,6 +1,6 @@
 import { resultsOf } from '@parlark/rules/games/results';
 import type { RoundRecord } from '@parlark/rules/round/types';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { go } from '../../navigation/go';
 import { SPACE } from '../../theme/theme';
@@ -9,23 +9,27 @@ import { Icon } from '../common/Icon';
 import { Panel } from '../common/Panel';
 import { Fill, Row } from '../common/Row';
 import { Section } from '../common/Section';
+import { Bets } from './Bets';
 import { GameBadge } from './GameBadge';
 import { MoneyLine } from './MoneyLine';
 
 /** A line or two on how each game stands. */
-export function StandingRows({ record }: { record: RoundRecord }): ReactNode {
-  return resultsOf(record).map(({ game, name, status, problem, money, card }, position) => (
-    <Row key={game.id} gap={SPACE.md} style={position > 0 && styles.later}>
-      <GameBadge type={game.type} />
-      <Fill>
-        <AppText type="title">{name}</AppText>
-        <AppText type="detail" tone={problem ? 'error' : 'onSurface'}>
-          {status}
-        </AppText>
-        <MoneyLine money={money} card={card} />
-      </Fill>
-      {position === 0 && <Icon name="chevron-right" tone="outline" />}
-    </Row>
+export function StandingRows({ record, showsBets }: { record: RoundRecord; showsBets?: boolean }): ReactNode {
+  return resultsOf(record).map(({ game, name, status, problem, money, card, parts }, position) => (
+    <Fragment key={game.id}>
+      <Row gap={SPACE.md} style={position > 0 && styles.later}>
+        <GameBadge type={game.type} />
+        <Fill>
+          <AppText type="title">{name}</AppText>
+          <AppText type="detail" tone={problem ? 'error' : 'onSurface'}>
+            {status}
+          </AppText>
+          <MoneyLine money={money} card={card} />
+        </Fill>
+        {position === 0 && <Icon name="chevron-right" tone="outline" />}
+      </Row>
+      {showsBets && <Bets parts={parts} />}
+    </Fragment>
   ));
 }
 

@@ -52,9 +52,10 @@ export function GamesSetup({ record, existing = [], onChange }: Props): ReactNod
   /** A game keeps its calls only under its id, so re-ticking one restores it instead of creating another. */
   function toggle(type: GameType): void {
     const restored = existing.filter((game) => game.type === type);
+    const kept = isPro ? games : games.filter(({ id }) => existing.some((game) => game.id === id));
     if (isOn(type)) onChange(games.filter((game) => game.type !== type));
     else if (restored.length === 0) add(type);
-    else onChange([...games, ...restored.map((game) => inCurrency(game, currencyOf([...games, game])))]);
+    else onChange([...kept, ...restored.map((game) => inCurrency(game, currencyOf([...kept, game])))]);
   }
 
   function getTileState(type: GameType): 'on' | 'off' | 'locked' {

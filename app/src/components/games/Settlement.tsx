@@ -20,7 +20,7 @@ export function Settlement({ record }: { record: RoundRecord }): ReactNode {
     >
       <Payments record={record} />
       <Panel onPress={() => go.to('RoundGames', { roundId: record.round.id })}>
-        <StandingRows record={record} />
+        <StandingRows record={record} showsBets />
       </Panel>
     </Section>
   );

@@ -15,6 +15,7 @@ import { Panel } from '../../common/Panel';
 import { Fill, Row } from '../../common/Row';
 import { Sheet } from '../../common/Sheet';
 import { Amount } from '../Amount';
+import { Bets } from '../Bets';
 import { GameBadge } from '../GameBadge';
 import { HouseRules } from '../HouseRules';
 import { PromptRows } from '../PromptRows';
@@ -57,23 +58,6 @@ function Standings({ result: { game, card, money, tallies } }: { result: GameRes
   );
 }
 
-function Bets({ result: { parts = [] } }: { result: GameResult }): ReactNode {
-  const { tile } = useColors();
-  if (parts.length === 0) return null;
-  return (
-    <View role="list" aria-label="Bets" style={[styles.bets, { backgroundColor: tile }]}>
-      {parts.map(({ name, status }) => (
-        <Row key={name} role="listitem" spread wrap gap={0}>
-          <AppText type="label">{name}</AppText>
-          <AppText type="detail" align="right" style={styles.betStatus}>
-            {status}
-          </AppText>
-        </Row>
-      ))}
-    </View>
-  );
-}
-
 export function GamePanel({ record, result }: { record: RoundRecord; result: GameResult }): ReactNode {
   const { game, name, card, status, problem } = result;
   const { callable, make } = useCalls(record);
@@ -98,7 +82,7 @@ export function GamePanel({ record, result }: { record: RoundRecord; result: Gam
         </AppText>
         {!problem && (
           <>
-            <Bets result={result} />
+            <Bets parts={result.parts} />
             <Standings result={result} />
             <PromptRows prompts={openPrompts(result, callable)} make={make} />
             <ActionButton kind="tonal" label="Hole by hole" onPress={() => setSheet('holes')} />
@@ -125,7 +109,5 @@ const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
   crown: { padding: 3, borderRadius: RADIUS.pill },
   tally: { flexGrow: 1, flexShrink: 0 },
-  betStatus: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACE.sm },
   amount: { minWidth: 56, alignItems: 'flex-end' },
-  bets: { gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.chip },
 });
