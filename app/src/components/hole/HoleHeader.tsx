@@ -32,6 +32,7 @@ export function HoleHeader({ record, player, row, ground, onStep, onOpen }: Prop
   const { par, strokeIndex, metres: printed } = teeHole(player.tee, row);
   const metres = printed ?? measuredMetres(ground?.line ?? []);
   const facts = [par && `Par ${par}`, metres && formatLength(metres, units), strokeIndex && `Index ${strokeIndex}`];
+  const groundHole = record.round.groundHoles[row - 1] ?? row;
   const look = { paddingTop: useSafeAreaInsets().top + SPACE.sm, backgroundColor: useColors().header };
 
   return (
@@ -42,6 +43,11 @@ export function HoleHeader({ record, player, row, ground, onStep, onOpen }: Prop
           <AppText type="section" tone="onHeader" role="heading" maxFontSizeMultiplier={1.3}>
             Hole {row}
           </AppText>
+          {groundHole !== row && (
+            <AppText type="detail" tone="onHeaderAccent" maxFontSizeMultiplier={1.2}>
+              {` course hole ${groundHole}`}
+            </AppText>
+          )}
           <Icon name="chevron-down" size={CARET_SIZE} tone="onHeaderAccent" />
         </Row>
         <AppText type="detail" tone="onHeader" align="center" numberOfLines={1} maxFontSizeMultiplier={1.2}>

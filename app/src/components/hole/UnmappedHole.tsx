@@ -72,10 +72,10 @@ export function UnmappedHole({ figures: { par, metres, strokeIndex }, course, vi
           </Row>
         </HeroPanel>
       )}
+      {children}
       <Fill style={styles.middle}>
         <WhyNoMap course={course} />
       </Fill>
-      {children}
     </ScrollView>
   );
 }
