@@ -118,3 +118,16 @@ test('a free golfer is offered Pro in place of the camera', async ({ page, serve
   await button(page, 'See Parlark Pro').click();
   await expect(page).toHaveURL(/feature=scorecardPhoto/);
 });
+
+test('a score typed on Post score is discarded before the photo, not after it', async ({ page, server, openAs }) => {
+  const { golfer, query } = await proAtCourse(server);
+  await openAs(golfer, `/post-score${query}`);
+  await page.getByLabel('Adjusted gross score').fill('88');
+  await button(page, /^Scorecard photo/).click();
+  await button(page, 'Discard').click();
+  await expect(shown(page, 'Post it from the paper')).toBeVisible();
+
+  await button(page, 'Stats').click();
+
+  await expect(page).toHaveTitle('Stats');
+});

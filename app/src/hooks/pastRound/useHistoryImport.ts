@@ -4,7 +4,7 @@ import { countOf } from '@parlark/rules/format';
 import { useQuery } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
 import { useState } from 'react';
-import { messageOf, notify } from '../../components/common/feedback';
+import { askToDiscard, messageOf, notify } from '../../components/common/feedback';
 import type { Loadable } from '../../components/common/Loaded';
 import { useAccount, useServices } from '../../contexts/appContexts';
 import { go } from '../../navigation/go';
@@ -17,6 +17,13 @@ import { useConfirmLeaving } from '../useConfirmLeaving';
 type Answers = Pick<HistoryRequest, 'dateOrder' | 'player' | 'choices'>;
 
 const SLOW = { timeoutMs: 180_000 };
+
+const CHOICES_WILL_BE_LOST = 'The courses and ratings you entered will be lost.';
+
+function describeImport({ added, rerated }: RouteReply<'POST /history/import'>): string {
+  if (added > 0) return `${countOf(added, 'round')} brought in.`;
+  return rerated > 0 ? `${countOf(rerated, 'round')} given a rating.` : 'Those rounds are already in.';
+}
 
 export interface HistoryImport {
   pick: () => void;
@@ -35,7 +42,7 @@ export function useHistoryImport(): HistoryImport {
   const { newId } = useServices();
   const [picked, setPicked] = useState<{ id: string; files: GolfFile[] } | null>(null);
   const [answers, setAnswers] = useState<Answers>({ choices: [] });
-  const markSaved = useConfirmLeaving(answers.choices.length > 0, 'The courses and ratings you entered will be lost.');
+  const markSaved = useConfirmLeaving(answers.choices.length > 0, CHOICES_WILL_BE_LOST);
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const body = { files: picked?.files ?? [], timeZone, ...answers };
 
@@ -49,22 +56,26 @@ export function useHistoryImport(): HistoryImport {
 
   const pick = useAction(
     async () => {
+      if (answers.choices.length > 0 && !(await askToDiscard('Choose another file?', CHOICES_WILL_BE_LOST))) return;
       const { assets } = await getDocumentAsync({ multiple: true, base64: false });
       if (!assets) return;
+      setAnswers({ choices: [] });
       const files = await golfFilesIn(assets.map((asset) => ({ ...asset, read: () => bytesOf(asset.uri) })));
       setPicked({ id: newId(), files });
-      setAnswers({ choices: [] });
     },
     { onError: () => setPicked(null) },
   );
 
   const save = useAction(async () => {
-    const { added, rerated } = await account.api('POST /history/import', { body }, SLOW);
+    const reply = await account.api('POST /history/import', { body }, SLOW);
     await account.sync();
-    notify(added > 0 ? `${countOf(added, 'round')} brought in.` : `${countOf(rerated, 'round')} given a rating.`);
+    notify(describeImport(reply));
+  });
+
+  function openHandicap(): void {
     markSaved();
     go.fromHome('Handicap');
-  });
+  }
 
   const refusal = pick.error ?? (isFinalRefusal(preview.error) ? preview.error : null);
   return {
@@ -74,7 +85,8 @@ export function useHistoryImport(): HistoryImport {
     answer: (more) => setAnswers({ ...answers, ...more }),
     choose: (choice) =>
       setAnswers({ ...answers, choices: [...answers.choices.filter(({ key }) => key !== choice.key), choice] }),
-    save: save.mutate,
+    // A callback given to `mutate` does not run once the screen has been left.
+    save: () => save.mutate(undefined, { onSuccess: openHandicap }),
     isBusy: save.isPending,
   };
 }

@@ -3,7 +3,7 @@ import { PLATFORMS } from '@parlark/rules/official/platforms';
 import { ratingFor } from '@parlark/rules/round/layout';
 import { useState, type ReactNode } from 'react';
 import { Choice } from '../../components/common/Choice';
-import { askToConfirm, notify } from '../../components/common/feedback';
+import { askToConfirm, askToDiscard, notify } from '../../components/common/feedback';
 import { Field } from '../../components/common/Field';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
@@ -103,6 +103,16 @@ export function PostScoreScreen({ courseId }: { courseId?: string }): ReactNode 
   });
   useMainAction({ label: 'Post', icon: 'cloud-upload-outline', onPress: () => post.isPending || post.mutate() });
 
+  /** A started score must not stay behind the photo screen, where its guard would stop a saved card from moving on. */
+  async function openPhoto(): Promise<void> {
+    if (entry.isStarted && !(await askToDiscard('Use a photo instead?', 'The score you entered will be lost.'))) return;
+    const params = { courseId: draft.courseId ?? undefined };
+    draft.handOff();
+    if (!entry.isStarted) return go.to('ScorecardPhoto', params);
+    markSaved();
+    go.replace('ScorecardPhoto', params);
+  }
+
   return (
     <Page header={<PageHeader title="Post score" />}>
       <PastRoundFields draft={draft} />
@@ -125,10 +135,7 @@ export function PostScoreScreen({ courseId }: { courseId?: string }): ReactNode 
           title="Scorecard photo"
           detail="Have a paper card read for you"
           end={isPro ? undefined : <Tag label="Pro" icon="lock" />}
-          onPress={() => {
-            draft.handOff();
-            go.to('ScorecardPhoto', { courseId: draft.courseId ?? undefined });
-          }}
+          onPress={() => void openPhoto()}
         />
       </Panel>
     </Page>
