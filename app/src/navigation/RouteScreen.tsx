@@ -1,4 +1,5 @@
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { blockDoubleTap } from '../components/common/DoubleTapGuard';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { Failure, Spinner } from '../components/common/Loaded';
 import { SignInScreen } from '../screens/account/SignInScreen';
@@ -38,6 +39,7 @@ export function RouteScreen({ route }: { route: { name: string; params?: object 
   useEffect(() => {
     if (!Screen && !error) fetchScreens().then(setComponents, setError);
   }, [Screen, error]);
+  useLayoutEffect(() => blockDoubleTap(), []);
 
   if (!Screen) return error ? <Failure error={error} refetch={() => setError(null)} /> : <Spinner />;
   return (

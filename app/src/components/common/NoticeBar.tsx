@@ -7,15 +7,12 @@ import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { RADIUS, SPACE, TOUCH, useColors } from '../../theme/theme';
 import { useFooterClearance } from '../footer/footerSize';
 import { AppText } from './AppText';
-import { feedback } from './feedback';
+import { blockDoubleTap } from './DoubleTapGuard';
+import { dismissNotice, feedback } from './feedback';
 import { useHasOverlay } from './Overlay';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-
-function dismissNotice(): void {
-  feedback.setState({ notice: null });
-}
 
 /**
  * Sits at the bottom, or at the top while a sheet or the keyboard is down there. A tap dismisses it. Paper's `Snackbar`
@@ -31,6 +28,7 @@ export function NoticeBar({ hasFooter }: { hasFooter: boolean }): ReactNode {
 
   useEffect(() => {
     if (!notice) return;
+    blockDoubleTap();
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.message);
     const timer = setTimeout(dismissNotice, notice.action ? DURATION_WITH_ACTION_MS : DURATION_MS);

@@ -27,6 +27,10 @@ export function notify(message: string, action?: Notice['action']): void {
   feedback.setState({ notice: { message, action } });
 }
 
+export function dismissNotice(): void {
+  feedback.setState({ notice: null });
+}
+
 export function askToConfirm(question: Question): Promise<boolean> {
   feedback.getState().question?.answer(false);
   return new Promise((resolve) => {

@@ -33,7 +33,7 @@ export function DeleteAccountScreen(): ReactNode {
         <MenuRow
           icon="delete-outline"
           title="What goes"
-          detail="Your profile, rounds, handicap, stats, shots, trophies, friends and messages. Every device is signed out at once, and other phones are cleared when they next have a signal."
+          detail="Your profile, rounds, handicap, stats, shots, trophies, friends and messages. Every device is signed out at once, and phones that were still signed in are cleared when they next have a signal."
         />
         <MenuRow
           icon="account-group"

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { ProfileFields, profileValuesOf, type ProfileValues } from '../../components/account/ProfileFields';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
-import { notify } from '../../components/common/feedback';
+import { dismissNotice, notify } from '../../components/common/feedback';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
@@ -28,7 +28,10 @@ export function ProfileSetupScreen(): ReactNode {
   });
   const finish = useSubmit(
     form,
-    (values) => profile.update(profileValuesOf(values)),
+    (values) => {
+      dismissNotice();
+      return profile.update(profileValuesOf(values));
+    },
     // Unlike a text field, a choice is not scrolled into view when invalid.
     ({ gender }) => gender && notify('Choose men’s or women’s tees.'),
   );

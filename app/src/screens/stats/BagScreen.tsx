@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
-import { reportFailure } from '../../components/common/feedback';
+import { notify, reportFailure } from '../../components/common/feedback';
 import { Icon } from '../../components/common/Icon';
 import { Page } from '../../components/common/Page';
 import { PageHeader } from '../../components/common/PageHeader';
@@ -36,6 +36,15 @@ function Bag(): ReactNode {
   function put(club: ClubId, entries: BagClub[]): void {
     const others = (): BagClub[] => clubsInBag(profile.state.getState().bag).filter((other) => other.club !== club);
     serially(() => profile.update({ bag: [...others(), ...entries] })).catch(reportFailure);
+  }
+
+  function removeClub(entry: BagClub): void {
+    put(entry.club, []);
+    if (entry.metres === null) return;
+    notify(`${CLUBS[entry.club].name} removed, with its distance.`, {
+      label: 'Undo',
+      onPress: () => put(entry.club, [entry]),
+    });
   }
 
   function distanceOf(entry: BagClub): ReactNode {
@@ -76,7 +85,7 @@ function Bag(): ReactNode {
                   role="checkbox"
                   aria-checked={Boolean(entry)}
                   disabled={entry && clubs.length === 1}
-                  onPress={() => put(club, entry ? [] : [{ club, metres: null }])}
+                  onPress={() => (entry ? removeClub(entry) : put(club, [{ club, metres: null }]))}
                   style={styles.tick}
                 >
                   <Icon
