@@ -76,8 +76,17 @@ test('the dev server refuses a database that production has served', async () =>
   await expect(claimForDevelopment(database.url)).rejects.toThrow('must not get test logins');
 });
 
-test('security headers are sent, and leave plain http working', async () => {
+test('an API reply cannot be sniffed, framed or run as a page', async () => {
   const { headers } = await direct.ask('/health');
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+    'strict-transport-security': expect.stringContaining('max-age='),
+    'x-content-type-options': 'nosniff',
+  });
+});
+
+test('a page gets security headers that leave plain http working', async () => {
+  const { headers } = await direct.ask('/privacy');
   expect(headers.get('content-security-policy')).toContain("default-src 'self'");
   expect(headers.get('content-security-policy')).not.toContain('upgrade-insecure-requests');
   expect([headers.get('x-content-type-options'), headers.get('x-powered-by')]).toEqual(['nosniff', null]);

@@ -1,6 +1,7 @@
 import DataLoader from 'dataloader';
 
-const MOST_AT_ONCE = 100;
+/** With one large batch, the process would sit idle while PostgreSQL works. Smaller ones overlap. */
+const MAX_BATCH_SIZE = 16;
 
 /**
  * Lets the calls made in one turn of the event loop share a statement. A lone call waits for nothing, and the busier a
@@ -9,6 +10,6 @@ const MOST_AT_ONCE = 100;
 export function batched<Asked, Answer>(
   run: (asked: readonly Asked[]) => Promise<Answer[]>,
 ): (asked: Asked) => Promise<Answer> {
-  const loader = new DataLoader(run, { cache: false, maxBatchSize: MOST_AT_ONCE, batchScheduleFn: setImmediate });
+  const loader = new DataLoader(run, { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate });
   return (asked) => loader.load(asked);
 }

@@ -35,7 +35,7 @@ function parseParts(spec: RouteSpec, request: Request): object {
 }
 
 /** Serves the contract. Sign-in, token scope, Pro, rates, sizes and shapes are checked here for every route. */
-export function createApiRouter(context: Context, handlers: Handlers<typeof routes>): Router {
+export function createApiRouter(context: Context, handlers: Handlers<typeof routes>): RequestHandler {
   const authenticate = createAuthenticator(context);
   const admitUpload = createUploadGate();
 
@@ -49,7 +49,8 @@ export function createApiRouter(context: Context, handlers: Handlers<typeof rout
     return caller;
   }
 
-  const router = express.Router();
+  // Express tries a router's paths one by one, so each method has its own.
+  const routersByMethod = new Map<string, Router>();
   // Fixed paths go first, so that `/rounds/batch` is not taken for `/rounds/:id`.
   const names = (Object.keys(routes) as RouteName[]).sort((a, b) => a.split(':').length - b.split(':').length);
   for (const name of names) {
@@ -69,6 +70,8 @@ export function createApiRouter(context: Context, handlers: Handlers<typeof rout
       next();
     };
 
+    const router = routersByMethod.get(method) ?? express.Router();
+    routersByMethod.set(method, router);
     router[method.toLowerCase() as Method](path, guard, ...bodyReader(spec), async (request, response) => {
       const caller = response.locals.caller as Caller | undefined;
       const reply = await handle({ ...parseParts(spec, request), request, caller });
@@ -78,5 +81,10 @@ export function createApiRouter(context: Context, handlers: Handlers<typeof rout
       else response.json(reply);
     });
   }
-  return router;
+
+  return (request, response, next) => {
+    const router = routersByMethod.get(request.method === 'HEAD' ? 'GET' : request.method);
+    if (router) router(request, response, next);
+    else next();
+  };
 }

@@ -23,7 +23,17 @@ const GOOGLE_MAPS = [
   'https://*.ggpht.com',
 ];
 
-const securityHeaders = helmet({
+/** JSON is never rendered as a page, so API replies leave out the headers that only a page needs. */
+const apiSecurityHeaders = [
+  helmet.strictTransportSecurity(),
+  helmet.xContentTypeOptions(),
+  helmet.contentSecurityPolicy({
+    useDefaults: false,
+    directives: { 'default-src': "'none'", 'frame-ancestors': "'none'" },
+  }),
+];
+
+const pageSecurityHeaders = helmet({
   // Google checks a web Maps key against the page's origin.
   referrerPolicy: { policy: 'strict-origin' },
   contentSecurityPolicy: {
@@ -52,11 +62,11 @@ function logRequests(log: Logger): RequestHandler {
 }
 
 export function createApp(context: Context, { webFolder, ahead }: AppOptions): Express {
-  const app = express().set('trust proxy', context.settings.TRUSTED_PROXIES).set('etag', false);
-  app.use(securityHeaders, logRequests(context.log), compression());
+  const app = express().set('trust proxy', context.settings.TRUSTED_PROXIES).set('etag', false).disable('x-powered-by');
+  app.use(apiSecurityHeaders, logRequests(context.log), compression());
   if (ahead) app.use(ahead);
   app.use(createApiRouter(context, createHandlers(context)));
-  if (webFolder) app.use(serveWebApp(webFolder));
+  if (webFolder) app.use(pageSecurityHeaders, serveWebApp(webFolder));
   app.use(() => {
     throw new Refusal('not_found', 'There is nothing at this address.');
   });

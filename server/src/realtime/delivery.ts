@@ -49,8 +49,11 @@ export function createDelivery(
     if (held) return void held.push(event);
     switch (event.type) {
       case 'score': {
+        // Every process hears every score, and most have no socket in its round.
+        const seats = rooms.seatsIn(event);
+        if (seats.length === 0) return;
         const { score, ...about } = event;
-        return broadcast(rooms.seatsIn(event), { ...about, ...score });
+        return broadcast(seats, { ...about, ...score });
       }
       case 'round':
         door.putOut(event, event.leftIds);

@@ -59,9 +59,9 @@ const READ = `
 const writeStatement = (ifLocked: IfLocked): string => `
   with moved as (
     update rounds set revision = rounds.revision + 1
-    from unnest($1::uuid[], $2::int[], $3::json[], $4::json[]) with ordinality as asked(id, revision, cells, events, at)
+    from json_to_recordset($2) as asked(at int, id uuid, revision int, cells json, events json)
     where rounds.id = asked.id and rounds.revision = asked.revision and rounds.id = any(array(
-      select id from rounds where id = any($1) for no key update ${ifLocked === 'skip' ? 'skip locked' : ''}))
+      select id from rounds where id = any($1::uuid[]) for no key update ${ifLocked === 'skip' ? 'skip locked' : ''}))
     returning asked.*),
   written as (
     insert into hole_scores (
@@ -73,20 +73,17 @@ const writeStatement = (ifLocked: IfLocked): string => `
       strokes = excluded.strokes, picked_up = excluded.picked_up, putts = excluded.putts, fairway = excluded.fairway,
       penalties = excluded.penalties, sand = excluded.sand, stamps = excluded.stamps, held = excluded.held,
       marked_by = excluded.marked_by)
-  select at::int - 1 as at, pg_notify('${EVENT_CHANNEL}', event::text) from moved, json_array_elements(events) as event`;
+  select at, pg_notify('${EVENT_CHANNEL}', event::text) from moved, json_array_elements(events) as event`;
 
 async function writeAll(pool: pg.Pool, writes: readonly CellWrite[], ifLocked: IfLocked): Promise<boolean[]> {
+  const records = writes.map(({ roundId, revision, cells, events }, at) => {
+    const flatCells = cells.map(({ score, held, markedBy }) => ({ held, markedBy, ...score }));
+    return { at, id: roundId, revision, cells: flatCells, events };
+  });
   const { rows } = await pool.query<{ at: number }>({
     name: `write_or_${ifLocked}`,
     text: writeStatement(ifLocked),
-    values: [
-      writes.map(({ roundId }) => roundId),
-      writes.map(({ revision }) => revision),
-      writes.map(({ cells }) =>
-        JSON.stringify(cells.map(({ score, held, markedBy }) => ({ held, markedBy, ...score }))),
-      ),
-      writes.map(({ events }) => JSON.stringify(events)),
-    ],
+    values: [writes.map(({ roundId }) => roundId), JSON.stringify(records)],
   });
   return writes.map((_, at) => rows.some((row) => row.at === at));
 }
